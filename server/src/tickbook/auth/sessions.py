@@ -1,0 +1,80 @@
+"""Session tokens: a JWT that names a revocable session row."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tickbook.auth.models import AuthSession
+from tickbook.core.errors import UnauthorizedError
+from tickbook.core.settings import ApiSettings
+from tickbook.firms.models import Firm
+from tickbook.members.models import Member, Role
+
+SESSION_LIFETIME = timedelta(days=90)
+_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, slots=True)
+class Caller:
+    """The signed-in member behind a request or a socket."""
+
+    uid: UUID
+    firm_id: UUID
+    role: Role
+    client_id: UUID | None
+    display_name: str
+    time_zone: str
+    session_id: UUID
+
+
+_SELECT_CALLER = (
+    select(
+        Member.uid,
+        Member.firm_id,
+        Member.role,
+        Member.client_id,
+        Member.display_name,
+        Firm.time_zone,
+        AuthSession.id,
+    )
+    .join_from(AuthSession, Member)
+    .join(Firm)
+    .where(
+        AuthSession.id == bindparam("session_id"),
+        AuthSession.expires_at > bindparam("now"),
+        Member.active,
+    )
+)
+
+
+def load_signing_key(settings: ApiSettings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), _ALGORITHM)
+
+
+async def create_session_token(
+    session: AsyncSession, signing_key: jwt.Key, member_uid: UUID, now: datetime
+) -> str:
+    auth_session = AuthSession(
+        member_uid=member_uid, created_at=now, expires_at=now + SESSION_LIFETIME
+    )
+    session.add(auth_session)
+    await session.flush()
+    return jwt.encode({"sid": str(auth_session.id)}, signing_key, algorithm=_ALGORITHM)
+
+
+async def authenticate_token(
+    session: AsyncSession, signing_key: jwt.Key, token: str, now: datetime
+) -> Caller:
+    try:
+        session_id = UUID(jwt.decode(token, signing_key, algorithms=[_ALGORITHM])["sid"])
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError("invalid_session", "The bearer token is not valid") from None
+    result = await session.execute(_SELECT_CALLER, {"session_id": session_id, "now": now})
+    row = result.first()
+    if row is None:
+        raise UnauthorizedError("invalid_session", "The session is revoked or expired")
+    return Caller(*row)

@@ -1,0 +1,68 @@
+"""Conversion of exceptions to `{code, message, fieldErrors?}` responses."""
+
+import logging
+from collections.abc import Sequence
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from tickbook.core.errors import ApiError, ErrorResponse, FieldError, UnavailableError
+
+logger = logging.getLogger(__name__)
+
+
+def build_validation_response(errors: Sequence[ErrorDetails]) -> ErrorResponse:
+    """Describe pydantic's `errors` without their `input`, which may be a password."""
+    field_errors = [
+        FieldError(
+            field=".".join(str(part) for part in error["loc"][1:]),
+            code=error["type"],
+            message=error["msg"],
+        )
+        for error in errors
+    ]
+    field_names = ", ".join(field_error.field for field_error in field_errors)
+    return ErrorResponse(
+        code="invalid_input", message=f"Invalid value for: {field_names}", field_errors=field_errors
+    )
+
+
+def _render_error(
+    status_code: int, body: ErrorResponse, headers: dict[str, str] | None = None
+) -> JSONResponse:
+    return JSONResponse(body.model_dump(mode="json"), status_code, headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return _render_error(error.status_code, error.to_schema(), error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        _request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        return _render_error(422, build_validation_response(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = HTTPStatus(error.status_code).name.lower()
+        body = ErrorResponse(code=code, message=error.detail)
+        return _render_error(error.status_code, body, dict(error.headers or {}))
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        """Answer a lost connection, a deadlock or a full pool with a status the app retries."""
+        logger.warning(
+            "Database unavailable for %s %s: %s", request.method, request.url.path, error
+        )
+        return await handle_api_error(
+            request, UnavailableError("unavailable", "The database is unavailable; retry")
+        )

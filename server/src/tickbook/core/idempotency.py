@@ -1,0 +1,67 @@
+"""Stored responses of writes, so that a repeated `Idempotency-Key` changes nothing."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from fastapi import Response
+from sqlalchemy import ForeignKey, LargeBinary
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickbook.core.database import Base
+from tickbook.core.errors import InvalidInputError
+
+
+class IdempotencyRecord(Base):
+    __tablename__ = "idempotency_records"
+
+    member_uid: Mapped[UUID] = mapped_column(
+        ForeignKey("members.uid", ondelete="CASCADE"), primary_key=True
+    )
+    key: Mapped[UUID] = mapped_column(primary_key=True)
+    operation: Mapped[str]
+    status_code: Mapped[int]
+    body: Mapped[bytes] = mapped_column(LargeBinary)
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+
+@dataclass(frozen=True, slots=True)
+class IdempotentWrite:
+    member_uid: UUID
+    key: UUID
+    operation: str
+    """The method and path, such as `PATCH /jobs/<id>`."""
+    created_at: datetime
+
+
+_INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+
+
+async def store_response(session: AsyncSession, write: IdempotentWrite, response: Response) -> bool:
+    """Record `response` in the write's transaction. Return False if the key is already used."""
+    connection = await session.connection()
+    result = await connection.execute(
+        _INSERT_RECORD,
+        {
+            "member_uid": write.member_uid,
+            "key": write.key,
+            "operation": write.operation,
+            "status_code": response.status_code,
+            "body": bytes(response.body),
+            "created_at": write.created_at,
+        },
+    )
+    return result.first() is not None
+
+
+async def find_stored_response(session: AsyncSession, write: IdempotentWrite) -> Response | None:
+    record = await session.get(IdempotencyRecord, (write.member_uid, write.key))
+    if record is None:
+        return None
+    if record.operation != write.operation:
+        raise InvalidInputError(
+            "idempotency_key_reused", f"Idempotency-Key {write.key} was used for {record.operation}"
+        )
+    return Response(record.body, record.status_code, media_type="application/json")

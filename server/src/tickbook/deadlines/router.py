@@ -1,0 +1,3 @@
+from tickbook.core.routing import create_router
+
+router = create_router("deadlines")

@@ -1,0 +1,38 @@
+"""Events for sockets, sent by PostgreSQL NOTIFY when the write's transaction commits."""
+
+from collections.abc import Sequence
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+CHANNEL = "tickbook_events"
+
+# A NOTIFY payload holds under 8,000 bytes, and an id takes 39.
+_MAX_IDS_PER_NOTIFICATION = 150
+
+
+class EventType(StrEnum):
+    JOB_UPDATED = "job.updated"
+    MESSAGE_NEW = "message.new"
+    REQUEST_UPDATED = "request.updated"
+    THREAD_READ = "thread.read"
+    MEMBER_ACCESS_CHANGED = "member.access_changed"
+    """The members' role or sessions changed, so their sockets must be authenticated again."""
+
+
+class Event(BaseModel):
+    type: EventType
+    firm_id: UUID
+    ids: list[UUID]
+
+
+async def publish_event(
+    session: AsyncSession, event_type: EventType, firm_id: UUID, ids: Sequence[UUID]
+) -> None:
+    for start in range(0, len(ids), _MAX_IDS_PER_NOTIFICATION):
+        batch = list(ids[start : start + _MAX_IDS_PER_NOTIFICATION])
+        event = Event(type=event_type, firm_id=firm_id, ids=batch)
+        await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))

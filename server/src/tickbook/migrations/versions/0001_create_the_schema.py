@@ -1,0 +1,399 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "firms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_firms")),
+    )
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("individual", "business", name="clientkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("tax_id_last4", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("fiscal_year_end_month", sa.Integer(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("tax_id_last4 ~ '^[0-9]{4}$'", name=op.f("ck_clients_tax_id_last4")),
+        sa.CheckConstraint(
+            "fiscal_year_end_month BETWEEN 1 AND 12", name=op.f("ck_clients_fiscal_year_end_month")
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_clients_firm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_index(op.f("ix_clients_firm_id"), "clients", ["firm_id"], unique=False)
+    op.create_table(
+        "templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum(
+                "individualReturn",
+                "businessReturn",
+                "bookkeeping",
+                "payroll",
+                "advisory",
+                "other",
+                name="jobtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "tax_form",
+            sa.Enum(
+                "1040",
+                "1065",
+                "1120-S",
+                "1120",
+                "1041",
+                "990",
+                "941",
+                "940",
+                "W-2",
+                "1099-NEC",
+                name="taxform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_templates_firm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_templates")),
+    )
+    op.create_index(op.f("ix_templates_firm_id"), "templates", ["firm_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("uid", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "staff", "client", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("notify_new_request", sa.Boolean(), nullable=False),
+        sa.Column("notify_request_due", sa.Boolean(), nullable=False),
+        sa.Column("notify_unread_message", sa.Boolean(), nullable=False),
+        sa.Column("notify_review_ready", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(role = 'client') = (client_id IS NOT NULL)", name=op.f("ck_members_client_role")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_members_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_members_firm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("uid", name=op.f("pk_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+    )
+    op.create_index(op.f("ix_members_client_id"), "members", ["client_id"], unique=False)
+    op.create_index(op.f("ix_members_firm_id"), "members", ["firm_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_uid", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_uid"],
+            ["members.uid"],
+            name=op.f("fk_auth_sessions_member_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_member_uid"), "auth_sessions", ["member_uid"], unique=False
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("member_uid", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Uuid(), nullable=False),
+        sa.Column("operation", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("body", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_uid"],
+            ["members.uid"],
+            name=op.f("fk_idempotency_records_member_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_uid", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum(
+                "individualReturn",
+                "businessReturn",
+                "bookkeeping",
+                "payroll",
+                "advisory",
+                "other",
+                name="jobtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tax_year", sa.Integer(), nullable=False),
+        sa.Column(
+            "tax_form",
+            sa.Enum(
+                "1040",
+                "1065",
+                "1120-S",
+                "1120",
+                "1041",
+                "990",
+                "941",
+                "940",
+                "W-2",
+                "1099-NEC",
+                name="taxform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("quarter", sa.Integer(), nullable=True),
+        sa.Column("assignee_uid", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_uid", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("original_due_date", sa.Date(), nullable=True),
+        sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "notStarted",
+                "inProgress",
+                "awaitingClient",
+                "inReview",
+                "complete",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'complete') = (completed_at IS NOT NULL)", name=op.f("ck_jobs_completed_at")
+        ),
+        sa.CheckConstraint(
+            "client_id IS NOT NULL OR job_type = 'other'", name=op.f("ck_jobs_firm_job_type")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_uid"], ["members.uid"], name=op.f("fk_jobs_assignee_uid")
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_jobs_client_id")),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_jobs_firm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_uid"], ["members.uid"], name=op.f("fk_jobs_reviewer_uid")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(op.f("ix_jobs_assignee_uid"), "jobs", ["assignee_uid"], unique=False)
+    op.create_index(op.f("ix_jobs_client_id"), "jobs", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_firm_id_due_date_id"), "jobs", ["firm_id", "due_date", "id"], unique=False
+    )
+    op.create_index(op.f("ix_jobs_reviewer_uid"), "jobs", ["reviewer_uid"], unique=False)
+    op.create_table(
+        "steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("done_by", sa.Uuid(), nullable=True),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("(done_by IS NULL) = (done_at IS NULL)", name=op.f("ck_steps_done")),
+        sa.ForeignKeyConstraint(["done_by"], ["members.uid"], name=op.f("fk_steps_done_by")),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_steps_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_steps")),
+    )
+    op.create_index(op.f("ix_steps_job_id"), "steps", ["job_id"], unique=False)
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("internal", "client", name="threadkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'client') = (client_id IS NOT NULL)", name=op.f("ck_threads_client_kind")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_threads_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_threads_firm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_threads_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("client_id", name=op.f("uq_threads_client_id")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_threads_job_id")),
+    )
+    op.create_index(op.f("ix_threads_firm_id"), "threads", ["firm_id"], unique=False)
+    op.create_table(
+        "time_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("uid", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("minutes BETWEEN 1 AND 1440", name=op.f("ck_time_entries_minutes")),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_time_entries_job_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["uid"], ["members.uid"], name=op.f("fk_time_entries_uid")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
+    )
+    op.create_index(op.f("ix_time_entries_job_id"), "time_entries", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_time_entries_uid_date"),
+        "time_entries",
+        ["uid", "date"],
+        unique=False,
+        postgresql_include=["minutes"],
+    )
+    op.create_table(
+        "requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("author_uid", sa.Uuid(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "answered", "withdrawn", name="requeststate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_uid"], ["members.uid"], name=op.f("fk_requests_author_uid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_requests_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_requests_firm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_requests_job_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_requests_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_requests")),
+    )
+    op.create_index(op.f("ix_requests_client_id"), "requests", ["client_id"], unique=False)
+    op.create_index(op.f("ix_requests_job_id"), "requests", ["job_id"], unique=False)
+    op.create_index(op.f("ix_requests_thread_id"), "requests", ["thread_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_requests_thread_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_job_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_client_id"), table_name="requests")
+    op.drop_table("requests")
+    op.drop_index(
+        op.f("ix_time_entries_uid_date"), table_name="time_entries", postgresql_include=["minutes"]
+    )
+    op.drop_index(op.f("ix_time_entries_job_id"), table_name="time_entries")
+    op.drop_table("time_entries")
+    op.drop_index(op.f("ix_threads_firm_id"), table_name="threads")
+    op.drop_table("threads")
+    op.drop_index(op.f("ix_steps_job_id"), table_name="steps")
+    op.drop_table("steps")
+    op.drop_index(op.f("ix_jobs_reviewer_uid"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_firm_id_due_date_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_client_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_assignee_uid"), table_name="jobs")
+    op.drop_table("jobs")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_auth_sessions_member_uid"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_members_firm_id"), table_name="members")
+    op.drop_index(op.f("ix_members_client_id"), table_name="members")
+    op.drop_table("members")
+    op.drop_index(op.f("ix_templates_firm_id"), table_name="templates")
+    op.drop_table("templates")
+    op.drop_index(op.f("ix_clients_firm_id"), table_name="clients")
+    op.drop_table("clients")
+    op.drop_table("firms")
