@@ -1,0 +1,4 @@
+export type BulkRouteParams = {
+  BulkCreateJobs: { templateId?: string } | undefined;
+  RollForward: undefined;
+};

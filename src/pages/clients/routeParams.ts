@@ -1,0 +1,5 @@
+export type ClientRouteParams = {
+  ClientDetail: { clientId: string };
+  ClientEditor: { clientId?: string } | undefined;
+  ImportClients: undefined;
+};

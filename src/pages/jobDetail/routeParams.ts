@@ -1,0 +1,3 @@
+export type JobDetailRouteParams = {
+  JobDetail: { jobId: string };
+};

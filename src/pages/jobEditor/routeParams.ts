@@ -1,0 +1,3 @@
+export type JobEditorRouteParams = {
+  JobEditor: { jobId?: string; clientId?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type MessageRouteParams = {
+  Thread: { threadId: string };
+  OpenRequests: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReportRouteParams = {
+  Reports: undefined;
+  Workload: undefined;
+};

@@ -1,0 +1,3 @@
+export type ScheduleRouteParams = {
+  ScheduleEditor: { scheduleId: string };
+};

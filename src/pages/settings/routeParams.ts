@@ -1,0 +1,4 @@
+export type SettingsRouteParams = {
+  Settings: undefined;
+  FirmDetails: undefined;
+};

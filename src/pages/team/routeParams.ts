@@ -1,0 +1,3 @@
+export type TeamRouteParams = {
+  Team: undefined;
+};

@@ -1,0 +1,4 @@
+export type TemplateRouteParams = {
+  Templates: undefined;
+  TemplateEditor: { templateId?: string } | undefined;
+};

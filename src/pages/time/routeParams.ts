@@ -1,0 +1,3 @@
+export type TimeRouteParams = {
+  MyTime: undefined;
+};
