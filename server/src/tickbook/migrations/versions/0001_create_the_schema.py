@@ -23,6 +23,14 @@ def upgrade() -> None:
         sa.Column("firm_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
+            "name_key",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f.,''\\u2018\\u2019]', '', 'g'))",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "kind",
             sa.Enum("individual", "business", name="clientkind", native_enum=False, length=32),
             nullable=False,
@@ -43,7 +51,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
     )
-    op.create_index(op.f("ix_clients_firm_id"), "clients", ["firm_id"], unique=False)
+    op.create_index(
+        op.f("ix_clients_firm_id_archived_name_key_id"),
+        "clients",
+        ["firm_id", "archived", "name_key", "id"],
+        unique=False,
+    )
     op.create_table(
         "templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -254,6 +267,98 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_reviewer_uid"), "jobs", ["reviewer_uid"], unique=False)
     op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum(
+                "individualReturn",
+                "businessReturn",
+                "bookkeeping",
+                "payroll",
+                "advisory",
+                "other",
+                name="jobtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "tax_form",
+            sa.Enum(
+                "1040",
+                "1065",
+                "1120-S",
+                "1120",
+                "1041",
+                "990",
+                "941",
+                "940",
+                "W-2",
+                "1099-NEC",
+                name="taxform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column("assignee_uid", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_uid", sa.Uuid(), nullable=True),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "weekly",
+                "biweekly",
+                "semimonthly",
+                "monthly",
+                "quarterly",
+                "yearly",
+                name="frequency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("anchor_date", sa.Date(), nullable=False),
+        sa.Column("anchor_tax_year", sa.Integer(), nullable=False),
+        sa.Column("anchor_quarter", sa.Integer(), nullable=True),
+        sa.Column("next_period_index", sa.Integer(), nullable=False),
+        sa.Column("last_due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active", "paused", "ended", name="schedulestate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "client_id IS NOT NULL OR job_type = 'other'", name=op.f("ck_schedules_firm_job_type")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_uid"], ["members.uid"], name=op.f("fk_schedules_assignee_uid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_schedules_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_schedules_firm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_uid"], ["members.uid"], name=op.f("fk_schedules_reviewer_uid")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(op.f("ix_schedules_client_id"), "schedules", ["client_id"], unique=False)
+    op.create_index(op.f("ix_schedules_firm_id"), "schedules", ["firm_id"], unique=False)
+    op.create_table(
         "steps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -283,6 +388,7 @@ def upgrade() -> None:
         sa.Column("job_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint(
             "(kind = 'client') = (client_id IS NOT NULL)", name=op.f("ck_threads_client_kind")
         ),
@@ -299,7 +405,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("client_id", name=op.f("uq_threads_client_id")),
         sa.UniqueConstraint("job_id", name=op.f("uq_threads_job_id")),
     )
-    op.create_index(op.f("ix_threads_firm_id"), "threads", ["firm_id"], unique=False)
+    op.create_index(
+        op.f("ix_threads_firm_id_kind_last_message_at_id"),
+        "threads",
+        ["firm_id", "kind", "last_message_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -325,6 +436,35 @@ def upgrade() -> None:
         postgresql_include=["minutes"],
     )
     op.create_table(
+        "read_marks",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("uid", sa.Uuid(), nullable=False),
+        sa.Column(
+            "thread_kind",
+            sa.Enum("internal", "client", name="threadkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("last_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("emailed_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_read_marks_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uid"], ["members.uid"], name=op.f("fk_read_marks_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "uid", name=op.f("pk_read_marks")),
+    )
+    op.create_index(op.f("ix_read_marks_uid"), "read_marks", ["uid"], unique=False)
+    op.create_index(
+        "ix_read_marks_unread",
+        "read_marks",
+        ["uid"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
         "requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("firm_id", sa.Uuid(), nullable=False),
@@ -343,7 +483,18 @@ def upgrade() -> None:
         ),
         sa.Column("answer", sa.Text(), nullable=True),
         sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("answered_by", sa.Uuid(), nullable=True),
+        sa.Column("reminder_sent", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'answered') = (answer IS NOT NULL)", name=op.f("ck_requests_answer")
+        ),
+        sa.ForeignKeyConstraint(
+            ["answered_by"],
+            ["members.uid"],
+            name=op.f("fk_requests_answered_by"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["author_uid"], ["members.uid"], name=op.f("fk_requests_author_uid")
         ),
@@ -361,25 +512,138 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_requests")),
     )
+    op.create_index(op.f("ix_requests_answered_by"), "requests", ["answered_by"], unique=False)
+    op.create_index(op.f("ix_requests_author_uid"), "requests", ["author_uid"], unique=False)
     op.create_index(op.f("ix_requests_client_id"), "requests", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_requests_due_date"),
+        "requests",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open' AND NOT reminder_sent"),
+    )
+    op.create_index(
+        op.f("ix_requests_firm_id_state_created_at_id"),
+        "requests",
+        ["firm_id", "state", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_requests_job_id"), "requests", ["job_id"], unique=False)
     op.create_index(op.f("ix_requests_thread_id"), "requests", ["thread_id"], unique=False)
+    op.create_table(
+        "thread_participants",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("uid", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_participants_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uid"], ["members.uid"], name=op.f("fk_thread_participants_uid"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "uid", name=op.f("pk_thread_participants")),
+    )
+    op.create_index(
+        op.f("ix_thread_participants_uid"), "thread_participants", ["uid"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "request", "answer", name="messagekind", native_enum=False, length=32),
+            server_default="text",
+            nullable=False,
+        ),
+        sa.Column("author_uid", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "unread_check_pending", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.CheckConstraint(
+            "(kind = 'text') = (request_id IS NULL)", name=op.f("ck_messages_request_kind")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_uid"], ["members.uid"], name=op.f("fk_messages_author_uid"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["requests.id"], name=op.f("fk_messages_request_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_author_uid"), "messages", ["author_uid"], unique=False)
+    op.create_index(
+        op.f("ix_messages_request_id"),
+        "messages",
+        ["request_id"],
+        unique=False,
+        postgresql_where=sa.text("request_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sent_at"),
+        "messages",
+        ["sent_at"],
+        unique=False,
+        postgresql_where=sa.text("unread_check_pending"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_messages_sent_at"),
+        table_name="messages",
+        postgresql_where=sa.text("unread_check_pending"),
+    )
+    op.drop_index(
+        op.f("ix_messages_request_id"),
+        table_name="messages",
+        postgresql_where=sa.text("request_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_author_uid"), table_name="messages")
+    op.drop_table("messages")
+    op.drop_index(op.f("ix_thread_participants_uid"), table_name="thread_participants")
+    op.drop_table("thread_participants")
     op.drop_index(op.f("ix_requests_thread_id"), table_name="requests")
     op.drop_index(op.f("ix_requests_job_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_firm_id_state_created_at_id"), table_name="requests")
+    op.drop_index(
+        op.f("ix_requests_due_date"),
+        table_name="requests",
+        postgresql_where=sa.text("state = 'open' AND NOT reminder_sent"),
+    )
     op.drop_index(op.f("ix_requests_client_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_author_uid"), table_name="requests")
+    op.drop_index(op.f("ix_requests_answered_by"), table_name="requests")
     op.drop_table("requests")
+    op.drop_index(
+        "ix_read_marks_unread",
+        table_name="read_marks",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_index(op.f("ix_read_marks_uid"), table_name="read_marks")
+    op.drop_table("read_marks")
     op.drop_index(
         op.f("ix_time_entries_uid_date"), table_name="time_entries", postgresql_include=["minutes"]
     )
     op.drop_index(op.f("ix_time_entries_job_id"), table_name="time_entries")
     op.drop_table("time_entries")
-    op.drop_index(op.f("ix_threads_firm_id"), table_name="threads")
+    op.drop_index(op.f("ix_threads_firm_id_kind_last_message_at_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(op.f("ix_steps_job_id"), table_name="steps")
     op.drop_table("steps")
+    op.drop_index(op.f("ix_schedules_firm_id"), table_name="schedules")
+    op.drop_index(op.f("ix_schedules_client_id"), table_name="schedules")
+    op.drop_table("schedules")
     op.drop_index(op.f("ix_jobs_reviewer_uid"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_firm_id_due_date_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_client_id"), table_name="jobs")
@@ -394,6 +658,6 @@ def downgrade() -> None:
     op.drop_table("members")
     op.drop_index(op.f("ix_templates_firm_id"), table_name="templates")
     op.drop_table("templates")
-    op.drop_index(op.f("ix_clients_firm_id"), table_name="clients")
+    op.drop_index(op.f("ix_clients_firm_id_archived_name_key_id"), table_name="clients")
     op.drop_table("clients")
     op.drop_table("firms")
