@@ -1,0 +1,1 @@
+export const accountsWording: Record<string, string> = {};

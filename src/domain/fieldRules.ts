@@ -1,0 +1,79 @@
+/** Form rules that repeat the server's field types, so that a refusal shows before a write. */
+import { string, type StringSchema } from 'yup';
+
+import { containsFullTaxId, FULL_TAX_ID_MESSAGE } from './taxId';
+
+export const SHORT_TEXT_MAX_LENGTH = 200;
+export const LONG_TEXT_MAX_LENGTH = 4000;
+const OPTIONAL_TEXT_MAX_LENGTH = 1000;
+const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MAX_LENGTH = 128;
+
+export const CONTROL_CHARACTER_MESSAGE = 'Remove the hidden characters from this text.';
+export const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
+
+// Text may hold tab, line feed and carriage return; a password holds no control character.
+const TEXT_CONTROL_CHARACTER_PATTERN = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/;
+const PASSWORD_CONTROL_CHARACTER_PATTERN = /[\x00-\x1f\x7f-\x9f]/;
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+
+/** The server counts code points; `text.length` counts an emoji twice. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function optionalText(maxLength = OPTIONAL_TEXT_MAX_LENGTH): StringSchema {
+  return string()
+    .trim()
+    .test(
+      'maxLength',
+      `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
+      (text = '') => countCodePoints(text) <= maxLength,
+    )
+    .test(
+      'printable',
+      CONTROL_CHARACTER_MESSAGE,
+      (text = '') => !TEXT_CONTROL_CHARACTER_PATTERN.test(text),
+    )
+    .test('noTaxId', FULL_TAX_ID_MESSAGE, (text = '') => !containsFullTaxId(text));
+}
+
+export function shortText(requiredMessage: string): StringSchema<string> {
+  return optionalText(SHORT_TEXT_MAX_LENGTH).required(requiredMessage);
+}
+
+export function longText(requiredMessage: string): StringSchema<string> {
+  return optionalText(LONG_TEXT_MAX_LENGTH).required(requiredMessage);
+}
+
+export function optionalEmailAddress(): StringSchema {
+  return optionalText(254).matches(EMAIL_PATTERN, {
+    message: INVALID_EMAIL_MESSAGE,
+    excludeEmptyString: true,
+  });
+}
+
+export function emailAddress(): StringSchema<string> {
+  return optionalEmailAddress().required('Enter an email address.');
+}
+
+export function newPassword(): StringSchema<string> {
+  const minLengthMessage = `Use at least ${PASSWORD_MIN_LENGTH} characters.`;
+  return string()
+    .required(minLengthMessage)
+    .test(
+      'minLength',
+      minLengthMessage,
+      (text = '') => countCodePoints(text) >= PASSWORD_MIN_LENGTH,
+    )
+    .test(
+      'maxLength',
+      `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
+      (text = '') => countCodePoints(text) <= PASSWORD_MAX_LENGTH,
+    )
+    .test(
+      'printable',
+      CONTROL_CHARACTER_MESSAGE,
+      (text = '') => !PASSWORD_CONTROL_CHARACTER_PATTERN.test(text),
+    );
+}

@@ -1,0 +1,17 @@
+const DASH = String.raw`[-\u2010-\u2015\u2212]`;
+
+// Keep equal to the pattern in server/src/tickbook/core/tax_ids.py.
+const FULL_TAX_ID_PATTERN = new RegExp(
+  [
+    String.raw`(?<!\d)\d{3}${DASH}\d{2}${DASH}\d{4}(?!\d)`,
+    String.raw`(?<!\d)\d{2}${DASH}\d{7}(?!\d)`,
+    String.raw`\b(?:SSN|EIN|FEIN|ITIN|TIN)(?:[\s:#=.-]|is|no|number){0,12}(?:\d[ .-]?){8}\d(?!\d)`,
+  ].join('|'),
+  'i',
+);
+
+export const FULL_TAX_ID_MESSAGE = 'That looks like a full tax ID. Use only the last 4 digits.';
+
+export function containsFullTaxId(text: string): boolean {
+  return FULL_TAX_ID_PATTERN.test(text);
+}

@@ -1,0 +1,3 @@
+import type { AreaScreens } from '../types';
+
+export const messagesScreens: AreaScreens = {};
