@@ -1,7 +1,17 @@
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickbook.core.database import Base, PrimaryKey
@@ -13,23 +23,47 @@ class Job(Base):
     __table_args__ = (
         CheckConstraint("(status = 'complete') = (completed_at IS NOT NULL)", name="completed_at"),
         CheckConstraint("client_id IS NOT NULL OR job_type = 'other'", name="firm_job_type"),
+        CheckConstraint("quarter BETWEEN 1 AND 4", name="quarter"),
+        CheckConstraint("budget_minutes > 0", name="budget_minutes"),
+        UniqueConstraint("schedule_id", "period"),
+        # Every index ends in the lists' sort key. The partial one holds no closed job, so daily
+        # lists and counts do not slow down as a firm's history grows.
+        Index(
+            "ix_jobs_open",
+            "firm_id",
+            "due_date",
+            "id",
+            postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+            postgresql_where=text("status NOT IN ('complete', 'cancelled')"),
+        ),
         Index(None, "firm_id", "due_date", "id"),
+        Index(None, "firm_id", "status", "due_date", "id"),
+        Index(None, "firm_id", "tax_year", "due_date", "id"),
+        Index(None, "client_id", "due_date", "id"),
+        Index(None, "assignee_uid", "due_date", "id"),
+        Index(None, "reviewer_uid", "due_date", "id"),
+        Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )
 
     id: Mapped[PrimaryKey]
     firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
-    client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id"), index=True)
+    client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id"))
     title: Mapped[str]
     job_type: Mapped[JobType]
     tax_year: Mapped[int]
     tax_form: Mapped[TaxForm | None]
     quarter: Mapped[int | None]
-    assignee_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"), index=True)
-    reviewer_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"), index=True)
+    assignee_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"))
+    reviewer_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
     due_date: Mapped[date]
     original_due_date: Mapped[date | None]
     """The due date before an extension was filed; null while the job is not extended."""
     budget_minutes: Mapped[int | None]
+    schedule_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("schedules.id", ondelete="SET NULL")
+    )
+    period: Mapped[date | None]
+    """The date that identifies the period of the schedule for which the job was created."""
     status: Mapped[JobStatus]
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
@@ -52,3 +86,32 @@ class Step(Base):
     needs_review: Mapped[bool]
     done_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
     done_at: Mapped[datetime | None]
+    change_request_note: Mapped[str | None]
+    """The note of the latest change request on a review step; null after approval."""
+    change_request_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class JobNote(Base):
+    __tablename__ = "job_notes"
+    __table_args__ = (Index(None, "job_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id", ondelete="CASCADE"))
+    author_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"))
+    body: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class JobActivity(Base):
+    """One change to a job. Rows are only inserted, and are deleted only with their job."""
+
+    __tablename__ = "job_activity"
+
+    job_id: Mapped[UUID] = mapped_column(
+        ForeignKey("jobs.id", ondelete="CASCADE"), primary_key=True
+    )
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    actor_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
+    """Null for a change made by a periodic task."""
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]

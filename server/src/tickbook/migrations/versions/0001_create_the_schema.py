@@ -9,11 +9,23 @@ down_revision: str | None = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index(
+        op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False
+    )
     op.create_table(
         "firms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("require_two_step", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_firms")),
     )
@@ -56,6 +68,27 @@ def upgrade() -> None:
         "clients",
         ["firm_id", "archived", "name_key", "id"],
         unique=False,
+    )
+    op.create_table(
+        "outbox_emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_outbox_emails_firm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_emails")),
+    )
+    op.create_index(op.f("ix_outbox_emails_firm_id"), "outbox_emails", ["firm_id"], unique=False)
+    op.create_index(
+        op.f("ix_outbox_emails_next_attempt_at"), "outbox_emails", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "templates",
@@ -105,6 +138,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_templates_firm_id"), "templates", ["firm_id"], unique=False)
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "staff", "client", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(role = 'client') = (client_id IS NOT NULL)", name=op.f("ck_invites_client_role")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_invites_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_invites_firm_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_client_id"), "invites", ["client_id"], unique=False)
+    op.create_index(op.f("ix_invites_firm_id_email"), "invites", ["firm_id", "email"], unique=False)
+    op.create_table(
         "members",
         sa.Column("uid", sa.Uuid(), nullable=False),
         sa.Column("firm_id", sa.Uuid(), nullable=False),
@@ -122,6 +183,7 @@ def upgrade() -> None:
         sa.Column("notify_request_due", sa.Boolean(), nullable=False),
         sa.Column("notify_unread_message", sa.Boolean(), nullable=False),
         sa.Column("notify_review_ready", sa.Boolean(), nullable=False),
+        sa.Column("two_step_enabled", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(role = 'client') = (client_id IS NOT NULL)", name=op.f("ck_members_client_role")
@@ -152,6 +214,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_auth_sessions_member_uid"), "auth_sessions", ["member_uid"], unique=False
     )
     op.create_table(
@@ -177,95 +242,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "jobs",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("firm_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column(
-            "job_type",
-            sa.Enum(
-                "individualReturn",
-                "businessReturn",
-                "bookkeeping",
-                "payroll",
-                "advisory",
-                "other",
-                name="jobtype",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("tax_year", sa.Integer(), nullable=False),
-        sa.Column(
-            "tax_form",
-            sa.Enum(
-                "1040",
-                "1065",
-                "1120-S",
-                "1120",
-                "1041",
-                "990",
-                "941",
-                "940",
-                "W-2",
-                "1099-NEC",
-                name="taxform",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=True,
-        ),
-        sa.Column("quarter", sa.Integer(), nullable=True),
-        sa.Column("assignee_uid", sa.Uuid(), nullable=False),
-        sa.Column("reviewer_uid", sa.Uuid(), nullable=True),
-        sa.Column("due_date", sa.Date(), nullable=False),
-        sa.Column("original_due_date", sa.Date(), nullable=True),
-        sa.Column("budget_minutes", sa.Integer(), nullable=True),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "notStarted",
-                "inProgress",
-                "awaitingClient",
-                "inReview",
-                "complete",
-                "cancelled",
-                name="jobstatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("version", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint(
-            "(status = 'complete') = (completed_at IS NOT NULL)", name=op.f("ck_jobs_completed_at")
-        ),
-        sa.CheckConstraint(
-            "client_id IS NOT NULL OR job_type = 'other'", name=op.f("ck_jobs_firm_job_type")
-        ),
+        "password_resets",
+        sa.Column("member_uid", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
-            ["assignee_uid"], ["members.uid"], name=op.f("fk_jobs_assignee_uid")
+            ["member_uid"],
+            ["members.uid"],
+            name=op.f("fk_password_resets_member_uid"),
+            ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_jobs_client_id")),
-        sa.ForeignKeyConstraint(
-            ["firm_id"], ["firms.id"], name=op.f("fk_jobs_firm_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["reviewer_uid"], ["members.uid"], name=op.f("fk_jobs_reviewer_uid")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.PrimaryKeyConstraint("member_uid", name=op.f("pk_password_resets")),
     )
-    op.create_index(op.f("ix_jobs_assignee_uid"), "jobs", ["assignee_uid"], unique=False)
-    op.create_index(op.f("ix_jobs_client_id"), "jobs", ["client_id"], unique=False)
-    op.create_index(
-        op.f("ix_jobs_firm_id_due_date_id"), "jobs", ["firm_id", "due_date", "id"], unique=False
-    )
-    op.create_index(op.f("ix_jobs_reviewer_uid"), "jobs", ["reviewer_uid"], unique=False)
     op.create_table(
         "schedules",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -359,6 +347,195 @@ def upgrade() -> None:
     op.create_index(op.f("ix_schedules_client_id"), "schedules", ["client_id"], unique=False)
     op.create_index(op.f("ix_schedules_firm_id"), "schedules", ["firm_id"], unique=False)
     op.create_table(
+        "two_step_credentials",
+        sa.Column("member_uid", sa.Uuid(), nullable=False),
+        sa.Column("seed", sa.LargeBinary(), nullable=True),
+        sa.Column("pending_seed", sa.LargeBinary(), nullable=True),
+        sa.Column("last_used_timecode", sa.BigInteger(), nullable=False),
+        sa.Column("recovery_code_hashes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_uid"],
+            ["members.uid"],
+            name=op.f("fk_two_step_credentials_member_uid"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_uid", name=op.f("pk_two_step_credentials")),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("firm_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "job_type",
+            sa.Enum(
+                "individualReturn",
+                "businessReturn",
+                "bookkeeping",
+                "payroll",
+                "advisory",
+                "other",
+                name="jobtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tax_year", sa.Integer(), nullable=False),
+        sa.Column(
+            "tax_form",
+            sa.Enum(
+                "1040",
+                "1065",
+                "1120-S",
+                "1120",
+                "1041",
+                "990",
+                "941",
+                "940",
+                "W-2",
+                "1099-NEC",
+                name="taxform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("quarter", sa.Integer(), nullable=True),
+        sa.Column("assignee_uid", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_uid", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("original_due_date", sa.Date(), nullable=True),
+        sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column("schedule_id", sa.Uuid(), nullable=True),
+        sa.Column("period", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "notStarted",
+                "inProgress",
+                "awaitingClient",
+                "inReview",
+                "complete",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'complete') = (completed_at IS NOT NULL)", name=op.f("ck_jobs_completed_at")
+        ),
+        sa.CheckConstraint(
+            "client_id IS NOT NULL OR job_type = 'other'", name=op.f("ck_jobs_firm_job_type")
+        ),
+        sa.CheckConstraint("budget_minutes > 0", name=op.f("ck_jobs_budget_minutes")),
+        sa.CheckConstraint("quarter BETWEEN 1 AND 4", name=op.f("ck_jobs_quarter")),
+        sa.ForeignKeyConstraint(
+            ["assignee_uid"], ["members.uid"], name=op.f("fk_jobs_assignee_uid")
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_jobs_client_id")),
+        sa.ForeignKeyConstraint(
+            ["firm_id"], ["firms.id"], name=op.f("fk_jobs_firm_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_uid"], ["members.uid"], name=op.f("fk_jobs_reviewer_uid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"], ["schedules.id"], name=op.f("fk_jobs_schedule_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+        sa.UniqueConstraint("schedule_id", "period", name=op.f("uq_jobs_schedule_id_period")),
+    )
+    op.create_index(
+        op.f("ix_jobs_assignee_uid_due_date_id"),
+        "jobs",
+        ["assignee_uid", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_client_id_due_date_id"), "jobs", ["client_id", "due_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_jobs_firm_id_due_date_id"), "jobs", ["firm_id", "due_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_jobs_firm_id_status_due_date_id"),
+        "jobs",
+        ["firm_id", "status", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_firm_id_tax_year_due_date_id"),
+        "jobs",
+        ["firm_id", "tax_year", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_jobs_open",
+        "jobs",
+        ["firm_id", "due_date", "id"],
+        unique=False,
+        postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.create_index(
+        op.f("ix_jobs_reviewer_uid_due_date_id"),
+        "jobs",
+        ["reviewer_uid", "due_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_title"),
+        "jobs",
+        ["title"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "job_activity",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("actor_uid", sa.Uuid(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_uid"], ["members.uid"], name=op.f("fk_job_activity_actor_uid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_job_activity_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("job_id", "sequence_number", name=op.f("pk_job_activity")),
+    )
+    op.create_table(
+        "job_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("author_uid", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_uid"], ["members.uid"], name=op.f("fk_job_notes_author_uid")
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id"], ["jobs.id"], name=op.f("fk_job_notes_job_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_notes")),
+    )
+    op.create_index(
+        op.f("ix_job_notes_job_id_created_at_id"),
+        "job_notes",
+        ["job_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "steps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("job_id", sa.Uuid(), nullable=False),
@@ -367,6 +544,8 @@ def upgrade() -> None:
         sa.Column("needs_review", sa.Boolean(), nullable=False),
         sa.Column("done_by", sa.Uuid(), nullable=True),
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("change_request_note", sa.Text(), nullable=True),
+        sa.Column("change_request_count", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint("(done_by IS NULL) = (done_at IS NULL)", name=op.f("ck_steps_done")),
         sa.ForeignKeyConstraint(["done_by"], ["members.uid"], name=op.f("fk_steps_done_by")),
         sa.ForeignKeyConstraint(
@@ -641,23 +820,51 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_index(op.f("ix_steps_job_id"), table_name="steps")
     op.drop_table("steps")
+    op.drop_index(op.f("ix_job_notes_job_id_created_at_id"), table_name="job_notes")
+    op.drop_table("job_notes")
+    op.drop_table("job_activity")
+    op.drop_index(
+        op.f("ix_jobs_title"),
+        table_name="jobs",
+        postgresql_using="gin",
+        postgresql_ops={"title": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_jobs_reviewer_uid_due_date_id"), table_name="jobs")
+    op.drop_index(
+        "ix_jobs_open",
+        table_name="jobs",
+        postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.drop_index(op.f("ix_jobs_firm_id_tax_year_due_date_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_firm_id_status_due_date_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_firm_id_due_date_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_client_id_due_date_id"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_assignee_uid_due_date_id"), table_name="jobs")
+    op.drop_table("jobs")
+    op.drop_table("two_step_credentials")
     op.drop_index(op.f("ix_schedules_firm_id"), table_name="schedules")
     op.drop_index(op.f("ix_schedules_client_id"), table_name="schedules")
     op.drop_table("schedules")
-    op.drop_index(op.f("ix_jobs_reviewer_uid"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_firm_id_due_date_id"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_client_id"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_assignee_uid"), table_name="jobs")
-    op.drop_table("jobs")
+    op.drop_table("password_resets")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_auth_sessions_member_uid"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_members_firm_id"), table_name="members")
     op.drop_index(op.f("ix_members_client_id"), table_name="members")
     op.drop_table("members")
+    op.drop_index(op.f("ix_invites_firm_id_email"), table_name="invites")
+    op.drop_index(op.f("ix_invites_client_id"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_templates_firm_id"), table_name="templates")
     op.drop_table("templates")
+    op.drop_index(op.f("ix_outbox_emails_next_attempt_at"), table_name="outbox_emails")
+    op.drop_index(op.f("ix_outbox_emails_firm_id"), table_name="outbox_emails")
+    op.drop_table("outbox_emails")
     op.drop_index(op.f("ix_clients_firm_id_archived_name_key_id"), table_name="clients")
     op.drop_table("clients")
     op.drop_table("firms")
+    op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
+    op.drop_table("attempt_counters")

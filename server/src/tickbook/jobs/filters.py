@@ -1,0 +1,62 @@
+"""The one translation of `JobFilters` to SQL, so that every count equals the list it opens."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, any_, func, literal_column, not_, or_, select
+
+from tickbook.clients.models import Client
+from tickbook.jobs.enums import CLOSED_STATUSES, RETURN_JOB_TYPES, JobStatus
+from tickbook.jobs.models import Job
+from tickbook.jobs.schemas import JobFilters
+
+# The statuses are literals because a prepared statement with parameters in their position
+# cannot use the partial index `ix_jobs_open`.
+IS_OPEN: ColumnElement[bool] = Job.status.not_in(
+    [literal_column(f"'{status}'") for status in CLOSED_STATUSES]
+)
+
+
+def build_job_conditions(
+    filters: JobFilters, firm_id: UUID, today: date
+) -> list[ColumnElement[bool]]:
+    """Return the conditions of `filters`. Visibility comes from `select_visible_jobs`."""
+    equalities = [
+        (Job.assignee_uid, filters.assignee_uid),
+        (Job.reviewer_uid, filters.reviewer_uid),
+        (Job.reviewer_uid, filters.waiting_for_reviewer_uid),
+        (Job.client_id, filters.client_id),
+        (Job.schedule_id, filters.schedule_id),
+        (Job.job_type, filters.job_type),
+        (Job.tax_year, filters.tax_year),
+    ]
+    conditions = [column == value for column, value in equalities if value is not None]
+    if filters.status:
+        conditions.append(Job.status.in_(filters.status))
+    if filters.open is not None:
+        conditions.append(IS_OPEN if filters.open else not_(IS_OPEN))
+    if filters.due_from:
+        conditions.append(Job.due_date >= filters.due_from)
+    if filters.due_to:
+        conditions.append(Job.due_date <= filters.due_to)
+    if filters.overdue is not None:
+        is_overdue = and_(IS_OPEN, Job.due_date < today)
+        conditions.append(is_overdue if filters.overdue else not_(is_overdue))
+    if filters.unextended_returns:
+        conditions += [IS_OPEN, Job.job_type.in_(RETURN_JOB_TYPES), Job.original_due_date.is_(None)]
+    if filters.waiting_for_reviewer_uid:
+        conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
+    if filters.search:
+        conditions += [_build_word_condition(word, firm_id) for word in filters.search.split()]
+    return conditions
+
+
+def _build_word_condition(word: str, firm_id: UUID) -> ColumnElement[bool]:
+    client_ids = select(Client.id).where(
+        Client.firm_id == firm_id, Client.name.icontains(word, autoescape=True)
+    )
+    # `= ANY (ARRAY(...))` lets both sides of the OR use an index; `IN (...)` does not.
+    return or_(
+        Job.client_id == any_(func.array(client_ids.correlate(None).scalar_subquery())),
+        Job.title.icontains(word, autoescape=True),
+    )

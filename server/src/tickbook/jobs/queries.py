@@ -1,0 +1,173 @@
+"""Reading and locking jobs, always within what the caller may see."""
+
+from collections.abc import Sequence
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, select, tuple_
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import selectinload
+
+from tickbook.auth.context import Context
+from tickbook.auth.sessions import Caller
+from tickbook.clients.models import Client
+from tickbook.core.errors import InvalidInputError, NotFoundError
+from tickbook.core.pagination import decode_cursor, split_page
+from tickbook.jobs.filters import IS_OPEN, build_job_conditions
+from tickbook.jobs.models import Job, Step
+from tickbook.jobs.schemas import ClientJobPage, ClientJobRead, JobListQuery, JobPage, JobRead
+from tickbook.members.models import Role
+from tickbook.threads.models import Thread
+from tickbook.time_entries.models import TimeEntry
+
+_SORT_KEY = TypeAdapter(tuple[date, UUID])
+
+# Filtering on these would reveal what `ClientJobRead` leaves out.
+_STAFF_FILTER_NAMES = (
+    "assignee_uid",
+    "reviewer_uid",
+    "waiting_for_reviewer_uid",
+    "schedule_id",
+    "unextended_returns",
+)
+
+
+def _build_subquery(name: str, value: Any, condition: ColumnElement[bool]) -> ColumnElement[Any]:  # noqa: ANN401 - any column expression
+    return select(value).where(condition).correlate(Job).scalar_subquery().label(name)
+
+
+# Subqueries in the select list run only for the rows that remain after the LIMIT.
+_SELECT_JOB_READS = select(
+    Job.__table__,
+    and_(IS_OPEN, Job.due_date < bindparam("today")).label("overdue"),
+    _build_subquery("client_name", Client.name, Client.id == Job.client_id),
+    _build_subquery("thread_id", Thread.id, Thread.job_id == Job.id),
+    _build_subquery("client_thread_id", Thread.id, Thread.client_id == Job.client_id),
+    _build_subquery(
+        "logged_minutes", func.coalesce(func.sum(TimeEntry.minutes), 0), TimeEntry.job_id == Job.id
+    ),
+    _build_subquery(
+        "steps",
+        func.json_agg(aggregate_order_by(Step.__table__.table_valued(), Step.order)),
+        Step.job_id == Job.id,
+    ),
+)
+_SELECT_CLIENT_JOB_READS = select(Job.id, Job.title, Job.status, Job.due_date)
+
+
+def build_visibility_condition(caller: Caller) -> ColumnElement[bool]:
+    if caller.role is Role.CLIENT:
+        return and_(Job.firm_id == caller.firm_id, Job.client_id == caller.client_id)
+    return Job.firm_id == caller.firm_id
+
+
+def select_visible_jobs(caller: Caller) -> Select[Job]:
+    return select(Job).where(build_visibility_condition(caller))
+
+
+async def check_job_visible(context: Context, job_id: UUID) -> None:
+    statement = select_visible_jobs(context.caller).with_only_columns(Job.id)
+    if await context.session.scalar(statement.where(Job.id == job_id)) is None:
+        raise NotFoundError("Job", job_id)
+
+
+async def lock_jobs(context: Context, *conditions: ColumnElement[bool]) -> Sequence[Job]:
+    """Lock the matching jobs until the transaction ends, and load them with their steps.
+
+    The steps are read by a second statement, whose snapshot is taken after the lock is granted.
+    """
+    statement = (
+        select_visible_jobs(context.caller)
+        .where(*conditions)
+        .order_by(Job.id)
+        .with_for_update(key_share=True)
+        .options(selectinload(Job.steps))
+        .execution_options(populate_existing=True)
+    )
+    return (await context.session.scalars(statement)).all()
+
+
+async def lock_job(context: Context, job_id: UUID) -> Job:
+    jobs = await lock_jobs(context, Job.id == job_id)
+    if not jobs:
+        raise NotFoundError("Job", job_id)
+    return jobs[0]
+
+
+async def read_jobs(
+    context: Context, *conditions: ColumnElement[bool], limit: int | None = None
+) -> list[JobRead]:
+    """Read the matching jobs for a staff member, by due date, in one statement."""
+    rows = await _fetch_rows(context, _SELECT_JOB_READS, conditions, limit)
+    return [JobRead.model_validate(row._asdict()) for row in rows]
+
+
+async def read_client_jobs(
+    context: Context, *conditions: ColumnElement[bool], limit: int | None = None
+) -> list[ClientJobRead]:
+    rows = await _fetch_rows(context, _SELECT_CLIENT_JOB_READS, conditions, limit)
+    return [ClientJobRead.model_validate(row._asdict()) for row in rows]
+
+
+async def read_job(context: Context, job_id: UUID) -> JobRead:
+    jobs = await read_jobs(context, Job.id == job_id)
+    if not jobs:
+        raise NotFoundError("Job", job_id)
+    return jobs[0]
+
+
+async def read_client_job(context: Context, job_id: UUID) -> ClientJobRead:
+    jobs = await read_client_jobs(context, Job.id == job_id)
+    if not jobs:
+        raise NotFoundError("Job", job_id)
+    return jobs[0]
+
+
+async def count_jobs(context: Context, *conditions: ColumnElement[bool]) -> int:
+    statement = select(func.count()).where(build_visibility_condition(context.caller), *conditions)
+    return (await context.session.execute(statement)).scalar_one()
+
+
+async def list_jobs(context: Context, query: JobListQuery) -> JobPage | ClientJobPage:
+    conditions = build_job_conditions(query, context.caller.firm_id, context.today)
+    page_conditions = list(conditions)
+    if query.cursor:
+        page_conditions.append(
+            tuple_(Job.due_date, Job.id) > decode_cursor(query.cursor, _SORT_KEY)
+        )
+    total_count = await count_jobs(context, *conditions)
+    if context.caller.role is Role.CLIENT:
+        _check_client_filters(query)
+        client_jobs = await read_client_jobs(context, *page_conditions, limit=query.limit + 1)
+        client_items, cursor = split_page(client_jobs, query.limit, _get_sort_key)
+        return ClientJobPage(items=list(client_items), next_cursor=cursor, total_count=total_count)
+    jobs = await read_jobs(context, *page_conditions, limit=query.limit + 1)
+    items, cursor = split_page(jobs, query.limit, _get_sort_key)
+    return JobPage(items=list(items), next_cursor=cursor, total_count=total_count)
+
+
+def _get_sort_key(job: JobRead | ClientJobRead) -> tuple[date, UUID]:
+    return job.due_date, job.id
+
+
+def _check_client_filters(query: JobListQuery) -> None:
+    for name in _STAFF_FILTER_NAMES:
+        if getattr(query, name):
+            alias = JobListQuery.model_fields[name].alias
+            raise InvalidInputError("staff_filter", f"{alias} is a filter for staff", field=alias)
+
+
+async def _fetch_rows(
+    context: Context,
+    statement: Select[*tuple[Any, ...]],
+    conditions: Sequence[ColumnElement[bool]],
+    limit: int | None,
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    statement = (
+        statement.where(build_visibility_condition(context.caller), *conditions)
+        .order_by(Job.due_date, Job.id)
+        .limit(limit)
+    )
+    return (await context.session.execute(statement, {"today": context.today})).all()
