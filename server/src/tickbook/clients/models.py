@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, column
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tickbook.clients.name_keys import build_name_key
 from tickbook.core.database import Base, PrimaryKey
 
 
@@ -18,11 +19,14 @@ class Client(Base):
     __table_args__ = (
         CheckConstraint("tax_id_last4 ~ '^[0-9]{4}$'", name="tax_id_last4"),
         CheckConstraint("fiscal_year_end_month BETWEEN 1 AND 12", name="fiscal_year_end_month"),
+        Index(None, "firm_id", "archived", "name_key", "id"),
     )
 
     id: Mapped[PrimaryKey]
-    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"), index=True)
+    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
     name: Mapped[str]
+    name_key: Mapped[str] = mapped_column(Computed(build_name_key(column("name"))))
+    """`name` as it is sorted and searched."""
     kind: Mapped[ClientKind]
     tax_id_last4: Mapped[str | None]
     email: Mapped[str | None]

@@ -546,7 +546,12 @@ def upgrade() -> None:
         sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("change_request_note", sa.Text(), nullable=True),
         sa.Column("change_request_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("change_requested_by", sa.Uuid(), nullable=True),
+        sa.Column("change_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("(done_by IS NULL) = (done_at IS NULL)", name=op.f("ck_steps_done")),
+        sa.ForeignKeyConstraint(
+            ["change_requested_by"], ["members.uid"], name=op.f("fk_steps_change_requested_by")
+        ),
         sa.ForeignKeyConstraint(["done_by"], ["members.uid"], name=op.f("fk_steps_done_by")),
         sa.ForeignKeyConstraint(
             ["job_id"], ["jobs.id"], name=op.f("fk_steps_job_id"), ondelete="CASCADE"

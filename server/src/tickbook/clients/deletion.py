@@ -1,0 +1,51 @@
+"""Deletion of a client that has no jobs."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, literal, select
+
+from tickbook.auth.context import Context
+from tickbook.clients.models import Client
+from tickbook.clients.schemas import ClientDeletionImpact
+from tickbook.clients.service import get_client
+from tickbook.core.errors import ConflictError
+from tickbook.events.publisher import EventType, publish_event
+from tickbook.jobs.models import Job
+from tickbook.members.models import Member
+from tickbook.requests.models import ClientRequest
+from tickbook.threads.models import Thread
+
+
+async def read_deletion_impact(context: Context, client_id: UUID) -> ClientDeletionImpact:
+    await get_client(context, client_id)
+    count = select(func.count())
+    result = await context.session.execute(
+        select(
+            literal(0).label("message_count"),
+            count.where(ClientRequest.client_id == client_id).label("request_count"),
+            literal(0).label("schedule_count"),
+            count.where(Member.client_id == client_id, Member.email.is_not(None)).label(
+                "portal_login_count"
+            ),
+        )
+    )
+    return ClientDeletionImpact.model_validate(result.one())
+
+
+async def delete_client(context: Context, client_id: UUID) -> None:
+    session = context.session
+    # The row lock makes a concurrent job insert wait on its foreign key.
+    await get_client(context, client_id, for_update=True)
+    if await session.scalar(select(exists().where(Job.client_id == client_id))):
+        raise ConflictError(
+            "client_has_jobs", f"Client {client_id} has jobs and can only be archived"
+        )
+    # Messages reference their authors, so the thread is deleted before the portal members.
+    await session.execute(delete(Thread).where(Thread.client_id == client_id))
+    portal_uids = await session.scalars(
+        delete(Member).where(Member.client_id == client_id).returning(Member.uid)
+    )
+    await publish_event(
+        session, EventType.MEMBER_ACCESS_CHANGED, context.caller.firm_id, portal_uids.all()
+    )
+    await session.execute(delete(Client).where(Client.id == client_id))

@@ -1,0 +1,133 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Select, case, exists, func, insert, select, tuple_, update
+
+from tickbook.auth.context import Context
+from tickbook.auth.sessions import Caller
+from tickbook.clients.filters import build_client_conditions
+from tickbook.clients.models import Client
+from tickbook.clients.schemas import (
+    ClientCreate,
+    ClientPage,
+    ClientQuery,
+    ClientRead,
+    ClientUpdate,
+    PortalState,
+)
+from tickbook.core.errors import NotFoundError
+from tickbook.core.pagination import decode_cursor, split_page
+from tickbook.core.schemas import SearchText
+from tickbook.jobs.enums import CLOSED_STATUSES
+from tickbook.jobs.models import Job
+from tickbook.members.models import Member, Role
+from tickbook.threads.models import Thread, ThreadKind
+
+_SORT_KEY_ADAPTER = TypeAdapter(tuple[SearchText, UUID])
+
+
+def select_visible_clients(caller: Caller) -> Select[Client]:
+    statement = select(Client).where(Client.firm_id == caller.firm_id)
+    if caller.role is Role.CLIENT:
+        return statement.where(Client.id == caller.client_id)
+    return statement
+
+
+async def get_client(context: Context, client_id: UUID, *, for_update: bool = False) -> Client:
+    statement = select_visible_clients(context.caller).where(Client.id == client_id)
+    client = await context.session.scalar(statement.with_for_update() if for_update else statement)
+    if client is None:
+        raise NotFoundError("Client", client_id)
+    return client
+
+
+def _build_portal_state(now: datetime) -> ColumnElement[str]:
+    # A member without an email has deleted their account.
+    has_login = exists().where(Member.client_id == Client.id, Member.email.is_not(None))
+    return case(
+        (has_login.where(Member.active), PortalState.ACTIVE.value),
+        (has_login, PortalState.DISABLED.value),
+        else_=PortalState.NONE.value,
+    )
+
+
+def _select_client_rows(context: Context) -> Select[*tuple[object, ...]]:
+    thread_id = select(Thread.id).where(Thread.client_id == Client.id)
+    job_count = select(func.count()).where(Job.client_id == Client.id)
+    open_job_count = job_count.where(Job.status.not_in(CLOSED_STATUSES))
+    return select_visible_clients(context.caller).with_only_columns(
+        *Client.__table__.columns,
+        thread_id.label("thread_id"),
+        job_count.label("job_count"),
+        open_job_count.label("open_job_count"),
+        _build_portal_state(context.now).label("portal_state"),
+    )
+
+
+async def read_client(context: Context, client_id: UUID) -> ClientRead:
+    result = await context.session.execute(
+        _select_client_rows(context).where(Client.id == client_id)
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError("Client", client_id)
+    return ClientRead.model_validate(row)
+
+
+async def list_clients(context: Context, query: ClientQuery) -> ClientPage:
+    conditions = build_client_conditions(query)
+    statement = _select_client_rows(context).where(*conditions)
+    if query.cursor is not None:
+        sort_key = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
+        statement = statement.where(tuple_(Client.name_key, Client.id) > sort_key)
+    result = await context.session.execute(
+        statement.order_by(Client.name_key, Client.id).limit(query.limit + 1)
+    )
+    rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.name_key, row.id))
+
+    total_count = len(rows)
+    if query.cursor is not None or next_cursor is not None:
+        matches = select_visible_clients(context.caller).where(*conditions)
+        count_result = await context.session.execute(matches.with_only_columns(func.count()))
+        total_count = count_result.scalar_one()
+    items = [ClientRead.model_validate(row) for row in rows]
+    return ClientPage(items=items, next_cursor=next_cursor, total_count=total_count)
+
+
+async def insert_clients(context: Context, clients: Sequence[ClientCreate]) -> None:
+    """Insert `clients`, which must not be empty, each with its thread."""
+    firm_id = context.caller.firm_id
+    client_rows = [
+        {**client.model_dump(exclude={"thread_id"}), "firm_id": firm_id, "created_at": context.now}
+        for client in clients
+    ]
+    thread_rows = [
+        {
+            "id": client.thread_id,
+            "firm_id": firm_id,
+            "kind": ThreadKind.CLIENT,
+            "client_id": client.id,
+        }
+        for client in clients
+    ]
+    connection = await context.session.connection()
+    await connection.execute(insert(Client), client_rows)
+    await connection.execute(insert(Thread), thread_rows)
+
+
+async def create_client(context: Context, body: ClientCreate) -> ClientRead:
+    await insert_clients(context, [body])
+    return await read_client(context, body.id)
+
+
+async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -> ClientRead:
+    await get_client(context, client_id)
+    if changes := body.get_changes():
+        await context.session.execute(
+            update(Client)
+            .where(Client.id == client_id)
+            .values(**changes, version=Client.version + 1)
+        )
+    return await read_client(context, client_id)
