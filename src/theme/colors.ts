@@ -24,6 +24,13 @@ export const lightColors = {
   infoBackground: '#E5F0F9',
   waiting: '#6D3FA8',
   waitingBackground: '#F1EAFB',
+  tabBarSelected: '#5E5552',
+  badge: '#D01345',
+  onBadge: '#FFFFFF',
+  switchTrack: '#D3CEC9',
+  switchThumb: '#FFFFFF',
+  scrim: 'rgba(28, 25, 23, 0.45)',
+  floatingShadow: '0 6px 18px rgba(61, 42, 31, 0.2)',
 };
 
 export type Colors = typeof lightColors;
@@ -54,4 +61,14 @@ export const darkColors: Colors = {
   infoBackground: '#1D3040',
   waiting: '#CBB0F5',
   waitingBackground: '#332747',
+  tabBarSelected: '#57504C',
+  switchTrack: '#57504C',
+  badge: '#D01345',
+  onBadge: '#FFFFFF',
+  switchThumb: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.62)',
+  floatingShadow: '0 6px 18px rgba(0, 0, 0, 0.5)',
 };
+
+/** The mark keeps these colors in both appearances. */
+export const logoColors = { gradientStart: '#F79A36', gradientEnd: '#DB6300', mark: '#FFFFFF' };

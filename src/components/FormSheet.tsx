@@ -1,0 +1,54 @@
+import { Formik, type FormikConfig, type FormikProps, type FormikValues } from 'formik';
+import type { ReactElement, ReactNode } from 'react';
+
+import { FormError } from './form/FormError';
+import { SubmitButton } from './form/SubmitButton';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps<Values> extends Pick<
+  FormikConfig<Values>,
+  'initialValues' | 'validationSchema' | 'validate' | 'onSubmit'
+> {
+  visible: boolean;
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  disabledReason?: string;
+  children: ReactNode | ((formik: FormikProps<Values>) => ReactNode);
+}
+
+/** A form in a sheet. It starts from `initialValues` each time it opens. */
+export function FormSheet<Values extends FormikValues>({
+  visible,
+  onClose,
+  title,
+  subtitle,
+  submitLabel,
+  disabledReason,
+  children,
+  ...formikConfig
+}: FormSheetProps<Values>): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Formik {...formikConfig}>
+      {(formik) => (
+        <Sheet
+          visible
+          onClose={onClose}
+          title={title}
+          subtitle={subtitle}
+          hasUnsavedChanges={formik.dirty}
+          footer={
+            <>
+              <FormError />
+              <SubmitButton label={submitLabel} disabledReason={disabledReason} />
+            </>
+          }
+        >
+          {typeof children === 'function' ? children(formik) : children}
+        </Sheet>
+      )}
+    </Formik>
+  );
+}

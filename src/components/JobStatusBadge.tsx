@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from './Badge';
+import { JOB_STATUS_APPEARANCE } from './jobAppearance';
+
+interface JobStatusBadgeProps {
+  status: keyof typeof JOB_STATUS_APPEARANCE;
+  onPress?(): void;
+}
+
+export function JobStatusBadge({ status, onPress }: JobStatusBadgeProps): ReactElement {
+  const { label, tone } = JOB_STATUS_APPEARANCE[status];
+  return (
+    <Badge
+      label={label}
+      tone={tone}
+      struckThrough={status === 'cancelled'}
+      onPress={onPress}
+      accessibilityLabel={`Status: ${label}`}
+    />
+  );
+}

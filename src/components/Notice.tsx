@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../theme/metrics';
+import { type Tone, useTheme } from '../theme/theme';
+import { Danger, type Icon, InfoCircle, TickCircle } from './icons';
+import { ScalePressable } from './ScalePressable';
+import { Text } from './Text';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  title?: string;
+  action?: { label: string; onPress(): void };
+}
+
+const TONE_ICONS: Partial<Record<Tone, Icon>> = { danger: Danger, success: TickCircle };
+
+export function Notice({ message, tone = 'info', title, action }: NoticeProps): ReactElement {
+  const { background, text: color } = useTheme().tones[tone];
+  const NoticeIcon = TONE_ICONS[tone] ?? InfoCircle;
+  return (
+    <View style={[styles.notice, { backgroundColor: background }]}>
+      <NoticeIcon size={18} color={color} />
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.texts}
+      >
+        {title ? (
+          <Text variant="label" style={{ color }}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="secondary" style={{ color }}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <ScalePressable label={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="label" style={{ color }}>
+            {action.label}
+          </Text>
+        </ScalePressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface QueryContentProps<Data> {
+  data: Data | undefined;
+  error?: unknown;
+  onRetry(): unknown;
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** Renders the last data if there is any, else the error, else a skeleton. */
+export function QueryContent<Data>({
+  data,
+  error,
+  onRetry,
+  skeleton = <Skeleton />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  if (data !== undefined) return children(data);
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : skeleton;
+}

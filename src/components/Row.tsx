@@ -1,0 +1,109 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DISABLED_OPACITY, sizes, spacing } from '../theme/metrics';
+import { type Tone, useTheme } from '../theme/theme';
+import { ArrowRight2, type Icon } from './icons';
+import { IconTile } from './IconTile';
+import { ScalePressable } from './ScalePressable';
+import { Text } from './Text';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  /** Draws `icon` in a tile of this tone. */
+  tone?: Tone;
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  destructive?: boolean;
+  /** Disables the row and replaces `subtitle`. */
+  disabledReason?: string;
+  /** Defaults to the row's texts. */
+  label?: string;
+  role?: 'button' | 'radio' | 'checkbox';
+  checked?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon: RowIcon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  destructive = false,
+  disabledReason,
+  label,
+  role,
+  checked,
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const isDisabled = Boolean(disabledReason);
+  const description = disabledReason || subtitle;
+  const hasChevron = onPress !== undefined && trailing === undefined && !destructive && !isDisabled;
+
+  const content = (
+    <>
+      {leading}
+      {RowIcon && (
+        <View style={isDisabled && styles.disabled}>
+          {tone ? (
+            <IconTile icon={RowIcon} tone={tone} />
+          ) : (
+            <RowIcon size={22} color={destructive ? colors.danger : colors.accentText} />
+          )}
+        </View>
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant={subtitle ? 'rowTitle' : 'bodyMedium'}
+          color={destructive ? 'danger' : 'text'}
+          style={isDisabled && styles.disabled}
+        >
+          {title}
+        </Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <ArrowRight2 size={16} color={colors.textSecondary} />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <ScalePressable
+      label={label ?? [title, description, value].filter(Boolean).join(', ')}
+      role={role}
+      aria-checked={checked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%' },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,23 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card with a divider between its children. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider />}
+            {child}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 0 } });

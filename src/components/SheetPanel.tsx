@@ -1,0 +1,145 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles } from '../theme/makeStyles';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { Close } from './icons';
+import { Portal } from './Portal';
+import { RoundButton } from './RoundButton';
+import { Text } from './Text';
+import { useAndroidBackButton } from './useAndroidBackButton';
+
+export interface SheetPanelProps {
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  footer?: ReactNode;
+  /** With false, the panel has its full height and the content brings its own scroll view. */
+  scrollable?: boolean;
+  children?: ReactNode;
+}
+
+const ENTER_DURATION_MS = 240;
+const EXIT_DURATION_MS = 180;
+
+function SheetLayout({
+  onClose,
+  title,
+  subtitle,
+  footer,
+  scrollable = true,
+  children,
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(onClose);
+
+  return (
+    <>
+      <Animated.View
+        entering={FadeIn.duration(ENTER_DURATION_MS)}
+        exiting={FadeOut.duration(EXIT_DURATION_MS)}
+        style={styles.scrim}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          entering={SlideInDown.duration(ENTER_DURATION_MS)}
+          exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
+          style={[
+            styles.panel,
+            !scrollable && styles.fill,
+            { paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.fill}>
+              <Text variant="title" role="heading" numberOfLines={3}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="secondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            <RoundButton icon={Close} label="Close" variant="filled" onPress={onClose} />
+          </View>
+          {scrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+/** A bottom sheet that is open for as long as it is mounted and its screen has the focus. */
+export function SheetPanel(props: SheetPanelProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  // Runs before the content mounts, so an input with autoFocus still opens the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  if (!isScreenFocused) return null;
+  return (
+    <Portal>
+      <SheetLayout {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  scroller: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+}));

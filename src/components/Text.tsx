@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import type { Colors } from '../theme/colors';
+import { useTheme } from '../theme/theme';
+import { type TextVariant, typography } from '../theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof Colors;
+  align?: 'left' | 'center' | 'right';
+  /** Uses digits of equal width, for numbers that align or change. */
+  tabular?: boolean;
+}
+
+const DEFAULT_COLORS: Partial<Record<TextVariant, keyof Colors>> = {
+  display: 'heading',
+  number: 'heading',
+  tabTitle: 'heading',
+  title: 'heading',
+  secondary: 'textSecondary',
+  section: 'textSecondary',
+  caption: 'textSecondary',
+  fieldLabel: 'textSecondary',
+};
+
+const LARGE_VARIANTS: TextVariant[] = ['display', 'number', 'tabTitle', 'title'];
+
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.5 : 2}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'text'], textAlign: align },
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

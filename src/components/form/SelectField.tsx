@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { makeStyles } from '../../theme/makeStyles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { typography } from '../../theme/typography';
+import { ArrowDown2, Check } from '../icons';
+import { useInputStyles } from '../inputStyles';
+import { Text } from '../Text';
+import { Field, type FormFieldProps } from './Field';
+import { useFormField } from './useFormField';
+
+interface SelectFieldProps<Value> extends FormFieldProps {
+  options: readonly { value: Value; label: string }[];
+  placeholder?: string;
+  disabled?: boolean;
+  searchable?: boolean;
+  onChange?(value: Value): void;
+}
+
+export function SelectField<Value extends string | number | null>({
+  name,
+  options,
+  placeholder = 'Choose',
+  disabled = false,
+  searchable = false,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const { value, error, setValue } = useFormField<Value>(name);
+  // Dropdown mutates its items and treats a null value as no selection, so it gets keyed copies.
+  const items = options.map((option) => ({
+    key: String(option.value),
+    label: option.label,
+    value: option.value,
+  }));
+
+  return (
+    <Field {...fieldProps} error={error}>
+      <Dropdown
+        accessibilityLabel={fieldProps.label}
+        data={items}
+        labelField="label"
+        valueField="key"
+        value={String(value)}
+        placeholder={placeholder}
+        disable={disabled}
+        search={searchable}
+        searchPlaceholder="Search"
+        searchPlaceholderTextColor={colors.textSecondary}
+        mode={searchable ? 'modal' : 'auto'}
+        inverted={false}
+        autoScroll={false}
+        maxHeight={320}
+        activeColor={colors.accentBackground}
+        iconColor={colors.textSecondary}
+        backgroundColor={searchable ? colors.scrim : undefined}
+        onFocus={Keyboard.dismiss}
+        onChange={(item: (typeof items)[number]) => {
+          setValue(item.value);
+          onChange?.(item.value);
+        }}
+        renderRightIcon={() => <ArrowDown2 size={16} color={colors.textSecondary} />}
+        renderItem={(item: (typeof items)[number], isSelected) => (
+          <View style={styles.option}>
+            <Text style={styles.optionLabel}>{item.label}</Text>
+            {isSelected && <Check size={16} color={colors.accentText} />}
+          </View>
+        )}
+        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
+        style={[
+          inputStyles.frame,
+          styles.frame,
+          Boolean(error) && inputStyles.invalid,
+          disabled && inputStyles.disabled,
+        ]}
+        selectedTextStyle={styles.selectedText}
+        placeholderStyle={[styles.selectedText, styles.placeholder]}
+        containerStyle={styles.menu}
+        inputSearchStyle={styles.search}
+      />
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flexDirection: 'column', alignItems: 'stretch' },
+  // The padding stretches Dropdown's touchable over the whole frame.
+  selectedText: { ...typography.input, paddingVertical: spacing.card, color: colors.text },
+  placeholder: { color: colors.textSecondary },
+  menu: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: colors.floatingShadow,
+  },
+  search: {
+    ...typography.input,
+    borderColor: colors.border,
+    borderRadius: radii.tile,
+    color: colors.text,
+  },
+  option: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.md,
+  },
+  optionLabel: { flex: 1 },
+}));

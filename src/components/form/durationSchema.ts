@@ -1,0 +1,7 @@
+import { number } from 'yup';
+
+/** Validates the value of a `DurationField`. */
+export const durationSchema = number()
+  .nullable()
+  .typeError('Enter a time such as 2h 30m.')
+  .min(1, 'Enter at least 1 minute.');

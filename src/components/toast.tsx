@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { makeStyles } from '../theme/makeStyles';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { darkTheme } from '../theme/theme';
+import { Danger, TickCircle } from './icons';
+import { ScalePressable } from './ScalePressable';
+import { Text } from './Text';
+
+interface ToastOptions {
+  onUndo?(): void;
+}
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+/** Clears the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 96;
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const visibilityTime = options.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({ type: 'success', text1: message, visibilityTime, props: options });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS, props: {} });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({
+  type,
+  text1,
+  props,
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastOptions>): ReactElement {
+  const styles = useStyles();
+  // The card is dark in both appearances.
+  const { colors } = darkTheme;
+  return (
+    <View aria-hidden={!isVisible} style={styles.card}>
+      {type === 'error' ? (
+        <Danger size={20} color={colors.danger} variant="Bold" />
+      ) : (
+        <TickCircle size={20} color={colors.success} variant="Bold" />
+      )}
+      <Text variant="label" color="onTabBar" style={styles.message}>
+        {text1}
+      </Text>
+      {props.onUndo && (
+        <ScalePressable
+          label="Undo"
+          disabled={!isVisible}
+          onPress={() => {
+            hide();
+            props.onUndo?.();
+          }}
+          style={styles.undo}
+        >
+          <Text variant="label" style={{ color: colors.accentText }}>
+            Undo
+          </Text>
+        </ScalePressable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => (params.text1 ? <ToastCard {...params} /> : null),
+  error: (params) => <ToastCard {...params} />,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    width: '90%',
+    maxWidth: sizes.maxContentWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.tabBar,
+    boxShadow: colors.floatingShadow,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  undo: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+}));

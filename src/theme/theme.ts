@@ -1,0 +1,56 @@
+import { useColorScheme } from 'react-native';
+
+import { type Colors, darkColors, lightColors } from './colors';
+
+export type Tone = 'neutral' | 'accent' | 'info' | 'waiting' | 'success' | 'danger';
+
+interface ToneColors {
+  text: string;
+  background: string;
+  /** For bars, rings and other shapes that need a contrast of only 3:1. */
+  graphic: string;
+}
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  tones: Record<Tone, ToneColors>;
+}
+
+function createTheme(colors: Colors, isDark: boolean): Theme {
+  return {
+    isDark,
+    colors,
+    tones: {
+      neutral: {
+        text: colors.textSecondary,
+        background: colors.input,
+        graphic: colors.controlBorder,
+      },
+      accent: {
+        text: colors.accentText,
+        background: colors.accentBackground,
+        graphic: colors.accent,
+      },
+      info: { text: colors.info, background: colors.infoBackground, graphic: colors.info },
+      waiting: {
+        text: colors.waiting,
+        background: colors.waitingBackground,
+        graphic: colors.waiting,
+      },
+      success: {
+        text: colors.success,
+        background: colors.successBackground,
+        graphic: colors.success,
+      },
+      danger: { text: colors.danger, background: colors.dangerBackground, graphic: colors.danger },
+    },
+  };
+}
+
+export const lightTheme = createTheme(lightColors, false);
+export const darkTheme = createTheme(darkColors, true);
+
+export function useTheme(): Theme {
+  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
