@@ -5,12 +5,13 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.models import AuthSession
-from tickbook.core.errors import UnauthorizedError
+from tickbook.core.errors import ForbiddenError, UnauthorizedError
 from tickbook.core.settings import ApiSettings
+from tickbook.events.publisher import EventType, publish_event
 from tickbook.firms.models import Firm
 from tickbook.members.models import Member, Role
 
@@ -31,6 +32,10 @@ class Caller:
     session_id: UUID
 
 
+IS_TWO_STEP_SETUP_REQUIRED = (
+    Firm.require_two_step & ~Member.two_step_enabled & (Member.role != Role.CLIENT)
+)
+
 _SELECT_CALLER = (
     select(
         Member.uid,
@@ -40,6 +45,7 @@ _SELECT_CALLER = (
         Member.display_name,
         Firm.time_zone,
         AuthSession.id,
+        IS_TWO_STEP_SETUP_REQUIRED.label("is_two_step_setup_required"),
     )
     .join_from(AuthSession, Member)
     .join(Firm)
@@ -67,7 +73,12 @@ async def create_session_token(
 
 
 async def authenticate_token(
-    session: AsyncSession, signing_key: jwt.Key, token: str, now: datetime
+    session: AsyncSession,
+    signing_key: jwt.Key,
+    token: str,
+    now: datetime,
+    *,
+    enforce_two_step: bool = True,
 ) -> Caller:
     try:
         session_id = UUID(jwt.decode(token, signing_key, algorithms=[_ALGORITHM])["sid"])
@@ -77,4 +88,25 @@ async def authenticate_token(
     row = result.first()
     if row is None:
         raise UnauthorizedError("invalid_session", "The session is revoked or expired")
-    return Caller(*row)
+    if row.is_two_step_setup_required and enforce_two_step:
+        raise ForbiddenError(
+            "two_step_setup_required", "The firm has requireTwoStep set; enable two-step sign-in"
+        )
+    return Caller(*row[:-1])
+
+
+async def revoke_sessions(
+    session: AsyncSession, member: Member, *, kept_session_id: UUID | None = None
+) -> None:
+    """Delete the sessions of `member` other than `kept_session_id`, and close their sockets."""
+    await session.execute(
+        delete(AuthSession).where(
+            AuthSession.member_uid == member.uid, AuthSession.id.is_distinct_from(kept_session_id)
+        )
+    )
+    await publish_event(session, EventType.MEMBER_ACCESS_CHANGED, member.firm_id, [member.uid])
+
+
+async def revoke_current_session(session: AsyncSession, caller: Caller) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == caller.session_id))
+    await publish_event(session, EventType.MEMBER_ACCESS_CHANGED, caller.firm_id, [caller.uid])

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickbook.core.database import Base, PrimaryKey
@@ -18,10 +18,11 @@ class Member(Base):
     __tablename__ = "members"
     __table_args__ = (
         CheckConstraint("(role = 'client') = (client_id IS NOT NULL)", name="client_role"),
+        Index(None, "firm_id", "role"),
     )
 
     uid: Mapped[PrimaryKey]
-    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"), index=True)
+    firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
     role: Mapped[Role]
     display_name: Mapped[str]
     # Email and password hash are null once the member has deleted their account.
@@ -35,4 +36,9 @@ class Member(Base):
     notify_request_due: Mapped[bool] = mapped_column(default=True)
     notify_unread_message: Mapped[bool] = mapped_column(default=True)
     notify_review_ready: Mapped[bool] = mapped_column(default=True)
+    two_step_enabled: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime]
+
+    @property
+    def deleted(self) -> bool:
+        return self.email is None

@@ -198,7 +198,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
     )
     op.create_index(op.f("ix_members_client_id"), "members", ["client_id"], unique=False)
-    op.create_index(op.f("ix_members_firm_id"), "members", ["firm_id"], unique=False)
+    op.create_index(op.f("ix_members_firm_id_role"), "members", ["firm_id", "role"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -611,7 +611,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["uid"], ["members.uid"], name=op.f("fk_time_entries_uid")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
     )
-    op.create_index(op.f("ix_time_entries_job_id"), "time_entries", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_time_entries_job_id"),
+        "time_entries",
+        ["job_id"],
+        unique=False,
+        postgresql_include=["minutes"],
+    )
     op.create_index(
         op.f("ix_time_entries_uid_date"),
         "time_entries",
@@ -819,7 +825,9 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_time_entries_uid_date"), table_name="time_entries", postgresql_include=["minutes"]
     )
-    op.drop_index(op.f("ix_time_entries_job_id"), table_name="time_entries")
+    op.drop_index(
+        op.f("ix_time_entries_job_id"), table_name="time_entries", postgresql_include=["minutes"]
+    )
     op.drop_table("time_entries")
     op.drop_index(op.f("ix_threads_firm_id_kind_last_message_at_id"), table_name="threads")
     op.drop_table("threads")
@@ -857,7 +865,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_member_uid"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_members_firm_id"), table_name="members")
+    op.drop_index(op.f("ix_members_firm_id_role"), table_name="members")
     op.drop_index(op.f("ix_members_client_id"), table_name="members")
     op.drop_table("members")
     op.drop_index(op.f("ix_invites_firm_id_email"), table_name="invites")

@@ -1,0 +1,19 @@
+from tickbook.auth.codes import EnteredCode
+from tickbook.core.schemas import RequestSchema, ResponseSchema
+
+
+class TwoStepSetup(ResponseSchema):
+    secret: str
+    otpauth_url: str
+
+
+class TwoStepActivation(RequestSchema):
+    code: EnteredCode
+
+
+class RecoveryCodes(ResponseSchema):
+    recovery_codes: list[str]
+
+
+class TwoStepStatus(ResponseSchema):
+    recovery_code_count: int
