@@ -12,6 +12,8 @@ from tickbook.app import create_app
 from tickbook.cli import migrate_database
 from tickbook.core.settings import ApiSettings
 
+pytest_plugins = ["tests.accounts", "tests.mail_sink"]
+
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432/tickbook"))
 
 

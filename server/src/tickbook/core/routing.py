@@ -14,6 +14,8 @@ from tickbook.core.idempotency import IdempotentWrite, find_stored_response, sto
 
 RouteHandler = Callable[[Request], Coroutine[Any, Any, Response]]
 
+DEFAULT_MAX_BODY_SIZE = 1024 * 1024
+
 
 class TransactionalRoute(APIRoute):
     """Owns the request's transaction, and answers a repeated write with its first response.
@@ -58,8 +60,9 @@ async def _run_and_commit(
     return response
 
 
-def create_router(tag: str) -> APIRouter:
+def create_router(tag: str, max_body_size: int = DEFAULT_MAX_BODY_SIZE) -> APIRouter:
     return APIRouter(
+        max_body_size=max_body_size,
         tags=[tag],
         route_class=TransactionalRoute,
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},

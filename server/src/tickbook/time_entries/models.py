@@ -11,11 +11,12 @@ class TimeEntry(Base):
     __tablename__ = "time_entries"
     __table_args__ = (
         CheckConstraint("minutes BETWEEN 1 AND 1440", name="minutes"),
+        Index(None, "job_id", postgresql_include=["minutes"]),
         Index(None, "uid", "date", postgresql_include=["minutes"]),
     )
 
     id: Mapped[PrimaryKey]
-    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id", ondelete="CASCADE"), index=True)
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id", ondelete="CASCADE"))
     uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"))
     date: Mapped[datetime.date]
     minutes: Mapped[int]
