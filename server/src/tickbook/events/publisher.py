@@ -16,9 +16,12 @@ _MAX_IDS_PER_NOTIFICATION = 150
 
 class EventType(StrEnum):
     JOB_UPDATED = "job.updated"
+    JOB_DELETED = "job.deleted"
+    """`owner_id` is the job's client, if it had one."""
     MESSAGE_NEW = "message.new"
     REQUEST_UPDATED = "request.updated"
     THREAD_READ = "thread.read"
+    """`ids` are threads, and `owner_id` is the member who read them."""
     MEMBER_ACCESS_CHANGED = "member.access_changed"
     """The members' role or sessions changed, so their sockets must be authenticated again."""
 
@@ -27,12 +30,17 @@ class Event(BaseModel):
     type: EventType
     firm_id: UUID
     ids: list[UUID]
+    owner_id: UUID | None = None
 
 
 async def publish_event(
-    session: AsyncSession, event_type: EventType, firm_id: UUID, ids: Sequence[UUID]
+    session: AsyncSession,
+    event_type: EventType,
+    firm_id: UUID,
+    ids: Sequence[UUID],
+    owner_id: UUID | None = None,
 ) -> None:
     for start in range(0, len(ids), _MAX_IDS_PER_NOTIFICATION):
         batch = list(ids[start : start + _MAX_IDS_PER_NOTIFICATION])
-        event = Event(type=event_type, firm_id=firm_id, ids=batch)
+        event = Event(type=event_type, firm_id=firm_id, ids=batch, owner_id=owner_id)
         await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))

@@ -1,0 +1,105 @@
+"""Who receives each event. Writes run in this process, and the sockets are in another."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.thread_helpers import mark_read, post_message, send_request
+from tickbook.events.publisher import EventType, publish_event
+
+
+@pytest.fixture
+async def collect_frames(
+    open_socket, admin, preparer, portal_user, other_portal_user, other_admin, job
+):
+    """Open a socket for each kind of member; return a function that reads what each received."""
+    await other_admin.post("/clients", json={"name": "Redwood Fitness", "kind": "business"})
+    actors = {
+        "admin": admin,
+        "staff": preparer,
+        "client": portal_user,
+        "other_client": other_portal_user,
+        "other_firm": other_admin,
+    }
+    sockets = {name: await open_socket(actor) for name, actor in actors.items()}
+
+    async def read_frames(name):
+        # A read mark reaches its owner after every event that preceded it.
+        actor = actors[name]
+        thread_id = (await actor.get("/threads?kind=client")).json()["items"][0]["id"]
+        barrier = await post_message(actor, thread_id, "Barrier")
+        read_mark = await mark_read(actor, thread_id, barrier["sequence"])
+        frames = []
+        while (frame := await sockets[name].receive_frame())["data"] != read_mark:
+            frames.append(frame)
+        return [frame for frame in frames if frame["data"].get("body") != "Barrier"]
+
+    async def collect_frames(frame_type):
+        received = {name: await read_frames(name) for name in actors}
+        return {
+            name: data
+            for name, frames in received.items()
+            if (data := [frame["data"] for frame in frames if frame["type"] == frame_type])
+        }
+
+    return collect_frames
+
+
+async def test_internal_message_reaches_staff_only(collect_frames, admin, job_thread_id):
+    await post_message(admin, job_thread_id)
+
+    assert set(await collect_frames("message.new")) == {"admin", "staff"}
+
+
+async def test_client_message_reaches_staff_and_that_client(
+    collect_frames, reviewer, client_thread_id
+):
+    await post_message(reviewer, client_thread_id)
+
+    assert set(await collect_frames("message.new")) == {"admin", "staff", "client"}
+
+
+async def test_request_reaches_staff_and_that_client(collect_frames, reviewer, client_thread_id):
+    await send_request(reviewer, client_thread_id)
+
+    assert set(await collect_frames("request.updated")) == {"admin", "staff", "client"}
+
+
+async def test_read_mark_reaches_only_the_readers_devices(
+    collect_frames, factory, preparer, reviewer, job_thread_id
+):
+    await post_message(reviewer, job_thread_id)
+
+    await mark_read(await factory.sign_in(preparer.member), job_thread_id, 1)
+
+    received = await collect_frames("thread.read")
+    assert set(received) == {"staff"}
+    assert received["staff"][0]["unreadCount"] == 0
+
+
+async def test_job_update_reaches_staff_whole_and_its_client_reduced(collect_frames, admin, job):
+    response = await admin.patch(f"/jobs/{job.id}", json={"status": "inProgress"})
+
+    reduced = {key: response.json()[key] for key in ["id", "title", "status", "dueDate"]}
+    assert await collect_frames("job.updated") == {
+        "admin": [response.json()],
+        "staff": [response.json()],
+        "client": [reduced],
+    }
+
+
+async def test_job_deletion_reaches_staff_and_its_client(collect_frames, admin, job):
+    await admin.delete(f"/jobs/{job.id}")
+
+    assert set(await collect_frames("job.deleted")) == {"admin", "staff", "client"}
+
+
+async def test_change_to_many_jobs_is_a_few_signals(collect_frames, session_factory, firm):
+    async with session_factory.begin() as session:
+        job_ids = [uuid4() for _ in range(2000)]
+        await publish_event(session, EventType.JOB_UPDATED, firm.id, job_ids)
+
+    received = await collect_frames("jobs.changed")
+
+    assert set(received) == {"admin", "staff"}
+    assert len(received["staff"]) <= 14

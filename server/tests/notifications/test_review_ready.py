@@ -1,0 +1,29 @@
+from tests.mail_sink import get_body
+
+
+async def complete_preparation(actor, job):
+    for step in job.steps[:2]:
+        await actor.patch(f"/jobs/{job.id}/steps/{step.id}", json={"done": True})
+
+
+async def test_reviewer_is_emailed_without_the_jobs_title(mailbox, preparer, reviewer, job):
+    await complete_preparation(preparer, job)
+
+    [email] = await mailbox.receive(reviewer.member.email)
+
+    assert "Harbor Light Bakery is ready for your review" in get_body(email)
+    assert job.title not in get_body(email) + get_body(email, "html")
+
+
+async def test_reviewer_is_not_emailed_about_their_own_change(mailbox, reviewer, job):
+    await complete_preparation(reviewer, job)
+
+    assert await mailbox.receive(reviewer.member.email) == []
+
+
+async def test_toggle_stops_the_email(mailbox, preparer, reviewer, job):
+    await reviewer.patch("/me", json={"notifyReviewReady": False})
+
+    await complete_preparation(preparer, job)
+
+    assert await mailbox.receive(reviewer.member.email) == []
