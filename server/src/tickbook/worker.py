@@ -16,6 +16,7 @@ from tickbook.core.settings import WorkerSettings
 from tickbook.emails.delivery import send_due_emails
 from tickbook.notifications.requests import notify_due_requests
 from tickbook.notifications.unread_messages import notify_unread_messages
+from tickbook.schedules.generation import create_scheduled_jobs
 
 PeriodicFunction = Callable[[AsyncSession, datetime], Awaitable[object]]
 
@@ -55,3 +56,4 @@ _schedule_task("send_due_emails", partial(send_due_emails, settings=settings), t
 _schedule_task("purge_expired_rows", purge_expired_rows, timedelta(minutes=15))
 _schedule_task("notify_unread_messages", notify_unread_messages, timedelta(minutes=1))
 _schedule_task("notify_due_requests", notify_due_requests, timedelta(minutes=1))
+_schedule_task("create_scheduled_jobs", create_scheduled_jobs, timedelta(minutes=15))

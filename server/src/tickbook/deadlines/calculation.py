@@ -7,6 +7,7 @@ from functools import cache
 import holidays
 from dateutil.relativedelta import relativedelta
 
+from tickbook.core.errors import InvalidInputError
 from tickbook.jobs.enums import TaxForm
 
 FIRST_SUPPORTED_TAX_YEAR = 2016
@@ -44,6 +45,13 @@ _INCOME_TAX_RULES = {
 _JUNE_1120_RULE = _IncomeTaxRule(due_month=3, extended_month=10)
 
 EXTENDABLE_FORMS = frozenset(_INCOME_TAX_RULES)
+
+
+def check_quarter(tax_form: TaxForm | None, quarter: int | None) -> None:
+    if tax_form is TaxForm.FORM_941 and quarter is None:
+        raise InvalidInputError(
+            "quarter_required", "quarter is required for taxForm 941", field="quarter"
+        )
 
 
 @cache

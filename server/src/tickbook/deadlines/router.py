@@ -3,11 +3,9 @@ from typing import Annotated
 from fastapi import Query
 
 from tickbook.auth.context import StaffContext
-from tickbook.core.errors import InvalidInputError
 from tickbook.core.routing import create_router
-from tickbook.deadlines.calculation import calculate_deadline
+from tickbook.deadlines.calculation import calculate_deadline, check_quarter
 from tickbook.deadlines.schemas import DeadlineQuery, DeadlineRead
-from tickbook.jobs.enums import TaxForm
 
 router = create_router("deadlines")
 
@@ -16,10 +14,7 @@ router = create_router("deadlines")
 async def get_deadline(
     _context: StaffContext, query: Annotated[DeadlineQuery, Query()]
 ) -> DeadlineRead:
-    if query.tax_form is TaxForm.FORM_941 and query.quarter is None:
-        raise InvalidInputError(
-            "quarter_required", "quarter is required for taxForm 941", field="quarter"
-        )
+    check_quarter(query.tax_form, query.quarter)
     deadline = calculate_deadline(
         query.tax_form, query.tax_year, query.fiscal_year_end_month, query.quarter
     )

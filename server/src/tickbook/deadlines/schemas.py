@@ -4,13 +4,14 @@ from pydantic import Field
 
 from tickbook.core.schemas import RequestSchema, ResponseSchema
 from tickbook.jobs.enums import TaxForm
+from tickbook.jobs.schemas import Quarter, TaxYear
 
 
 class DeadlineQuery(RequestSchema):
     tax_form: TaxForm
-    tax_year: int = Field(ge=2000, le=2098)
+    tax_year: TaxYear
     fiscal_year_end_month: int = Field(default=12, ge=1, le=12)
-    quarter: int | None = Field(default=None, ge=1, le=4)
+    quarter: Quarter | None = None
 
 
 class DeadlineRead(ResponseSchema):

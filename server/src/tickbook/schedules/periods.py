@@ -2,13 +2,14 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from itertools import count
 
 from dateutil.relativedelta import relativedelta
 
 from tickbook.deadlines.calculation import calculate_deadline
-from tickbook.jobs.enums import JobType, TaxForm
+from tickbook.jobs.creation import JOB_TYPE_LABELS
+from tickbook.jobs.enums import RETURN_JOB_TYPES, JobType, TaxForm
 from tickbook.schedules.models import Frequency, Schedule
 
 _LAST_DAY = 31  # relativedelta clamps `day` to the length of the month.
@@ -25,7 +26,8 @@ _INTERVALS = {
 
 @dataclass(frozen=True, slots=True)
 class Period:
-    index: int
+    anchored_date: date
+    """Identifies the period. It is also the due date, unless a federal deadline applies."""
     label: str
     """Such as "March 2027" or "Q1 2027"."""
     due_date: date
@@ -61,7 +63,7 @@ class Recurrence:
         return map(self.get_period, count(start_index))
 
     def get_period(self, index: int) -> Period:
-        due_date = self._get_anchored_date(index)
+        anchored_date = due_date = self._get_anchored_date(index)
         if self.frequency is Frequency.YEARLY:
             tax_year, quarter = self.anchor_tax_year + index, None
             label = str(tax_year)
@@ -70,18 +72,18 @@ class Recurrence:
             tax_year, quarter = self.anchor_tax_year + year_offset, quarter_offset + 1
             label = f"Q{quarter} {tax_year}"
         else:
-            return self.get_calendar_period(index, due_date)
+            return self.get_calendar_period(due_date)
         deadline = calculate_deadline(self.tax_form, tax_year, self.fiscal_year_end_month, quarter)
         # The anchor is the date that the user chose, which may override the deadline.
         if deadline is not None and index > 0:
             due_date = deadline.due_date
-        return Period(index, label, due_date, tax_year, quarter)
+        return Period(anchored_date, label, due_date, tax_year, quarter)
 
-    def get_calendar_period(self, index: int, due_date: date) -> Period:
+    def get_calendar_period(self, due_date: date) -> Period:
         """Name a period shorter than a year, of a schedule without a tax form, by `due_date`."""
         if self.frequency not in (Frequency.MONTHLY, Frequency.QUARTERLY):
             label = f"{due_date:%b} {due_date.day}, {due_date.year}"
-            return Period(index, label, due_date, due_date.year)
+            return Period(due_date, label, due_date, due_date.year)
         covered_date = due_date
         # Books are closed after their month or quarter has ended.
         if self.job_type is JobType.BOOKKEEPING:
@@ -90,7 +92,7 @@ class Recurrence:
             label = f"{covered_date:%B %Y}"
         else:
             label = f"Q{(covered_date.month + 2) // 3} {covered_date.year}"
-        return Period(index, label, due_date, covered_date.year)
+        return Period(due_date, label, due_date, covered_date.year)
 
     def _get_anchored_date(self, index: int) -> date:
         if self.frequency is Frequency.SEMIMONTHLY:
@@ -102,8 +104,13 @@ def get_form_frequency(tax_form: TaxForm) -> Frequency:
     return Frequency.QUARTERLY if tax_form is TaxForm.FORM_941 else Frequency.YEARLY
 
 
-def get_creation_date(period: Period, lead_days: int) -> date:
-    return period.due_date - timedelta(days=lead_days)
+def build_default_name(job_type: JobType, tax_form: TaxForm | None) -> str:
+    label = JOB_TYPE_LABELS[job_type]
+    if job_type in RETURN_JOB_TYPES:
+        return label
+    if tax_form is not None:
+        return f"Form {tax_form}"
+    return "work" if job_type is JobType.OTHER else label.lower()
 
 
 def format_title(period: Period, name: str) -> str:

@@ -5,15 +5,7 @@ from pydantic import Field
 
 from tickbook.core.schemas import RequestSchema, ResponseSchema, ShortText, create_optional_field
 from tickbook.jobs.enums import JobType, TaxForm
-
-MAX_STEP_COUNT = 50
-
-BudgetMinutes = Annotated[int, Field(ge=1, le=60_000)]
-
-
-class StepDefinitionInput(RequestSchema):
-    title: ShortText
-    needs_review: bool = False
+from tickbook.jobs.schemas import MAX_STEP_COUNT, BudgetMinutes, JobStepCreate
 
 
 class StepDefinitionRead(ResponseSchema):
@@ -21,9 +13,7 @@ class StepDefinitionRead(ResponseSchema):
     needs_review: bool
 
 
-StepDefinitionList = Annotated[
-    list[StepDefinitionInput], Field(min_length=1, max_length=MAX_STEP_COUNT)
-]
+StepDefinitionList = Annotated[list[JobStepCreate], Field(min_length=1, max_length=MAX_STEP_COUNT)]
 
 
 class TemplateCreate(RequestSchema):

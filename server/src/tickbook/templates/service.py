@@ -21,9 +21,13 @@ def select_visible_templates(caller: Caller) -> Select[Template]:
     return select(Template).where(Template.firm_id == caller.firm_id)
 
 
-async def get_template(context: Context, template_id: UUID, *, lock: bool = False) -> Template:
+async def get_template(
+    context: Context, template_id: UUID, *, for_update: bool = False
+) -> Template:
     statement = select_visible_templates(context.caller).where(Template.id == template_id)
-    template = await context.session.scalar(statement.with_for_update() if lock else statement)
+    template = await context.session.scalar(
+        statement.with_for_update() if for_update else statement
+    )
     if template is None:
         raise NotFoundError("Template", template_id)
     return template
@@ -53,7 +57,7 @@ async def create_template(context: Context, body: TemplateCreate) -> Template:
 
 
 async def update_template(context: Context, template_id: UUID, body: TemplateUpdate) -> Template:
-    template = await get_template(context, template_id, lock=True)
+    template = await get_template(context, template_id, for_update=True)
     for name, value in body.model_dump(include=body.model_fields_set).items():
         setattr(template, name, value)
     await context.session.flush()
@@ -61,5 +65,5 @@ async def update_template(context: Context, template_id: UUID, body: TemplateUpd
 
 
 async def delete_template(context: Context, template_id: UUID) -> None:
-    await context.session.delete(await get_template(context, template_id, lock=True))
+    await context.session.delete(await get_template(context, template_id, for_update=True))
     await context.session.flush()

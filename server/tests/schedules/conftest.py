@@ -1,0 +1,76 @@
+from datetime import datetime
+
+import pytest
+from sqlalchemy import select, update
+
+from tickbook.jobs.enums import JobType
+from tickbook.jobs.models import Job
+from tickbook.schedules.generation import create_scheduled_jobs
+from tickbook.schedules.models import Schedule, ScheduleState
+
+
+@pytest.fixture(autouse=True)
+async def end_schedules(session_factory):
+    """The periodic task serves every firm, so a test must leave no active schedule behind."""
+    yield
+    async with session_factory.begin() as session:
+        await session.execute(update(Schedule).values(state=ScheduleState.ENDED))
+
+
+@pytest.fixture
+async def template(factory, firm):
+    return await factory.create_template(firm, job_type=JobType.BOOKKEEPING, budget_minutes=180)
+
+
+@pytest.fixture
+def body(client, template, preparer, reviewer):
+    return {
+        "clientId": str(client.id),
+        "templateId": str(template.id),
+        "jobType": "bookkeeping",
+        "taxYear": 2027,
+        "assigneeUid": preparer.uid,
+        "reviewerUid": reviewer.uid,
+        "dueDate": "2027-03-31",
+        "frequency": "monthly",
+        "leadDays": 10,
+    }
+
+
+@pytest.fixture
+def create_schedule(admin, body):
+    async def create(**fields):
+        response = await admin.post("/schedules", json=body | fields)
+        assert response.status_code == 201, response.text
+        return f"/schedules/{response.json()['schedule']['id']}"
+
+    return create
+
+
+@pytest.fixture
+def run_task(session_factory):
+    """Run the periodic task on `day`, at 15:00 UTC unless `time` is given."""
+
+    async def run(day, time="15:00"):
+        async with session_factory.begin() as session:
+            await create_scheduled_jobs(session, datetime.fromisoformat(f"{day}T{time}Z"))
+
+    return run
+
+
+@pytest.fixture
+def get_jobs(session_factory, firm):
+    async def get():
+        async with session_factory() as session:
+            statement = select(Job).where(Job.firm_id == firm.id).order_by(Job.due_date)
+            return (await session.scalars(statement)).all()
+
+    return get
+
+
+@pytest.fixture
+def get_due_dates(get_jobs):
+    async def get():
+        return [job.due_date.isoformat() for job in await get_jobs()]
+
+    return get
