@@ -96,6 +96,14 @@ async def insert_jobs(
 
 
 async def create_job(context: Context, body: JobCreate) -> JobRead:
+    new_job = await build_new_job(context, body)
+    caller = context.caller
+    await insert_jobs(context.session, caller.firm_id, [new_job], caller.uid, context.now)
+    return await read_job(context, new_job.id)
+
+
+async def build_new_job(context: Context, body: JobCreate) -> NewJob:
+    """Validate `body` for the caller, and fill in what it leaves to the template."""
     check_tax_year(body.tax_year, context.today)
     check_job_type(body.job_type, body.client_id)
     if body.client_id is not None:
@@ -115,7 +123,7 @@ async def create_job(context: Context, body: JobCreate) -> JobRead:
         has_review_step=any(step["needs_review"] for step in template.steps),
     )
     given_fields = body.get_changes()
-    new_job = NewJob(
+    return NewJob(
         id=body.id or uuid4(),
         thread_id=body.thread_id or uuid4(),
         step_ids=body.step_ids,
@@ -131,9 +139,6 @@ async def create_job(context: Context, body: JobCreate) -> JobRead:
         due_date=body.due_date,
         steps=template.steps,
     )
-    caller = context.caller
-    await insert_jobs(context.session, caller.firm_id, [new_job], caller.uid, context.now)
-    return await read_job(context, new_job.id)
 
 
 async def _check_client(context: Context, client_id: UUID) -> None:

@@ -89,6 +89,8 @@ class Step(Base):
     change_request_note: Mapped[str | None]
     """The note of the latest change request on a review step; null after approval."""
     change_request_count: Mapped[int] = mapped_column(server_default="0")
+    change_requested_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
+    change_requested_at: Mapped[datetime | None]
 
 
 class JobNote(Base):

@@ -6,8 +6,19 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, and_, bindparam, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from tickbook.auth.context import Context
@@ -50,7 +61,7 @@ _SELECT_JOB_READS = select(
     ),
     _build_subquery(
         "steps",
-        func.json_agg(aggregate_order_by(Step.__table__.table_valued(), Step.order)),
+        func.json_agg(aggregate_order_by(literal_column(Step.__tablename__), Step.order)),
         Step.job_id == Job.id,
     ),
 )
@@ -102,6 +113,12 @@ async def read_jobs(
     """Read the matching jobs for a staff member, by due date, in one statement."""
     rows = await _fetch_rows(context, _SELECT_JOB_READS, conditions, limit)
     return [JobRead.model_validate(row._asdict()) for row in rows]
+
+
+async def load_jobs(session: AsyncSession, job_ids: Sequence[UUID], today: date) -> list[JobRead]:
+    """Read jobs without a caller. Whoever passes them on must apply the visibility rules."""
+    result = await session.execute(_SELECT_JOB_READS.where(Job.id.in_(job_ids)), {"today": today})
+    return [JobRead.model_validate(row._asdict()) for row in result]
 
 
 async def read_client_jobs(

@@ -7,12 +7,13 @@ from tickbook.auth.context import IDEMPOTENT, AdminContext, MemberContext, Staff
 from tickbook.core.pagination import PageQuery
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
-from tickbook.jobs import activity, creation, notes, queries, service
+from tickbook.jobs import activity, creation, extensions, notes, queries, service
 from tickbook.jobs.activity_schemas import ActivityRead
 from tickbook.jobs.schemas import (
     ChangeRequestCreate,
     ClientJobPage,
     ClientJobRead,
+    ExtensionCreate,
     JobCreate,
     JobListQuery,
     JobPage,
@@ -76,6 +77,17 @@ async def request_changes(
     context: StaffContext, job_id: UUID, body: ChangeRequestCreate
 ) -> JobRead:
     return await service.request_changes(context, job_id, body)
+
+
+@router.post("/jobs/{job_id}/extension", dependencies=IDEMPOTENT)
+async def file_extension(context: StaffContext, job_id: UUID, body: ExtensionCreate) -> JobRead:
+    return await extensions.file_extension(context, job_id, body)
+
+
+@router.delete("/jobs/{job_id}/extension", dependencies=IDEMPOTENT)
+async def remove_extension(context: StaffContext, job_id: UUID) -> JobRead:
+    """Restore the original due date."""
+    return await extensions.remove_extension(context, job_id)
 
 
 @router.get("/jobs/{job_id}/notes")

@@ -35,6 +35,8 @@ class StepRead(ResponseSchema):
     done_at: datetime | None
     change_request_note: str | None
     change_request_count: int
+    change_requested_by: UUID | None
+    change_requested_at: datetime | None
 
 
 class JobRead(ResponseSchema):

@@ -33,6 +33,7 @@ from tickbook.jobs.schemas import (
 )
 from tickbook.jobs.state import apply_job_state, get_job_state
 from tickbook.jobs.validation import check_active_staff, check_job_type, check_tax_year, get_actor
+from tickbook.notifications.review_ready import notify_review_ready
 from tickbook.requests.models import ClientRequest, RequestState
 
 
@@ -55,6 +56,7 @@ async def save_job(context: Context, job: Job, details: Sequence[ActivityDetails
     if details:
         await touch_job(context, job)
         await record_activity(context, job.id, *details)
+        await _notify_reviewer(context, job, details)
     return await read_job(context, job.id)
 
 
@@ -72,7 +74,7 @@ async def update_job(context: Context, job_id: UUID, body: JobUpdate) -> JobRead
     )
     if "title" not in body.model_fields_set:
         changes |= _get_default_title_change(job, changes)
-    details = [_describe_field_change(job, name, changes[name]) for name in sorted(changes)]
+    details = [describe_field_change(job, name, changes[name]) for name in sorted(changes)]
     for name, value in changes.items():
         setattr(job, name, value)
     if "status" in body.model_fields_set:
@@ -111,9 +113,12 @@ async def edit_steps(context: Context, job_id: UUID, body: StepEditBatch) -> Job
 async def delete_job(context: Context, job_id: UUID) -> None:
     """Delete the job. Foreign keys cascade to its steps, notes, activity, time and thread."""
     statement = delete(Job).where(build_visibility_condition(context.caller), Job.id == job_id)
-    if await context.session.scalar(statement.returning(Job.id)) is None:
+    row = (await context.session.execute(statement.returning(Job.client_id))).first()
+    if row is None:
         raise NotFoundError("Job", job_id)
-    await publish_event(context.session, EventType.JOB_UPDATED, context.caller.firm_id, [job_id])
+    await publish_event(
+        context.session, EventType.JOB_DELETED, context.caller.firm_id, [job_id], row.client_id
+    )
 
 
 async def resume_awaiting_jobs(context: Context, request: ClientRequest) -> None:
@@ -132,13 +137,20 @@ async def resume_awaiting_jobs(context: Context, request: ClientRequest) -> None
         and job.id not in requested_job_ids
         and (job.id == request.job_id or not requested_job_ids)
     ]
-    entries = [
-        (job.id, details)
-        for job in resumed_jobs
-        for details in apply_job_state(context, job, rules.resume_job(get_job_state(job)))
-    ]
+    entries = []
+    for job in resumed_jobs:
+        details = apply_job_state(context, job, rules.resume_job(get_job_state(job)))
+        entries += [(job.id, item) for item in details]
+        await _notify_reviewer(context, job, details)
     await touch_jobs(context, resumed_jobs)
     await insert_activity(context.session, entries, context.caller.uid, context.now)
+
+
+async def _notify_reviewer(context: Context, job: Job, details: Sequence[ActivityDetails]) -> None:
+    """Notify the reviewer of a job that entered review, or that changed reviewer in review."""
+    is_new_to_reviewer = any(item.type in ("statusChanged", "reviewerChanged") for item in details)
+    if job.status is JobStatus.IN_REVIEW and is_new_to_reviewer:
+        await notify_review_ready(context, job.reviewer_uid, job.client_id)
 
 
 async def _has_open_request(context: Context, job: Job) -> bool:
@@ -181,7 +193,8 @@ def _get_default_title_change(job: Job, changes: dict[str, Any]) -> dict[str, st
     return {"title": title} if has_default_title and title != job.title else {}
 
 
-def _describe_field_change(job: Job, name: str, value: object) -> ActivityDetails:
+def describe_field_change(job: Job, name: str, value: object) -> ActivityDetails:
+    """Describe setting attribute `name` of `job` to `value`. Call it before the assignment."""
     values = {"previous": getattr(job, name), "current": value}
     match name:
         case "due_date":

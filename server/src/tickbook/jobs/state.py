@@ -50,12 +50,15 @@ def _apply_steps(context: Context, job: Job, state: JobState) -> None:
     rows_by_id = {row.id: row for row in job.steps}
     rows = []
     for order, step in enumerate(state.steps):
-        row = rows_by_id.get(step.id) or Step(id=step.id)
+        row = rows_by_id.get(step.id) or Step(id=step.id, change_request_count=0)
         row.order = order
         row.title = step.title
         row.needs_review = step.needs_review
         row.change_request_note = step.change_request_note
-        row.change_request_count = step.change_request_count
+        if step.change_request_count != row.change_request_count:
+            row.change_request_count = step.change_request_count
+            row.change_requested_by = context.caller.uid
+            row.change_requested_at = context.now
         if step.done != (row.done_at is not None):
             row.done_by = context.caller.uid if step.done else None
             row.done_at = context.now if step.done else None

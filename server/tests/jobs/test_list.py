@@ -1,0 +1,107 @@
+from datetime import UTC, date, datetime
+
+import pytest
+from sqlalchemy import event
+
+from tickbook.jobs.enums import JobType
+
+
+async def list_titles(actor, **params):
+    page = (await actor.get("/jobs", params=params)).json()
+    assert page["totalCount"] == len(page["items"])
+    return [job["title"] for job in page["items"]]
+
+
+@pytest.fixture
+async def season(create_job, factory, firm, admin):
+    """Five jobs around the test date, 2027-03-10."""
+    vasquez = await factory.create_client(firm, name="Elena Vasquez")
+    await create_job("complete xR", title="Filed", due_date=date(2027, 3, 1), tax_year=2025)
+    await create_job("cancelled or", title="Dropped", due_date=date(2027, 3, 2))
+    await create_job(
+        "inProgress xo",
+        title="Late 100%",
+        due_date=date(2027, 3, 9),
+        job_type=JobType.PAYROLL,
+        assignee=admin,
+        reviewer=None,
+    )
+    await create_job("inReview xr", title="Today", due_date=date(2027, 3, 10), client=vasquez)
+    await create_job(
+        title="Extended", due_date=date(2027, 10, 15), original_due_date=date(2027, 4, 15)
+    )
+    return vasquez
+
+
+@pytest.mark.parametrize(
+    ("params", "expected"),
+    [
+        ({}, ["Filed", "Dropped", "Late 100%", "Today", "Extended"]),
+        ({"open": True}, ["Late 100%", "Today", "Extended"]),
+        ({"open": False}, ["Filed", "Dropped"]),
+        ({"status": ["complete", "inReview"]}, ["Filed", "Today"]),
+        ({"overdue": True}, ["Late 100%"]),
+        ({"overdue": False}, ["Filed", "Dropped", "Today", "Extended"]),
+        ({"dueFrom": "2027-03-09", "dueTo": "2027-03-10"}, ["Late 100%", "Today"]),
+        ({"jobType": "payroll"}, ["Late 100%"]),
+        ({"taxYear": 2025}, ["Filed"]),
+        ({"unextendedReturns": True}, ["Today"]),
+        ({"search": "VASQ"}, ["Today"]),
+        ({"search": "extend"}, ["Extended"]),
+        ({"search": "bakery late"}, ["Late 100%"]),
+        ({"search": "%"}, ["Late 100%"]),
+        ({"search": "_"}, []),
+    ],
+)
+async def test_filter_selects_jobs_by_due_date(season, preparer, params, expected):
+    assert await list_titles(preparer, **params) == expected
+
+
+async def test_filters_on_people_and_client(season, admin, reviewer):
+    assert await list_titles(admin, assigneeUid=admin.uid) == ["Late 100%"]
+    assert await list_titles(admin, reviewerUid=reviewer.uid, open=True) == ["Today", "Extended"]
+    assert await list_titles(admin, waitingForReviewerUid=reviewer.uid) == ["Today"]
+    assert await list_titles(admin, clientId=str(season.id)) == ["Today"]
+
+
+async def test_pages_hold_each_job_once_when_due_dates_are_equal(create_job, preparer):
+    job_ids = sorted([str((await create_job()).id) for _ in range(3)])
+
+    first = (await preparer.get("/jobs", params={"limit": 2})).json()
+    second = (await preparer.get("/jobs", params={"cursor": first["nextCursor"]})).json()
+
+    assert [job["id"] for job in first["items"] + second["items"]] == job_ids
+    assert (second["totalCount"], second["nextCursor"]) == (3, None)
+
+
+async def test_job_is_overdue_from_midnight_in_the_firm_time_zone(factory, clock):
+    firm = await factory.create_firm(time_zone="America/Los_Angeles")
+    owner = await factory.create_actor(firm, role="admin")
+    job = await factory.create_job(await factory.create_client(firm), owner, owner)
+
+    for now, expected in [
+        (datetime(2027, 4, 16, 3, 30, tzinfo=UTC), False),
+        (datetime(2027, 4, 16, 6, 59, tzinfo=UTC), False),
+        (datetime(2027, 4, 16, 7, tzinfo=UTC), True),
+    ]:
+        clock.now = now
+        stored = (await owner.get(f"/jobs/{job.id}")).json()
+        assert (stored["dueDate"], stored["overdue"]) == ("2027-04-15", expected)
+        assert len(await list_titles(owner, overdue=True)) == int(expected)
+
+
+async def test_query_count_does_not_grow_with_the_page(app, create_job, preparer):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    for _ in range(10):
+        await create_job()
+    event.listen(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+    try:
+        assert len(await list_titles(preparer)) == 10
+    finally:
+        event.remove(app.state.engine.sync_engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 3  # The session, the count and the page.

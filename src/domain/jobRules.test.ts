@@ -1,0 +1,87 @@
+import table from '../../server/tests/jobs/rule_cases.json';
+import { findRefusal, predictJob } from './jobRules';
+import { buildOpenStep, buildStepEdits } from './stepEdits';
+
+const NOW = '2027-03-10T15:00:00Z';
+const EARLIER = '2027-03-01T15:00:00Z';
+const REVIEWER = { uid: 'reviewer', isAdmin: false };
+
+function parseJob(notation) {
+  const [status, letters] = notation.split(' ');
+  const steps = [...letters].map((letter, index) => ({
+    ...buildOpenStep(
+      'job',
+      { id: String(index + 1), title: `Step ${index + 1}`, needsReview: 'rR'.includes(letter) },
+      index,
+    ),
+    ...('xR'.includes(letter) && { doneBy: 'preparer', doneAt: EARLIER }),
+  }));
+  const completedAt = status === 'complete' ? EARLIER : null;
+  return { id: 'job', status, reviewerUid: 'reviewer', steps, completedAt, updatedAt: EARLIER };
+}
+
+function formatJob({ status, steps }) {
+  const letters = steps.map((step) => (step.needsReview ? 'rR' : 'ox')[step.doneAt ? 1 : 0]);
+  return `${status} ${letters.join('')}`;
+}
+
+it.each(table.cases)('$name', ({ job: notation, actor: uid, action, expected }) => {
+  const job = parseJob(notation);
+  const actor = { uid, isAdmin: uid === 'admin' };
+
+  const prediction = predictJob(job, action, actor, NOW);
+
+  expect(findRefusal(job, action, actor) ?? formatJob(prediction)).toBe(expected);
+  expect(prediction.completedAt !== null).toBe(prediction.status === 'complete');
+});
+
+it('returns the same job for a refused action', () => {
+  const job = parseJob('inProgress xor');
+
+  expect(predictJob(job, { type: 'setStatus', status: 'complete' }, REVIEWER, NOW)).toBe(job);
+});
+
+it('shows a change request on the review step until approval', () => {
+  const action = { type: 'requestChanges', note: 'Check the basis' };
+  const returned = predictJob(parseJob('inReview xr'), action, REVIEWER, NOW);
+  const approval = { type: 'setStepDone', stepId: '2', done: true, completeEarlierSteps: true };
+
+  expect(returned.steps[1]).toMatchObject({
+    changeRequestNote: 'Check the basis',
+    changeRequestCount: 1,
+  });
+  expect(predictJob(returned, approval, REVIEWER, NOW).steps[1].changeRequestNote).toBeNull();
+});
+
+describe('buildStepEdits', () => {
+  const job = parseJob('inProgress oxoo');
+  const [first, second, third, fourth] = job.steps;
+
+  it('builds no edit for unchanged steps', () => {
+    expect(buildStepEdits(job.steps, job.steps)).toEqual([]);
+  });
+
+  it('builds one move for a step dragged to the end', () => {
+    expect(buildStepEdits(job.steps, [second, third, fourth, first])).toEqual([
+      { type: 'move', stepId: '1', afterStepId: '4' },
+    ]);
+  });
+
+  it('never moves a done step', () => {
+    const edits = buildStepEdits(job.steps, [first, third, fourth, second]);
+
+    expect(edits.map(({ stepId }) => stepId)).toEqual(['3', '4']);
+  });
+
+  it('builds edits that produce the drafts', () => {
+    const added = { id: '9', title: 'Call the client', needsReview: false };
+    const drafts = [fourth, added, second, { ...first, title: 'Renamed', needsReview: true }];
+    const edits = buildStepEdits(job.steps, drafts);
+
+    const { steps } = predictJob(job, { type: 'editSteps', edits }, REVIEWER, NOW);
+
+    expect(steps).toMatchObject(
+      drafts.map(({ id, title, needsReview }) => ({ id, title, needsReview })),
+    );
+  });
+});
