@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, literal, select
+from sqlalchemy import delete, exists, func, select
 
 from tickbook.auth.context import Context
 from tickbook.clients.models import Client
@@ -13,6 +13,7 @@ from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.models import Job
 from tickbook.members.models import Member
 from tickbook.requests.models import ClientRequest
+from tickbook.schedules.models import Schedule
 from tickbook.threads.models import Thread
 
 
@@ -21,9 +22,11 @@ async def read_deletion_impact(context: Context, client_id: UUID) -> ClientDelet
     count = select(func.count())
     result = await context.session.execute(
         select(
-            literal(0).label("message_count"),
+            select(Thread.last_sequence)
+            .where(Thread.client_id == client_id)
+            .label("message_count"),
             count.where(ClientRequest.client_id == client_id).label("request_count"),
-            literal(0).label("schedule_count"),
+            count.where(Schedule.client_id == client_id).label("schedule_count"),
             count.where(Member.client_id == client_id, Member.email.is_not(None)).label(
                 "portal_login_count"
             ),
@@ -40,7 +43,7 @@ async def delete_client(context: Context, client_id: UUID) -> None:
         raise ConflictError(
             "client_has_jobs", f"Client {client_id} has jobs and can only be archived"
         )
-    # Messages reference their authors, so the thread is deleted before the portal members.
+    # Requests and messages reference members, so the thread is deleted before the portal members.
     await session.execute(delete(Thread).where(Thread.client_id == client_id))
     portal_uids = await session.scalars(
         delete(Member).where(Member.client_id == client_id).returning(Member.uid)

@@ -25,7 +25,7 @@ class Client(Base):
     id: Mapped[PrimaryKey]
     firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
     name: Mapped[str]
-    name_key: Mapped[str] = mapped_column(Computed(build_name_key(column("name"))))
+    name_key: Mapped[str] = mapped_column(Computed(build_name_key(column("name")), persisted=True))
     """`name` as it is sorted and searched."""
     kind: Mapped[ClientKind]
     tax_id_last4: Mapped[str | None]

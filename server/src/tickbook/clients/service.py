@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, case, exists, func, insert, select, tuple_, update
+from pydantic import StringConstraints, TypeAdapter
+from sqlalchemy import ColumnElement, Select, case, exists, func, select, tuple_, update
 
 from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
@@ -19,13 +20,16 @@ from tickbook.clients.schemas import (
 )
 from tickbook.core.errors import NotFoundError
 from tickbook.core.pagination import decode_cursor, split_page
-from tickbook.core.schemas import SearchText
-from tickbook.jobs.enums import CLOSED_STATUSES
+from tickbook.invites.models import Invite, build_pending_condition
+from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
+from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member, Role
+from tickbook.schedules.service import stop_client_schedules
 from tickbook.threads.models import Thread, ThreadKind
 
-_SORT_KEY_ADAPTER = TypeAdapter(tuple[SearchText, UUID])
+_NameKey = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
+_SORT_KEY_ADAPTER = TypeAdapter(tuple[_NameKey, UUID])
 
 
 def select_visible_clients(caller: Caller) -> Select[Client]:
@@ -46,8 +50,10 @@ async def get_client(context: Context, client_id: UUID, *, for_update: bool = Fa
 def _build_portal_state(now: datetime) -> ColumnElement[str]:
     # A member without an email has deleted their account.
     has_login = exists().where(Member.client_id == Client.id, Member.email.is_not(None))
+    has_pending_invite = exists().where(Invite.client_id == Client.id, build_pending_condition(now))
     return case(
         (has_login.where(Member.active), PortalState.ACTIVE.value),
+        (has_pending_invite, PortalState.INVITED.value),
         (has_login, PortalState.DISABLED.value),
         else_=PortalState.NONE.value,
     )
@@ -56,7 +62,7 @@ def _build_portal_state(now: datetime) -> ColumnElement[str]:
 def _select_client_rows(context: Context) -> Select[*tuple[object, ...]]:
     thread_id = select(Thread.id).where(Thread.client_id == Client.id)
     job_count = select(func.count()).where(Job.client_id == Client.id)
-    open_job_count = job_count.where(Job.status.not_in(CLOSED_STATUSES))
+    open_job_count = job_count.where(IS_OPEN)
     return select_visible_clients(context.caller).with_only_columns(
         *Client.__table__.columns,
         thread_id.label("thread_id"),
@@ -97,7 +103,7 @@ async def list_clients(context: Context, query: ClientQuery) -> ClientPage:
 
 
 async def insert_clients(context: Context, clients: Sequence[ClientCreate]) -> None:
-    """Insert `clients`, which must not be empty, each with its thread."""
+    """Insert `clients`, each with its thread."""
     firm_id = context.caller.firm_id
     client_rows = [
         {**client.model_dump(exclude={"thread_id"}), "firm_id": firm_id, "created_at": context.now}
@@ -112,9 +118,8 @@ async def insert_clients(context: Context, clients: Sequence[ClientCreate]) -> N
         }
         for client in clients
     ]
-    connection = await context.session.connection()
-    await connection.execute(insert(Client), client_rows)
-    await connection.execute(insert(Thread), thread_rows)
+    await insert_rows(context.session, Client, client_rows)
+    await insert_rows(context.session, Thread, thread_rows)
 
 
 async def create_client(context: Context, body: ClientCreate) -> ClientRead:
@@ -130,4 +135,6 @@ async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -
             .where(Client.id == client_id)
             .values(**changes, version=Client.version + 1)
         )
+    if body.archived:
+        await stop_client_schedules(context.session, client_id)
     return await read_client(context, client_id)

@@ -39,6 +39,7 @@ def upgrade() -> None:
             sa.Text(),
             sa.Computed(
                 "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f.,''\\u2018\\u2019]', '', 'g'))",
+                persisted=True,
             ),
             nullable=False,
         ),

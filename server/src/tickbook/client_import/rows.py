@@ -1,0 +1,55 @@
+"""Rows of text cells, the form that both file readers produce."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass
+
+from tickbook.client_import.limits import MAX_COLUMN_COUNT
+from tickbook.exports.spreadsheet_text import unescape_text
+
+# Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
+_INVISIBLE_PATTERN = re.compile(r"[\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+_MAX_CELL_LENGTH = 1000
+
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    number: int
+    """The 1-based row number that a spreadsheet shows."""
+    cells: list[str]
+
+    @property
+    def filled_cells(self) -> list[str]:
+        return [cell for cell in self.cells if cell]
+
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True, slots=True)
+class Sheet:
+    rows: list[Row]
+    """The rows that are not empty."""
+    name: str | None = None
+    """Null for a CSV file."""
+
+
+def _clean_cell(text: str) -> str:
+    # No field accepts `_MAX_CELL_LENGTH` characters, so a truncated value is still refused.
+    text = text.strip()[:_MAX_CELL_LENGTH]
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", _INVISIBLE_PATTERN.sub("", text))
+    return unescape_text(" ".join(text.split()))
+
+
+def create_row(number: int, texts: Iterable[str]) -> Row:
+    cells = [text and _clean_cell(text) for text in texts]
+    return Row(number, cells[:MAX_COLUMN_COUNT])
+
+
+def fold_text(text: str) -> str:
+    """Return the words of `text` in lower case, without accents or punctuation."""
+    decomposed = unicodedata.normalize("NFKD", text.casefold())
+    joined = re.sub(r"[\u0300-\u036f.'\u2019]", "", decomposed).replace("&", " and ")
+    return " ".join(re.sub(r"[!-/:-@\[-`{-~\u2010-\u201f]", " ", joined).split())
