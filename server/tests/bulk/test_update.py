@@ -171,3 +171,14 @@ async def test_too_many_matches_change_nothing(monkeypatch, admin, create_job):
     response = await send_update(admin, [], EXTEND, jobIds=None, filters={})
 
     assert response.json()["code"] == "too_many_matches"
+
+
+async def test_new_reviewer_of_waiting_jobs_gets_one_email(
+    factory, firm, admin, create_job, mailbox
+):
+    new_reviewer = await factory.create_actor(firm)
+    jobs = [await create_job(status=JobStatus.IN_REVIEW) for _ in range(2)]
+
+    await update_jobs(admin, jobs, {"action": "changeReviewer", "reviewerUid": new_reviewer.uid})
+
+    assert len(await mailbox.receive(new_reviewer.member.email)) == 1

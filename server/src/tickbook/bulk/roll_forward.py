@@ -1,7 +1,10 @@
 """Creating a tax year's returns from those of the year before."""
 
+from collections import defaultdict
+from uuid import UUID
+
 from dateutil.relativedelta import relativedelta
-from sqlalchemy.orm import selectinload
+from sqlalchemy import select
 
 from tickbook.auth.context import Context
 from tickbook.bulk.insertion import insert_missing_jobs
@@ -17,6 +20,7 @@ from tickbook.jobs.queries import select_visible_jobs
 from tickbook.jobs.rules import People, check_people
 from tickbook.jobs.validation import check_tax_year, get_actor
 from tickbook.schedules.staffing import load_active_staff
+from tickbook.templates.models import StepDefinition
 
 
 async def roll_returns_forward(context: Context, body: RollForwardRequest) -> BulkCreateResult:
@@ -32,20 +36,21 @@ async def roll_returns_forward(context: Context, body: RollForwardRequest) -> Bu
             Job.status != JobStatus.CANCELLED,
         )
         .order_by(Client.name_key, Job.created_at, Job.id)
-        .options(selectinload(Job.steps).load_only(Step.title, Step.needs_review))
         .limit(MAX_MATCH_COUNT + 1)
     )
     rows = (await context.session.execute(statement)).all()
     check_match_count(len(rows))
+    steps_by_job = await _load_steps(context, [source.id for source, _ in rows])
     staff = await load_active_staff(context.session, context.caller.firm_id)
     candidates, refused = [], []
     for source, client in rows:
+        steps = steps_by_job[source.id]
         people = staff.replace_disabled(source.assignee_uid, source.reviewer_uid)
         try:
             check_people(
                 get_actor(context),
                 people,
-                has_review_step=any(step.needs_review for step in source.steps),
+                has_review_step=any(step["needs_review"] for step in steps),
                 previous=People(source.assignee_uid, source.reviewer_uid),
             )
         except ApiError as error:
@@ -53,13 +58,27 @@ async def roll_returns_forward(context: Context, body: RollForwardRequest) -> Bu
                 SkippedClient(client_id=client.id, client_name=client.name, code=error.code)
             )
         else:
-            candidates.append((client, _build_next_return(source, client, people)))
+            candidates.append((client, _build_next_return(source, steps, client, people)))
     result = await insert_missing_jobs(context, candidates, dry_run=body.dry_run)
     result.skipped += refused
     return result
 
 
-def _build_next_return(source: Job, client: Client, people: People) -> NewJob:
+async def _load_steps(context: Context, job_ids: list[UUID]) -> dict[UUID, list[StepDefinition]]:
+    statement = (
+        select(Step.job_id, Step.title, Step.needs_review)
+        .where(Step.job_id.in_(job_ids))
+        .order_by(Step.order)
+    )
+    steps_by_job: defaultdict[UUID, list[StepDefinition]] = defaultdict(list)
+    for job_id, title, needs_review in await context.session.execute(statement):
+        steps_by_job[job_id].append({"title": title, "needs_review": needs_review})
+    return steps_by_job
+
+
+def _build_next_return(
+    source: Job, steps: list[StepDefinition], client: Client, people: People
+) -> NewJob:
     tax_year = source.tax_year + 1
     deadline = calculate_deadline(
         source.tax_form, tax_year, client.fiscal_year_end_month, source.quarter
@@ -76,5 +95,5 @@ def _build_next_return(source: Job, client: Client, people: People) -> NewJob:
         reviewer_uid=people.reviewer_uid,
         due_date=deadline.due_date if deadline else unextended_date + relativedelta(years=1),
         budget_minutes=source.budget_minutes,
-        steps=[{"title": step.title, "needs_review": step.needs_review} for step in source.steps],
+        steps=steps,
     )

@@ -24,12 +24,14 @@ from tickbook.core.errors import ApiError, ConflictError
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import DueDateActivity, PersonActivity
+from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.extensions import apply_extension
 from tickbook.jobs.filters import build_job_conditions
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import select_visible_jobs
 from tickbook.jobs.rules import Actor, People, check_open, check_people_change
 from tickbook.jobs.validation import check_active_staff, get_actor
+from tickbook.notifications.review_ready import notify_review_ready
 
 FieldChange = PersonActivity | DueDateActivity
 
@@ -59,6 +61,10 @@ async def update_jobs(context: Context, body: BulkJobUpdate) -> BulkUpdateResult
     ]
     if entries and not body.dry_run:
         await _apply_changes(context, change, entries)
+        if isinstance(change, ReviewerChange):
+            updated_ids = {job_id for job_id, _ in entries}
+            updated_jobs = [job for job, _ in rows if job.id in updated_ids]
+            await _notify_new_reviewer(context, change.reviewer_uid, updated_jobs)
     return BulkUpdateResult(updated_count=len(entries), skipped=skipped)
 
 
@@ -137,3 +143,10 @@ def _build_values(change: JobChange, value: UUID | date | None) -> dict[str, obj
     if isinstance(change, ExtensionChange):
         return {"due_date": value, "original_due_date": Job.due_date}
     return change.model_dump(exclude={"action"})
+
+
+async def _notify_new_reviewer(context: Context, reviewer_uid: UUID, jobs: Sequence[Job]) -> None:
+    """Send one email, however many of `jobs` wait for review. It points to the Dashboard."""
+    waiting_job = next((job for job in jobs if job.status is JobStatus.IN_REVIEW), None)
+    if waiting_job is not None:
+        await notify_review_ready(context, reviewer_uid, waiting_job.client_id)
