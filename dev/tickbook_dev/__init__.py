@@ -1,0 +1,1 @@
+"""Development tooling for the server: database setup, mail sink, demo firm, benchmark."""

@@ -1,0 +1,1 @@
+"""The demo firm: sample data, created through the API with a clock that replays its history."""
