@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { JobStatus } from '../api/types';
 import { Badge } from './Badge';
 import { JOB_STATUS_APPEARANCE } from './jobAppearance';
 
 interface JobStatusBadgeProps {
-  status: keyof typeof JOB_STATUS_APPEARANCE;
+  status: JobStatus;
   onPress?(): void;
 }
 

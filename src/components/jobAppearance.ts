@@ -1,3 +1,4 @@
+import type { JobStatus, JobType, Schemas } from '../api/types';
 import type { Tone } from '../theme/theme';
 import {
   Book1,
@@ -15,23 +16,23 @@ import {
   User,
 } from './icons';
 
-export const JOB_STATUSES = [
+export const JOB_STATUSES: JobStatus[] = [
   'notStarted',
   'inProgress',
   'awaitingClient',
   'inReview',
   'complete',
   'cancelled',
-] as const;
-const JOB_TYPES = [
+];
+const JOB_TYPES: JobType[] = [
   'individualReturn',
   'businessReturn',
   'bookkeeping',
   'payroll',
   'advisory',
   'other',
-] as const;
-const TAX_FORMS = [
+];
+const TAX_FORMS: Schemas['TaxForm'][] = [
   '1040',
   '1065',
   '1120-S',
@@ -42,10 +43,7 @@ const TAX_FORMS = [
   '940',
   'W-2',
   '1099-NEC',
-] as const;
-
-type JobStatus = (typeof JOB_STATUSES)[number];
-type JobType = (typeof JOB_TYPES)[number];
+];
 
 export const JOB_STATUS_APPEARANCE: Record<JobStatus, { label: string; tone: Tone; icon: Icon }> = {
   notStarted: { label: 'Not started', tone: 'neutral', icon: Clock },

@@ -1,4 +1,6 @@
+import type { JobFilters } from '../../api/types';
+
 export type JobListRouteParams = {
-  /** The Jobs list pushed over the tabs, opened from a count. `filters` is the GET /jobs query. */
-  FilteredJobs: { title: string; filters: object };
+  /** The Jobs list pushed over the tabs, opened from a count. */
+  FilteredJobs: { title: string; filters: JobFilters };
 };

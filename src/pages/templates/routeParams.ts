@@ -1,4 +1,5 @@
 export type TemplateRouteParams = {
   Templates: undefined;
-  TemplateEditor: { templateId?: string } | undefined;
+  /** With `isCopy`, the editor creates a new template that starts as a copy of `templateId`. */
+  TemplateEditor: { templateId?: string; isCopy?: boolean } | undefined;
 };

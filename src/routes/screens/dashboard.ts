@@ -1,3 +1,4 @@
+import { DashboardScreen } from '../../pages/dashboard/DashboardScreen';
 import type { AreaScreens } from '../types';
 
-export const dashboardScreens: AreaScreens = {};
+export const dashboardScreens: AreaScreens = { tabs: { Dashboard: DashboardScreen } };

@@ -1,3 +1,8 @@
+import { FilteredJobsScreen } from '../../pages/jobs/FilteredJobsScreen';
+import { JobsScreen } from '../../pages/jobs/JobsScreen';
 import type { AreaScreens } from '../types';
 
-export const jobsScreens: AreaScreens = {};
+export const jobsScreens: AreaScreens = {
+  tabs: { Jobs: JobsScreen },
+  staff: { FilteredJobs: FilteredJobsScreen },
+};

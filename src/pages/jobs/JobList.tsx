@@ -1,0 +1,175 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import type { JobFilters } from '../../api/types';
+import { Button } from '../../components/Button';
+import type { EmptyStateProps } from '../../components/EmptyState';
+import { playSelectionHaptic } from '../../components/haptics';
+import { Add, Close } from '../../components/icons';
+import { JOB_STATUSES } from '../../components/jobAppearance';
+import { List } from '../../components/List';
+import { RoundButton } from '../../components/RoundButton';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useAndroidBackButton } from '../../components/useAndroidBackButton';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
+import { useLatestCallback } from '../../components/useLatestCallback';
+import { formatCount } from '../../domain/plural';
+import { useJobList } from '../../offline/jobs/jobHooks';
+import { useToday } from '../../redux/clock';
+import { useMember } from '../../redux/sessionHooks';
+import { useMemberName } from '../../services/members';
+import { groupJobsByDueDate } from './dueGroups';
+import { JobFilterBar } from './JobFilterBar';
+import { JobListMenu } from './JobListMenu';
+import { JobRow } from './JobRow';
+import { buildJobFilters, countRefinements, NO_REFINEMENTS, type Refinements } from './refinements';
+import { SelectionBar } from './SelectionBar';
+import { useJobSelection } from './useJobSelection';
+
+interface JobListProps {
+  title: string;
+  /** Filters that the user cannot change. Without them, the list is the Jobs tab. */
+  fixedFilters?: JobFilters;
+  empty: EmptyStateProps;
+}
+
+function describeList(totalCount: number, filters: JobFilters, uid: string): string {
+  const countText = formatCount(totalCount, filters.open ? 'open job' : 'job');
+  return filters.assigneeUid === uid ? `${countText} · assigned to me` : countText;
+}
+
+export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { uid } = useMember();
+  const getMemberName = useMemberName();
+  const [search, setSearch] = useState('');
+  const [refinements, setRefinements] = useState(NO_REFINEMENTS);
+  const debouncedSearch = useDebouncedValue(search);
+  const isTab = fixedFilters === undefined;
+  const hidesClosedJobs = isTab && refinements.statuses.length === 0;
+  const isRefined = debouncedSearch.trim() !== '' || countRefinements(refinements) > 0;
+
+  const filters = useMemo(
+    () => ({
+      ...buildJobFilters(refinements, debouncedSearch, today),
+      open: hidesClosedJobs || undefined,
+      ...fixedFilters,
+    }),
+    [refinements, debouncedSearch, today, hidesClosedJobs, fixedFilters],
+  );
+  const {
+    jobs,
+    totalCount = 0,
+    error,
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+    refetch,
+  } = useJobList(filters);
+  const items = useMemo(
+    () => jobs && groupJobsByDueDate(jobs, { today, filters, hasNextPage }),
+    [jobs, today, filters, hasNextPage],
+  );
+  const selection = useJobSelection(filters, jobs?.map((job) => job.id) ?? [], totalCount);
+  const isFocused = useIsFocused();
+  useAndroidBackButton(selection.stop, selection.isActive && isFocused);
+
+  const pressJob = useLatestCallback((jobId: string) => {
+    if (selection.isActive) selection.toggleJob(jobId);
+    else navigation.navigate('JobDetail', { jobId });
+  });
+  const longPressJob = useLatestCallback((jobId: string) => {
+    playSelectionHaptic();
+    selection.toggleJob(jobId);
+  });
+
+  function changeRefinements(changes: Partial<Refinements>): void {
+    setRefinements((current) => ({ ...current, ...changes }));
+  }
+
+  function clearFilters(): void {
+    setSearch('');
+    setRefinements(NO_REFINEMENTS);
+  }
+
+  return (
+    <Screen
+      variant={isTab ? 'tab' : 'stack'}
+      title={selection.isActive ? `${selection.count.toLocaleString('en-US')} selected` : title}
+      subtitle={jobs && describeList(totalCount, filters, uid)}
+      actions={
+        selection.isActive ? (
+          <RoundButton icon={Close} label="Stop selecting" onPress={selection.stop} />
+        ) : (
+          <>
+            <JobListMenu jobCount={totalCount} selection={selection} />
+            {isTab && (
+              <RoundButton
+                icon={Add}
+                label="New job"
+                variant="primary"
+                onPress={() => navigation.navigate('JobEditor')}
+              />
+            )}
+          </>
+        )
+      }
+      toolbar={
+        <JobFilterBar
+          search={search}
+          onSearchChange={setSearch}
+          refinements={refinements}
+          onChange={changeRefinements}
+          fixedFilters={fixedFilters ?? {}}
+        />
+      }
+      footer={
+        selection.isActive && (
+          <SelectionBar selection={selection} filters={filters} totalCount={totalCount} />
+        )
+      }
+      scrollable={false}
+    >
+      <List
+        // A new list starts at the top.
+        key={JSON.stringify(filters)}
+        items={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={(item) =>
+          item.type === 'header' ? (
+            <SectionHeader title={item.title} />
+          ) : (
+            <JobRow
+              job={item.job}
+              assigneeName={getMemberName(item.job.assigneeUid)}
+              isSelected={selection.isActive ? selection.jobIds.has(item.job.id) : undefined}
+              onPress={pressJob}
+              onLongPress={longPressJob}
+            />
+          )
+        }
+        error={error}
+        onRefresh={refetch}
+        onEndReached={hasNextPage ? fetchNextPage : undefined}
+        isLoadingNextPage={isFetchingNextPage}
+        onClearFilters={isRefined ? clearFilters : undefined}
+        empty={empty}
+        footer={
+          jobs &&
+          hidesClosedJobs &&
+          !hasNextPage &&
+          !selection.isActive && (
+            <Button
+              label="Include complete and cancelled jobs"
+              variant="text"
+              onPress={() => changeRefinements({ statuses: [...JOB_STATUSES] })}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

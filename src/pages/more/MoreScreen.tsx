@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Avatar } from '../../components/Avatar';
+import { Clock, Logout, MessageQuestion, Setting2 } from '../../components/icons';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { formatDuration } from '../../domain/duration';
+import { useFirm, useIsAdmin, useMember } from '../../redux/sessionHooks';
+import { useSignOut } from '../settings/useSignOut';
+import { FirmSection } from './FirmSection';
+
+export function MoreScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { displayName, email } = useMember();
+  const firm = useFirm();
+  const isAdmin = useIsAdmin();
+  const weekMinutes = 0;
+  const { requestSignOut, signOutSheet } = useSignOut();
+
+  return (
+    <Screen variant="tab" title="More" subtitle={firm.name}>
+      <RowGroup>
+        <Row
+          title={displayName}
+          subtitle={`${isAdmin ? 'Admin' : 'Staff'} · ${email}`}
+          leading={<Avatar name={displayName} size="large" tone="accent" />}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </RowGroup>
+      <SectionHeader title="My work" />
+      <RowGroup>
+        <Row
+          title="My time"
+          icon={Clock}
+          value={weekMinutes ? `${formatDuration(weekMinutes)} this week` : undefined}
+          onPress={() => navigation.navigate('MyTime')}
+        />
+        <Row
+          title="Open requests"
+          icon={MessageQuestion}
+          onPress={() => navigation.navigate('OpenRequests')}
+        />
+      </RowGroup>
+      {isAdmin && <FirmSection />}
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <Row title="Settings" icon={Setting2} onPress={() => navigation.navigate('Settings')} />
+        <Row title="Sign out" icon={Logout} destructive onPress={requestSignOut} />
+      </RowGroup>
+      {signOutSheet}
+    </Screen>
+  );
+}

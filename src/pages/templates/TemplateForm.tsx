@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { Formik, type FormikHelpers, getIn } from 'formik';
+import { type ReactElement, useState } from 'react';
+
+import { applyFormError } from '../../api/errorWording';
+import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { DurationField } from '../../components/form/DurationField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { FormError } from '../../components/form/FormError';
+import { SelectField } from '../../components/form/SelectField';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { JOB_TYPE_OPTIONS, TAX_FORM_OPTIONS } from '../../components/jobAppearance';
+import { Screen } from '../../components/Screen';
+import { StepListEditor } from '../../components/StepListEditor';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
+import { useOfflineReason } from '../../redux/connectivitySlice';
+import {
+  type Template,
+  useCreateTemplateMutation,
+  useDeleteTemplateMutation,
+  useUpdateTemplateMutation,
+} from '../../services/templates';
+import {
+  createFormValues,
+  type TemplateFormValues,
+  templateSchema,
+  toTemplateBody,
+  toTemplateChanges,
+} from './templateFormValues';
+import { TemplateMenu } from './TemplateMenu';
+
+interface TemplateFormProps {
+  /** The template to edit or, with `isCopy`, to copy. */
+  source?: Template;
+  isCopy?: boolean;
+}
+
+const OPTIONAL_TAX_FORM_OPTIONS = [{ value: null, label: 'None' }, ...TAX_FORM_OPTIONS];
+
+export function TemplateForm({ source, isCopy = false }: TemplateFormProps): ReactElement {
+  const navigation = useNavigation();
+  const offlineReason = useOfflineReason('save a template');
+  const [createTemplate] = useCreateTemplateMutation();
+  const [updateTemplate] = useUpdateTemplateMutation();
+  const [deleteTemplate, deletion] = useDeleteTemplateMutation();
+  const [initialValues] = useState(() => createFormValues(source, isCopy));
+  const template = isCopy ? undefined : source;
+  const isDeleting = deletion.isLoading || deletion.isSuccess;
+
+  async function saveTemplate(
+    values: TemplateFormValues,
+    helpers: FormikHelpers<TemplateFormValues>,
+  ): Promise<void> {
+    const request = template
+      ? updateTemplate({ id: template.id, changes: toTemplateChanges(values, initialValues) })
+      : createTemplate(toTemplateBody(values));
+    try {
+      await request.unwrap();
+    } catch (error) {
+      applyFormError(error, helpers);
+      return;
+    }
+    showToast('Template saved');
+    navigation.goBack();
+  }
+
+  return (
+    <Formik initialValues={initialValues} validationSchema={templateSchema} onSubmit={saveTemplate}>
+      {({ values, errors, dirty, isSubmitting, submitCount, setFieldValue }) => (
+        <Screen
+          title={template ? 'Edit template' : 'New template'}
+          actions={
+            template && (
+              <TemplateMenu
+                template={template}
+                hasUnsavedChanges={dirty}
+                onDelete={() => deleteTemplate(template.id).unwrap()}
+              />
+            )
+          }
+          footer={
+            <>
+              <FormError />
+              <SubmitButton label="Save template" disabledReason={offlineReason} />
+            </>
+          }
+        >
+          <Card variant="summary">
+            <TextField name="name" label="Name" placeholder="Monthly close" returnKeyType="done" />
+            <SelectField name="jobType" label="Job type" options={JOB_TYPE_OPTIONS} />
+            <FieldRow>
+              <SelectField
+                name="taxForm"
+                label="Tax form"
+                hint="Suggests the due date"
+                options={OPTIONAL_TAX_FORM_OPTIONS}
+              />
+              <DurationField
+                name="budgetMinutes"
+                label="Time budget"
+                placeholder="None"
+                hint="Such as 2h 30m"
+              />
+            </FieldRow>
+          </Card>
+          <StepListEditor
+            steps={values.steps}
+            errors={
+              submitCount > 0
+                ? values.steps.map((_, index) => getIn(errors, `steps.${index}.title`))
+                : undefined
+            }
+            onChange={(steps) => setFieldValue('steps', steps)}
+          />
+          {template && (
+            <Text variant="caption" align="center">
+              Changes apply to new jobs. Existing jobs keep their steps.
+            </Text>
+          )}
+          <DiscardGuard hasUnsavedChanges={dirty && !isSubmitting && !isDeleting} />
+        </Screen>
+      )}
+    </Formik>
+  );
+}

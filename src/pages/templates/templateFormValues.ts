@@ -1,0 +1,64 @@
+import { array, object } from 'yup';
+
+import type { JobType, Schemas } from '../../api/types';
+import { budgetSchema } from '../../components/form/durationSchema';
+import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
+import { shortText } from '../../domain/fieldRules';
+import type { Template } from '../../services/templates';
+
+export interface TemplateFormValues {
+  name: string;
+  jobType: JobType;
+  taxForm: Template['taxForm'];
+  budgetMinutes: number | null;
+  steps: EditableStep[];
+}
+
+export const templateSchema = object({
+  name: shortText('Enter a name.'),
+  budgetMinutes: budgetSchema,
+  steps: array(object({ title: shortText('Name this step, or remove it.') })),
+});
+
+export function createFormValues(
+  source: Template | undefined,
+  isCopy: boolean,
+): TemplateFormValues {
+  if (!source) {
+    return {
+      name: '',
+      jobType: 'individualReturn',
+      taxForm: null,
+      budgetMinutes: null,
+      steps: [createEditableStep()],
+    };
+  }
+  return {
+    name: isCopy ? `${source.name} (copy)` : source.name,
+    jobType: source.jobType,
+    taxForm: source.taxForm,
+    budgetMinutes: source.budgetMinutes,
+    steps: source.steps.map((step) => createEditableStep(step)),
+  };
+}
+
+export function toTemplateBody(values: TemplateFormValues): Schemas['TemplateCreate'] {
+  return {
+    ...values,
+    name: values.name.trim(),
+    steps: values.steps.map(({ title, needsReview }) => ({ title: title.trim(), needsReview })),
+  };
+}
+
+/** Omits the unchanged fields, so that a colleague's edit of one of them is not overwritten. */
+export function toTemplateChanges(
+  values: TemplateFormValues,
+  initialValues: TemplateFormValues,
+): Schemas['TemplateUpdate'] {
+  const initialBody: Record<string, unknown> = toTemplateBody(initialValues);
+  return Object.fromEntries(
+    Object.entries(toTemplateBody(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialBody[name]),
+    ),
+  );
+}
