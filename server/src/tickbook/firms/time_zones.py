@@ -47,7 +47,7 @@ def _read_table(file_name: str) -> list[list[str]]:
 @cache
 def list_time_zones() -> list[TimeZoneRead]:
     """List the zones of the United States, then every other, without aliases."""
-    country_names = {code: name for code, name in _read_table("iso3166.tab")}
+    country_names = {row[0]: row[1] for row in _read_table("iso3166.tab")}
     rows = sorted(_read_table("zone.tab"), key=lambda row: row[0] != "US")
     time_zones = [
         TimeZoneRead(id=name, description=", ".join([country_names[country_code], *regions]))

@@ -57,10 +57,13 @@ async def redeem_two_step_code(security: SecurityContext, member: Member, code: 
     )
 
 
-def replace_recovery_codes(settings: ApiSettings, credential: TwoStepCredential) -> list[str]:
+def generate_recovery_codes(settings: ApiSettings) -> tuple[list[str], list[str]]:
+    """Return new codes, formatted for display, and their hashes."""
     codes = [generate_code(_RECOVERY_CODE_LENGTH) for _ in range(_RECOVERY_CODE_COUNT)]
-    credential.recovery_code_hashes = [hash_code(settings, code) for code in codes]
-    return [f"{code[:5]}-{code[5:]}" for code in codes]
+    return (
+        [f"{code[:5]}-{code[5:]}" for code in codes],
+        [hash_code(settings, code) for code in codes],
+    )
 
 
 async def delete_credential(session: AsyncSession, member: Member) -> None:

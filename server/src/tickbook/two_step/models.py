@@ -17,7 +17,8 @@ class TwoStepCredential(Base):
     )
     # The TOTP secret is derived from this seed and a server key, and is never stored.
     seed: Mapped[bytes | None] = mapped_column(LargeBinary)
-    # The seed of a set-up that no code has confirmed yet.
-    pending_seed: Mapped[bytes | None] = mapped_column(LargeBinary)
     last_used_timecode: Mapped[int] = mapped_column(BigInteger, default=0)
     recovery_code_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # A set-up that no code has confirmed yet.
+    pending_seed: Mapped[bytes | None] = mapped_column(LargeBinary)
+    pending_recovery_code_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)

@@ -7,7 +7,8 @@ from tickbook.auth.context import (
     MemberContext,
     RequestSecurity,
 )
-from tickbook.auth.schemas import PasswordConfirmation
+from tickbook.auth.schemas import AccountRead, PasswordConfirmation
+from tickbook.auth.service import read_account
 from tickbook.core.routing import create_router
 from tickbook.members.schemas import MemberRead
 from tickbook.two_step import service
@@ -31,8 +32,9 @@ async def start_two_step_setup(
 @router.post("/two-step/enable")
 async def enable_two_step(
     context: AccountContext, security: RequestSecurity, body: TwoStepActivation
-) -> RecoveryCodes:
-    return await service.finish_setup(context, security, body.code)
+) -> AccountRead:
+    await service.finish_setup(context, security, body.code)
+    return await read_account(context.session, context.caller.uid, context.now)
 
 
 @router.post("/two-step/recovery-codes")
@@ -42,11 +44,12 @@ async def regenerate_recovery_codes(
     return await service.regenerate_recovery_codes(security, context.caller, body.password)
 
 
-@router.post("/two-step/disable", status_code=204)
+@router.post("/two-step/disable")
 async def disable_two_step(
     context: MemberContext, security: RequestSecurity, body: PasswordConfirmation
-) -> None:
+) -> AccountRead:
     await service.disable_two_step(security, context.caller, body.password)
+    return await read_account(context.session, context.caller.uid, context.now)
 
 
 @router.post("/members/{uid}/reset-two-step", dependencies=IDEMPOTENT)

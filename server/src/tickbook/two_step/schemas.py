@@ -5,6 +5,8 @@ from tickbook.core.schemas import RequestSchema, ResponseSchema
 class TwoStepSetup(ResponseSchema):
     secret: str
     otpauth_url: str
+    recovery_codes: list[str]
+    """Valid once POST /two-step/enable has succeeded."""
 
 
 class TwoStepActivation(RequestSchema):

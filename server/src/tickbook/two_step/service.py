@@ -13,8 +13,8 @@ from tickbook.members.service import lock_member
 from tickbook.two_step.credentials import (
     create_totp,
     delete_credential,
+    generate_recovery_codes,
     redeem_totp_code,
-    replace_recovery_codes,
 )
 from tickbook.two_step.models import TwoStepCredential
 from tickbook.two_step.schemas import RecoveryCodes, TwoStepSetup, TwoStepStatus
@@ -32,28 +32,29 @@ async def start_setup(security: SecurityContext, caller: Caller, password: str) 
     """Issue a secret. An authenticator that is in use stays valid until `finish_setup`."""
     member = await confirm_password(security, caller, password)
     credential = await security.session.get(TwoStepCredential, member.uid)
-    seed = secrets.token_bytes(_SEED_BYTE_COUNT)
     if credential is None:
-        security.session.add(TwoStepCredential(member_uid=member.uid, pending_seed=seed))
-    else:
-        credential.pending_seed = seed
-    totp = create_totp(security.settings, seed)
+        credential = TwoStepCredential(member_uid=member.uid)
+        security.session.add(credential)
+    credential.pending_seed = secrets.token_bytes(_SEED_BYTE_COUNT)
+    codes, credential.pending_recovery_code_hashes = generate_recovery_codes(security.settings)
+    totp = create_totp(security.settings, credential.pending_seed)
     otpauth_url = totp.provisioning_uri(member.email, issuer_name="Tickbook")
-    return TwoStepSetup(secret=totp.secret, otpauth_url=otpauth_url)
+    return TwoStepSetup(secret=totp.secret, otpauth_url=otpauth_url, recovery_codes=codes)
 
 
-async def finish_setup(context: Context, security: SecurityContext, code: str) -> RecoveryCodes:
+async def finish_setup(context: Context, security: SecurityContext, code: str) -> None:
     member = await lock_member(context, context.caller.uid)
     credential = await context.session.get(TwoStepCredential, member.uid)
     if credential is None or credential.pending_seed is None:
         raise ConflictError("two_step_not_started", "POST /two-step/setup must come first")
     credential.seed, credential.pending_seed = credential.pending_seed, None
+    credential.recovery_code_hashes = credential.pending_recovery_code_hashes
+    credential.pending_recovery_code_hashes = []
     credential.last_used_timecode = 0
     if not redeem_totp_code(security, credential, code):
         raise InvalidInputError("invalid_two_step_code", "code is wrong", field="code")
     member.two_step_enabled = True
     await revoke_sessions(context.session, member, kept_session_id=context.caller.session_id)
-    return RecoveryCodes(recovery_codes=replace_recovery_codes(security.settings, credential))
 
 
 async def regenerate_recovery_codes(
@@ -63,7 +64,8 @@ async def regenerate_recovery_codes(
     if not member.two_step_enabled:
         raise ConflictError("two_step_not_enabled", "twoStepEnabled is false")
     credential = await security.session.get_one(TwoStepCredential, member.uid)
-    return RecoveryCodes(recovery_codes=replace_recovery_codes(security.settings, credential))
+    codes, credential.recovery_code_hashes = generate_recovery_codes(security.settings)
+    return RecoveryCodes(recovery_codes=codes)
 
 
 async def disable_two_step(security: SecurityContext, caller: Caller, password: str) -> None:

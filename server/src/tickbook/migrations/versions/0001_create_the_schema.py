@@ -351,9 +351,10 @@ def upgrade() -> None:
         "two_step_credentials",
         sa.Column("member_uid", sa.Uuid(), nullable=False),
         sa.Column("seed", sa.LargeBinary(), nullable=True),
-        sa.Column("pending_seed", sa.LargeBinary(), nullable=True),
         sa.Column("last_used_timecode", sa.BigInteger(), nullable=False),
         sa.Column("recovery_code_hashes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("pending_seed", sa.LargeBinary(), nullable=True),
+        sa.Column("pending_recovery_code_hashes", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["member_uid"],
             ["members.uid"],
