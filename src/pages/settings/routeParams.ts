@@ -1,4 +1,6 @@
 export type SettingsRouteParams = {
   Settings: undefined;
   FirmDetails: undefined;
+  TwoStep: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,0 +1,58 @@
+import { Formik } from 'formik';
+import type { ReactElement } from 'react';
+import { object } from 'yup';
+import type { Schemas } from '../../api/types';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormError } from '../../components/form/FormError';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { withFormErrors } from '../../components/form/withFormErrors';
+import { Buildings } from '../../components/icons';
+import { newPassword } from '../../domain/fieldRules';
+import { startSession } from '../../offline/sessionLifecycle';
+import { useAppDispatch } from '../../redux/hooks';
+import { useAcceptInviteMutation } from '../../services/invites';
+import { displayName } from './fieldRules';
+import { IntroCard } from './IntroCard';
+import { NameField } from './NameField';
+import { NewPasswordField } from './NewPasswordField';
+import { useNextField } from './useNextField';
+
+const ROLE_PHRASES: Record<Schemas['Role'], string> = {
+  admin: 'an admin',
+  staff: 'staff',
+  client: 'a client',
+};
+
+const joinSchema = object({ displayName: displayName(), password: newPassword() });
+
+export interface CheckedInvite extends Readonly<Schemas['InvitePreview']> {
+  code: string;
+}
+
+export function JoinFirmForm({ invite }: { invite: CheckedInvite }): ReactElement {
+  const dispatch = useAppDispatch();
+  const [acceptInvite] = useAcceptInviteMutation();
+  const [passwordRef, focusPasswordProps] = useNextField();
+  return (
+    <Formik
+      initialValues={{ displayName: '', password: '' }}
+      validationSchema={joinSchema}
+      onSubmit={withFormErrors(async (values) => {
+        const session = await acceptInvite({ ...values, code: invite.code }).unwrap();
+        await dispatch(startSession(session));
+      })}
+    >
+      <IntroCard
+        icon={Buildings}
+        title={invite.firmName}
+        message={`You're invited as ${ROLE_PHRASES[invite.role]}. You'll sign in with ${invite.email}.`}
+      >
+        <NameField name="displayName" {...focusPasswordProps} />
+        <NewPasswordField ref={passwordRef} name="password" label="Password" />
+        <FormError />
+        <SubmitButton label="Join" />
+        <DiscardGuard />
+      </IntroCard>
+    </Formik>
+  );
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { Formik } from 'formik';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { object } from 'yup';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { EmailField } from '../../components/form/EmailField';
+import { FormError } from '../../components/form/FormError';
+import { PasswordField } from '../../components/form/PasswordField';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { withFormErrors } from '../../components/form/withFormErrors';
+import { Buildings, Ticket, type Icon } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { emailAddress } from '../../domain/fieldRules';
+import { useAppSelector } from '../../redux/hooks';
+import { spacing } from '../../theme/metrics';
+import { enteredPassword } from './fieldRules';
+import { useNextField } from './useNextField';
+import { useSignIn } from './useSignIn';
+
+const signInSchema = object({ email: emailAddress(), password: enteredPassword() });
+
+interface LinkCardProps {
+  icon: Icon;
+  label: string;
+  onPress(): void;
+}
+
+function LinkCard({ icon, label, onPress }: LinkCardProps): ReactElement {
+  return (
+    <Card label={label} onPress={onPress} style={styles.linkCard}>
+      <IconTile icon={icon} />
+      <Text variant="label" style={styles.linkLabel}>
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const wasExpired = useAppSelector((state) => state.session.wasExpired);
+  const [passwordRef, focusPasswordProps] = useNextField();
+  const { signIn, codeSheet } = useSignIn();
+  return (
+    <Screen variant="plain">
+      <View style={styles.brand}>
+        <Logo />
+        <Text variant="number" color="heading" role="heading" style={styles.name}>
+          Tickbook
+        </Text>
+        <Text variant="bodyMedium" color="textSecondary" align="center">
+          Every return, close and payroll, on time.
+        </Text>
+      </View>
+      {wasExpired && <Notice message="You've been signed out. Sign in again to continue." />}
+      <Formik
+        initialValues={{ email: '', password: '' }}
+        validationSchema={signInSchema}
+        onSubmit={withFormErrors(signIn)}
+      >
+        {({ values, submitForm }) => (
+          <Card variant="summary">
+            <EmailField
+              name="email"
+              label="Email"
+              autoComplete="username"
+              {...focusPasswordProps}
+            />
+            <View>
+              <PasswordField
+                ref={passwordRef}
+                name="password"
+                label="Password"
+                purpose="current"
+                returnKeyType="go"
+                onSubmitEditing={submitForm}
+              />
+              <View style={styles.forgotPassword}>
+                <Button
+                  label="Forgot password"
+                  variant="text"
+                  onPress={() => navigation.navigate('ForgotPassword', { email: values.email })}
+                />
+              </View>
+            </View>
+            <FormError />
+            <SubmitButton label="Sign in" />
+          </Card>
+        )}
+      </Formik>
+      <Columns minColumnWidth={150}>
+        <LinkCard
+          icon={Ticket}
+          label="Accept invite"
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+        <LinkCard
+          icon={Buildings}
+          label="Create firm"
+          onPress={() => navigation.navigate('CreateFirm')}
+        />
+      </Columns>
+      {codeSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.lg },
+  name: { marginTop: spacing.lg },
+  forgotPassword: { alignItems: 'flex-end', marginBottom: -spacing.sm },
+  linkCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  linkLabel: { flex: 1 },
+});

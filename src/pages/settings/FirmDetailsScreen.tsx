@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { Formik } from 'formik';
+import { useState, type ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormError } from '../../components/form/FormError';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { SwitchField } from '../../components/form/SwitchField';
+import { withFormErrors } from '../../components/form/withFormErrors';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { showToast } from '../../components/toast';
+import { useOfflineReason } from '../../redux/connectivitySlice';
+import { useFirm, useMember } from '../../redux/sessionHooks';
+import { useUpdateFirmMutation } from '../../services/firm';
+import { FirmFields, firmSchema } from '../auth/FirmFields';
+
+export function FirmDetailsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const member = useMember();
+  const { name, timeZone, requireTwoStep } = useFirm();
+  const [initialValues] = useState({ name, timeZone, requireTwoStep });
+  const [updateFirm] = useUpdateFirmMutation();
+  const offlineReason = useOfflineReason("change the firm's details");
+
+  async function saveFirm(values: typeof initialValues): Promise<void> {
+    // Only the changed fields are sent, so that another admin's edit of the others stays.
+    await updateFirm({
+      name: values.name === initialValues.name ? undefined : values.name,
+      timeZone: values.timeZone === initialValues.timeZone ? undefined : values.timeZone,
+      requireTwoStep:
+        values.requireTwoStep === initialValues.requireTwoStep ? undefined : values.requireTwoStep,
+    }).unwrap();
+    showToast('Firm details saved');
+    navigation.goBack();
+  }
+
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={firmSchema}
+      onSubmit={withFormErrors(saveFirm)}
+    >
+      {({ values }) => (
+        <Screen
+          title="Firm details"
+          footer={
+            <>
+              <FormError />
+              <SubmitButton label="Save" disabledReason={offlineReason} />
+            </>
+          }
+        >
+          <FirmFields />
+          <SectionHeader title="Security" />
+          <Card variant="summary">
+            <SwitchField
+              name="requireTwoStep"
+              label="Require two-step sign-in"
+              hint="Staff and admins must set it up before they can carry on. The FTC Safeguards Rule asks this of tax preparers."
+            />
+            {values.requireTwoStep && !member.twoStepEnabled && (
+              <Notice
+                message="Turn on two-step sign-in for yourself first."
+                action={{ label: 'Set up', onPress: () => navigation.navigate('TwoStep') }}
+              />
+            )}
+          </Card>
+          <DiscardGuard />
+        </Screen>
+      )}
+    </Formik>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { Lock, Logout, ShieldTick, Trash } from '../../components/icons';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useFirm, useMember } from '../../redux/sessionHooks';
+import { ROLE_LABELS } from '../team/roles';
+import { ChangePasswordSheet } from './ChangePasswordSheet';
+import { NotificationSettings } from './NotificationSettings';
+import { ProfileSheet } from './ProfileSheet';
+import { useSignOut } from './useSignOut';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const member = useMember();
+  const firm = useFirm();
+  const { requestSignOut, signOutSheet } = useSignOut();
+  const [openSheet, setOpenSheet] = useState<'profile' | 'password' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <Screen title="Settings" subtitle={firm.name}>
+      <RowGroup>
+        <Row
+          title={member.displayName}
+          subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+          label={`Edit profile, ${member.displayName}`}
+          leading={<Avatar name={member.displayName} size="large" />}
+          onPress={() => setOpenSheet('profile')}
+        />
+      </RowGroup>
+      <SectionHeader title="Security" />
+      <RowGroup>
+        <Row title="Change password" icon={Lock} onPress={() => setOpenSheet('password')} />
+        <Row
+          title="Two-step sign-in"
+          icon={ShieldTick}
+          value={member.twoStepEnabled ? 'On' : 'Off'}
+          onPress={() => navigation.navigate('TwoStep')}
+        />
+      </RowGroup>
+      <NotificationSettings />
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <Row title="Sign out" icon={Logout} trailing={null} onPress={requestSignOut} />
+        <Row
+          title="Delete my account"
+          icon={Trash}
+          destructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+      {openSheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
+      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+      {signOutSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { Member } from '../../api/types';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Row } from '../../components/Row';
+import { useMember } from '../../redux/sessionHooks';
+import { ROLE_LABELS } from './roles';
+
+interface MemberRowProps {
+  member: Member;
+  onPress?(): void;
+}
+
+export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
+  const isCaller = useMember().uid === member.uid;
+  const title = isCaller ? `${member.displayName} (you)` : member.displayName;
+  const roleLabel = ROLE_LABELS[member.role];
+  return (
+    <Row
+      title={title}
+      subtitle={member.email ?? 'Account deleted'}
+      label={`${title}, ${roleLabel}, ${member.active ? 'active' : 'disabled'}`}
+      leading={<Avatar name={member.displayName} tone={member.active ? undefined : 'neutral'} />}
+      trailing={
+        <Badge
+          label={roleLabel}
+          tone={member.active && member.role === 'admin' ? 'accent' : 'neutral'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
