@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Tickbook',
+  slug: 'tickbook-dev',
+  scheme: 'tickbook',
+  userInterfaceStyle: 'automatic',
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+};
+
+export default config;
