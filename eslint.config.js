@@ -22,6 +22,8 @@ const layerZones = LAYERS.flatMap((layer, index) =>
   LAYERS.slice(0, index).map((higherLayer) => ({
     target: `./src/${layer}`,
     from: `./src/${higherLayer}`,
+    // The generated schema holds only types.
+    except: higherLayer === 'api' ? ['./schema.ts'] : [],
   })),
 );
 

@@ -23,9 +23,15 @@ export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'code' in error && 'fieldErrors' in error;
 }
 
+export function isTwoStepSetupError(error: ApiError): boolean {
+  return error.code === 'two_step_setup_required';
+}
+
 /** Whether the same request may succeed later without any change. */
 export function isTransientError(error: ApiError): boolean {
-  return error.status === null || TRANSIENT_STATUSES.includes(error.status);
+  return (
+    error.status === null || isTwoStepSetupError(error) || TRANSIENT_STATUSES.includes(error.status)
+  );
 }
 
 export function isNotFoundError(error: unknown): boolean {

@@ -1,3 +1,7 @@
+import { NotSavedScreen } from '../../pages/notSaved/NotSavedScreen';
 import type { AreaScreens } from '../types';
 
-export const notSavedScreens: AreaScreens = {};
+export const notSavedScreens: AreaScreens = {
+  staff: { NotSaved: NotSavedScreen },
+  client: { NotSaved: NotSavedScreen },
+};

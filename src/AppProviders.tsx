@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { DeviceContext } from './platform/DeviceContext';
+import type { DeviceModules } from './platform/types';
+import { useDeviceEvents } from './redux/useDeviceEvents';
+import type { AppStore } from './store';
+
+interface AppProvidersProps {
+  store: AppStore;
+  device: DeviceModules;
+  children: ReactNode;
+}
+
+export function AppProviders({ store, device, children }: AppProvidersProps): ReactElement {
+  useDeviceEvents(store);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <DeviceContext value={device}>{children}</DeviceContext>
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

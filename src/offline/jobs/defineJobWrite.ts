@@ -1,0 +1,57 @@
+import type { HttpRequest } from '../../api/httpClient';
+import type { Job, Member } from '../../api/types';
+import type { AppThunk } from '../../redux/hooks';
+import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
+import { saveResponse } from '../responseCache';
+import type { WriteDefinition } from '../writeDefinition';
+import type { QueueEntry } from '../writeQueueSlice';
+
+/** What a queue entry keeps of its job. */
+export type JobReference = Pick<Job, 'id' | 'title' | 'clientName'>;
+
+interface JobWrite<Payload, Result> {
+  kind: string;
+  describe(payload: Payload): string;
+  getText?(payload: Payload): string;
+  toRequest(payload: Payload): HttpRequest;
+  getItemIds?(payload: Payload): string[];
+  getCreatedIds?(payload: Payload): string[];
+  preparePayload?(payload: Payload, job: Job | undefined): Payload;
+  predict?(job: Job, entry: QueueEntry<Payload>, member: Member): Job;
+  storeResult(result: Result): AppThunk;
+}
+
+export function describeJob({ title, clientName }: Omit<JobReference, 'id'>): string {
+  return clientName === null ? title : `${clientName} · ${title}`;
+}
+
+/** Stores a job that a write returned, and refetches what depends on it. */
+export function storeJob(job: Job): AppThunk {
+  return (dispatch) => {
+    dispatch(saveResponse('getJob', job.id, job));
+    dispatch(api.util.invalidateTags(JOB_DEPENDENT_TAGS));
+  };
+}
+
+/** Defines a write to the existing job in `payload.job`. */
+export function defineJobWrite<Fields, Result = Job>(
+  write: JobWrite<Fields & { job: JobReference }, Result>,
+): WriteDefinition<Fields & { job: JobReference }, Result> {
+  const { predict } = write;
+  return {
+    ...write,
+    describeSubject: ({ job }) => describeJob(job),
+    getItemIds: (payload) => [payload.job.id, ...(write.getItemIds?.(payload) ?? [])],
+    preparePayload(payload, shownJob) {
+      const { id, title, clientName } = payload.job;
+      return {
+        ...(write.preparePayload?.(payload, shownJob) ?? payload),
+        job: { id, title, clientName },
+      };
+    },
+    predictJob: predict && {
+      getId: ({ job }) => job.id,
+      apply: (job, entry, member) => job && predict(job, entry, member),
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { JOB_DEPENDENT_TAGS } from '../../services/base';
+import { refetchRequested } from '../refetch';
+import { saveResponse } from '../responseCache';
+import type { SocketEventHandlers } from '../socketEventHandlers';
+import { jobSelectors } from './jobSelectors';
+
+export const jobEventHandlers: SocketEventHandlers = {
+  'job.updated': (jobs) => (dispatch, getState) => {
+    const { known } = jobSelectors.selectOverlay(getState());
+    for (const job of jobs) {
+      // A client's view of a job has no version, so it is only refetched.
+      const knownJob = known.get(job.id)?.item;
+      if ('version' in job && knownJob) {
+        if (job.version <= knownJob.version) continue;
+        dispatch(saveResponse('getJob', job.id, job));
+      }
+      dispatch(refetchRequested(JOB_DEPENDENT_TAGS));
+    }
+  },
+  'job.deleted': (jobs) => (dispatch) => {
+    jobs.forEach(({ id }) => dispatch(saveResponse('getJob', id, null)));
+    dispatch(refetchRequested([...JOB_DEPENDENT_TAGS, 'Thread']));
+  },
+  'jobs.changed': () => (dispatch) => void dispatch(refetchRequested(JOB_DEPENDENT_TAGS)),
+};

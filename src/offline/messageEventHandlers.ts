@@ -1,0 +1,10 @@
+import { storeMessages, storeReadMark, storeRequest } from './messages/storeResponses';
+import type { SocketEventHandlers } from './socketEventHandlers';
+
+export const messageEventHandlers: SocketEventHandlers = {
+  'message.new': storeMessages,
+  'request.updated': (requests) => (dispatch) =>
+    requests.forEach((request) => dispatch(storeRequest(request))),
+  'thread.read': (readMarks) => (dispatch) =>
+    readMarks.forEach((readMark) => dispatch(storeReadMark(readMark))),
+};

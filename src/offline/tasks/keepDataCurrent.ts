@@ -1,0 +1,96 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { MILLISECONDS_PER_MINUTE } from '../../domain/calendarDate';
+import { foregroundChanged, selectIsOnline } from '../../redux/connectivitySlice';
+import type { AppThunk } from '../../redux/hooks';
+import {
+  getToday,
+  profileReceived,
+  selectServerTimeMs,
+  todayChanged,
+} from '../../redux/sessionSlice';
+import { api, JOB_DEPENDENT_TAGS, TAG_TYPES, type TagType } from '../../services/base';
+import { sessionApi } from '../../services/session';
+import type { RootState } from '../../store';
+import { refetchRequested } from '../refetch';
+import { saveState } from '../saveState';
+import { waitBeforeRetry, waitForAction, waitForState, type TaskContext } from './taskContext';
+
+const MIN_REFETCH_INTERVAL_MS = 2000;
+
+export function refreshProfile(): AppThunk {
+  return (dispatch) => {
+    void dispatch(
+      sessionApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true }),
+    );
+  };
+}
+
+/** While offline, asks for the profile with backoff; when back online, refetches everything. */
+export async function probeServer(context: TaskContext): Promise<never> {
+  for (;;) {
+    await waitForState(context, (state) => !selectIsOnline(state));
+    for (let failureCount = 1; !selectIsOnline(context.getState()); failureCount += 1) {
+      await waitBeforeRetry(context, failureCount);
+      if (context.getState().connectivity.isForeground) context.dispatch(refreshProfile());
+    }
+    context.dispatch(refetchRequested(TAG_TYPES));
+  }
+}
+
+/** Serves the first `refetchRequested` at once, and later ones together after an interval. */
+export async function throttleRefetches(context: TaskContext): Promise<never> {
+  const requestedTags = new Set<TagType>();
+  const collectTags = (action: unknown): boolean => {
+    if (refetchRequested.match(action)) action.payload.forEach((tag) => requestedTags.add(tag));
+    return requestedTags.size > 0;
+  };
+  for (;;) {
+    if (requestedTags.size === 0) await context.condition(collectTags);
+    const tags = [...requestedTags];
+    requestedTags.clear();
+    context.dispatch(api.util.invalidateTags(tags));
+    await waitForAction(
+      context,
+      (action) => {
+        collectTags(action);
+        return false;
+      },
+      MIN_REFETCH_INTERVAL_MS,
+    );
+  }
+}
+
+const isClockChange = isAnyOf(foregroundChanged, profileReceived);
+
+/** Checks the firm's date at each minute boundary, on resume, and when the server sends its time. */
+export async function advanceToday(context: TaskContext): Promise<never> {
+  for (;;) {
+    const state = context.getState();
+    const today = state.session.profile && getToday(state.session.profile);
+    if (today && today !== state.session.today) {
+      context.dispatch(todayChanged(today));
+      context.dispatch(refetchRequested(JOB_DEPENDENT_TAGS));
+    }
+    const elapsedMs = selectServerTimeMs(state) % MILLISECONDS_PER_MINUTE;
+    await waitForAction(context, isClockChange, MILLISECONDS_PER_MINUTE - elapsedMs);
+  }
+}
+
+function hasStoredStateChanged(state: RootState, previous: RootState): boolean {
+  return (
+    state.session.profile !== previous.session.profile ||
+    state.preferences !== previous.preferences ||
+    state.responseCache !== previous.responseCache ||
+    state.writeQueue.entries !== previous.writeQueue.entries
+  );
+}
+
+/** Saves the state on the device after each change. Changes made during a save share the next. */
+export async function persistState(context: TaskContext): Promise<never> {
+  for (;;) {
+    const savedState = context.getState();
+    await context.pause(context.dispatch(saveState()));
+    await waitForState(context, (state) => hasStoredStateChanged(state, savedState));
+  }
+}

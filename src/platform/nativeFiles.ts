@@ -1,0 +1,33 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FilePicker, FileSharer } from './types';
+
+export const nativeFilePicker: FilePicker = {
+  async pickFile(mimeTypes) {
+    const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
+    if (asset === undefined) return null;
+    // React Native uploads the file that a part's `uri` names. The DOM's type allows only a Blob.
+    const part = {
+      uri: asset.uri,
+      name: asset.name,
+      type: asset.mimeType ?? 'application/octet-stream',
+    };
+    return {
+      name: asset.name,
+      byteCount: asset.size,
+      appendToForm: (form, fieldName) => form.append(fieldName, part as unknown as Blob),
+    };
+  },
+};
+
+export const nativeFileSharer: FileSharer = {
+  async shareTextFile({ name, mimeType, text }) {
+    // The file stays in the cache directory: on Android the receiving app reads it later.
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { collectScreens } from './collectScreens';
+import { TabBar } from './tabBar/TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_NAMES: (keyof TabParamList)[] = ['Dashboard', 'Jobs', 'Clients', 'Messages', 'More'];
+
+function StaffTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} unreadCount={0} />;
+}
+
+export function StaffTabs(): ReactElement {
+  const screens = collectScreens('tabs');
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <StaffTabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {TAB_NAMES.map((name) => {
+        const component = screens[name];
+        return component && <Tab.Screen key={name} name={name} component={component} />;
+      })}
+    </Tab.Navigator>
+  );
+}

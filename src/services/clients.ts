@@ -1,0 +1,33 @@
+import type { Client, ClientFilters, CountedPage, Schemas } from '../api/types';
+import { api, cursorPaging, type Cursor } from './base';
+
+// The largest page, so that most firms have all their clients in the cache for offline search.
+const PAGE_SIZE = 200;
+
+export const clientsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getClients: build.infiniteQuery<CountedPage<Client>, ClientFilters, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/clients',
+        params: { ...queryArg, limit: PAGE_SIZE, cursor: pageParam },
+      }),
+      providesTags: ['Client'],
+    }),
+    getClient: build.query<Client, string>({
+      query: (clientId) => ({ url: `/clients/${clientId}` }),
+      providesTags: ['Client'],
+    }),
+    getClientDeletionImpact: build.query<Schemas['ClientDeletionImpact'], string>({
+      query: (clientId) => ({ url: `/clients/${clientId}/deletion-impact` }),
+      keepUnusedDataFor: 0,
+      extraOptions: { isSaved: false },
+    }),
+    deleteClient: build.mutation<void, string>({
+      query: (clientId) => ({ url: `/clients/${clientId}`, method: 'DELETE' }),
+      invalidatesTags: ['Client', 'Thread', 'Request', 'Invite', 'Schedule'],
+    }),
+  }),
+});
+
+export const { useGetClientDeletionImpactQuery, useDeleteClientMutation } = clientsApi;

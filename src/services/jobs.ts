@@ -1,0 +1,46 @@
+import type { CountedPage, Job, JobFilters, JobNote, Page, Schemas } from '../api/types';
+import { api, cursorPaging, JOB_DEPENDENT_TAGS, type Cursor } from './base';
+
+export const jobsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getJobs: build.infiniteQuery<CountedPage<Job>, JobFilters, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/jobs',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: ['Job'],
+    }),
+    getJob: build.query<Job, string>({
+      query: (jobId) => ({ url: `/jobs/${jobId}` }),
+      providesTags: ['Job'],
+    }),
+    getJobNotes: build.infiniteQuery<Page<JobNote>, string, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/jobs/${queryArg}/notes`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['JobNote'],
+    }),
+    getJobActivity: build.infiniteQuery<Page<Schemas['ActivityRead']>, string, Cursor>({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/jobs/${queryArg}/activity`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['JobActivity'],
+    }),
+    deleteJob: build.mutation<void, string>({
+      query: (jobId) => ({ url: `/jobs/${jobId}`, method: 'DELETE' }),
+      invalidatesTags: [...JOB_DEPENDENT_TAGS, 'Thread'],
+    }),
+    deleteJobNote: build.mutation<Job, { jobId: string; noteId: string }>({
+      query: ({ jobId, noteId }) => ({ url: `/jobs/${jobId}/notes/${noteId}`, method: 'DELETE' }),
+      invalidatesTags: ['JobNote', 'JobActivity'],
+    }),
+  }),
+});
+
+export const { useGetJobActivityInfiniteQuery, useDeleteJobMutation, useDeleteJobNoteMutation } =
+  jobsApi;

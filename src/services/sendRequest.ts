@@ -1,0 +1,24 @@
+import { isTwoStepSetupError } from '../api/apiError';
+import { sendHttpRequest, type HttpRequest, type RequestResult } from '../api/httpClient';
+import { serverLost, serverReached } from '../redux/connectivitySlice';
+import type { AppThunk } from '../redux/hooks';
+import { sessionEnded, twoStepSetupRequired } from '../redux/sessionSlice';
+
+// No response, or a proxy that cannot reach the server.
+const UNREACHABLE_STATUSES = [null, 502, 504];
+
+/** Sends `request` with the session's token, updates the online state, and signs out on a 401. */
+export function sendRequest(request: HttpRequest): AppThunk<Promise<RequestResult>> {
+  return async (dispatch, getState, { httpClient }) => {
+    const { token } = getState().session;
+    const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    const result = await sendHttpRequest(httpClient, { ...request, headers });
+    if (token === null || token !== getState().session.token) return result;
+
+    const isUnreachable = result.error && UNREACHABLE_STATUSES.includes(result.error.status);
+    dispatch(isUnreachable ? serverLost() : serverReached());
+    if (result.error?.status === 401) dispatch(sessionEnded({ wasExpired: true }));
+    if (result.error && isTwoStepSetupError(result.error)) dispatch(twoStepSetupRequired());
+    return result;
+  };
+}
