@@ -89,3 +89,12 @@ def test_mention_is_a_whole_display_name(body, expected):
     names = {"sam": "Sam", "patel": "Sam Patel", "junior": "J. (Jr)"}
 
     assert find_mentioned_uids(body, names) == expected
+
+
+async def test_before_sequence_starts_the_page_below_it(admin, client_thread_id):
+    for body in "abc":
+        await post_message(admin, client_thread_id, body)
+
+    page = await list_messages(admin, client_thread_id, beforeSequence=3)
+
+    assert [item["body"] for item in page["items"]] == ["b", "a"]

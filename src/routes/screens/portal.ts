@@ -1,3 +1,4 @@
+import { ClientHomeScreen } from '../../pages/portal/ClientHomeScreen';
 import type { AreaScreens } from '../types';
 
-export const portalScreens: AreaScreens = {};
+export const portalScreens: AreaScreens = { client: { ClientHome: ClientHomeScreen } };

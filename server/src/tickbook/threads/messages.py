@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context
 from tickbook.core.errors import ConflictError
-from tickbook.core.pagination import PageQuery, decode_cursor, split_page
+from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.members.models import Member, Role
@@ -20,7 +20,7 @@ from tickbook.threads.mentions import find_mentioned_uids
 from tickbook.threads.models import Message, MessageKind, Thread, ThreadKind
 from tickbook.threads.participants import add_participants, read_active_staff_names
 from tickbook.threads.read_marks import raise_unread_counts
-from tickbook.threads.schemas import MAX_SEQUENCE, MessageCreate, MessageRead
+from tickbook.threads.schemas import MAX_SEQUENCE, MessageCreate, MessageQuery, MessageRead
 
 _SORT_KEY_ADAPTER = TypeAdapter(tuple[Annotated[int, Field(ge=0, le=MAX_SEQUENCE)]])
 
@@ -55,9 +55,11 @@ async def load_messages(session: AsyncSession, message_ids: Collection[UUID]) ->
     return await _build_messages(session, result.all())
 
 
-async def list_messages(context: Context, thread_id: UUID, query: PageQuery) -> Page[MessageRead]:
+async def list_messages(
+    context: Context, thread_id: UUID, query: MessageQuery
+) -> Page[MessageRead]:
     thread = await get_thread(context, thread_id)
-    last_sequence = thread.last_sequence
+    last_sequence = min(thread.last_sequence, query.before_sequence - 1)
     if query.cursor:
         [cursor_sequence] = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
         last_sequence = min(last_sequence, cursor_sequence - 1)

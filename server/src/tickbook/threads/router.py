@@ -4,12 +4,12 @@ from uuid import UUID
 from fastapi import Query
 
 from tickbook.auth.context import IDEMPOTENT, MemberContext, StaffContext
-from tickbook.core.pagination import PageQuery
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
 from tickbook.threads import messages, read_marks, service
 from tickbook.threads.schemas import (
     MessageCreate,
+    MessageQuery,
     MessageRead,
     ReadMarkRead,
     ReadMarkUpdate,
@@ -47,7 +47,7 @@ async def get_thread(context: MemberContext, thread_id: UUID) -> ThreadRead:
 
 @router.get("/threads/{thread_id}/messages")
 async def list_messages(
-    context: MemberContext, thread_id: UUID, query: Annotated[PageQuery, Query()]
+    context: MemberContext, thread_id: UUID, query: Annotated[MessageQuery, Query()]
 ) -> Page[MessageRead]:
     """List messages, newest first."""
     return await messages.list_messages(context, thread_id, query)

@@ -68,6 +68,10 @@ class MessageCreate(RequestSchema):
     body: LongText
 
 
+class MessageQuery(PageQuery):
+    before_sequence: int = Field(default=MAX_SEQUENCE, ge=1, le=MAX_SEQUENCE)
+
+
 class MessageRead(ResponseSchema):
     id: UUID
     thread_id: UUID

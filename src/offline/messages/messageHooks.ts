@@ -1,0 +1,74 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+
+import { useMember } from '../../redux/sessionHooks';
+import type { Message } from '../../services/messageHistory';
+import { useGetMessagesQuery, useLoadOlderMessagesMutation } from '../../services/threads';
+import { useIsCreationQueued, useQueryState, type QueryState } from '../queryState';
+import { useEntries } from '../queueHooks';
+import { sendMessage } from './messageWrites';
+import { predictCreatedRequest, useRequestPrediction } from './requestHooks';
+import { createRequest } from './requestWrites';
+
+/** A saved message, or a queued one, which has no position in the thread yet. */
+export type ShownMessage = Omit<Message, 'sequence'>;
+
+export interface ThreadMessages extends QueryState {
+  /** What the server has, newest first. Undefined until it is loaded. */
+  savedMessages: Message[] | undefined;
+  /** The queued messages and requests and then the saved ones, newest first. */
+  messages: ShownMessage[];
+  /** Undefined once the thread's first message is loaded. */
+  loadOlder: (() => void) | undefined;
+  hasOlderFailed: boolean;
+}
+
+function useQueuedMessages(threadId: string): ShownMessage[] {
+  const member = useMember();
+  const messageEntries = useEntries(sendMessage);
+  const requestEntries = useEntries(createRequest);
+  return useMemo(() => {
+    const author = { authorUid: member.uid, authorName: member.displayName };
+    return [...messageEntries, ...requestEntries]
+      .sort((a, b) => b.sequence - a.sequence)
+      .map(({ payload, ...entry }): ShownMessage => {
+        const common = { ...author, sentAt: entry.createdAt };
+        if ('body' in payload) return { ...common, ...payload, kind: 'text', request: null };
+        const request = predictCreatedRequest({ ...entry, payload }, member);
+        const { id, question: body } = request;
+        return { ...common, id, threadId: request.threadId, kind: 'request', body, request };
+      })
+      .filter((message) => message.threadId === threadId);
+  }, [member, messageEntries, requestEntries, threadId]);
+}
+
+export function useThreadMessages(threadId: string): ThreadMessages {
+  const isCreationQueued = useIsCreationQueued(threadId);
+  const query = useGetMessagesQuery(isCreationQueued ? skipToken : threadId, {
+    refetchOnMountOrArgChange: true,
+  });
+  const [loadOlderMessages, olderResult] = useLoadOlderMessagesMutation();
+  const queuedMessages = useQueuedMessages(threadId);
+  const predictRequest = useRequestPrediction();
+  const savedMessages = query.currentData?.items;
+
+  const messages = useMemo(() => {
+    const savedIds = new Set(savedMessages?.map(({ id }) => id));
+    return [...queuedMessages.filter(({ id }) => !savedIds.has(id)), ...(savedMessages ?? [])].map(
+      (message) =>
+        message.request ? { ...message, request: predictRequest(message.request) } : message,
+    );
+  }, [predictRequest, queuedMessages, savedMessages]);
+
+  const beforeSequence = savedMessages?.at(-1)?.sequence ?? 1;
+  const loadOlder = (): void => {
+    if (!olderResult.isLoading) void loadOlderMessages({ threadId, beforeSequence });
+  };
+  return {
+    savedMessages,
+    messages,
+    loadOlder: beforeSequence > 1 ? loadOlder : undefined,
+    hasOlderFailed: olderResult.isError,
+    ...useQueryState(query, savedMessages !== undefined || isCreationQueued),
+  };
+}

@@ -1,0 +1,71 @@
+import { predictJob } from '../../domain/jobRules';
+import type { AppThunk } from '../../redux/hooks';
+import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
+import type { ClientRequest } from '../../services/requests';
+import { refetchRequested } from '../refetch';
+import type { WriteDefinition } from '../writeDefinition';
+import { storeRequest } from './storeResponses';
+
+/** Also refetches the thread and the jobs, whose events do not arrive while the socket is closed. */
+function storeOwnRequest(request: ClientRequest): AppThunk {
+  return (dispatch) => {
+    dispatch(storeRequest(request));
+    dispatch(api.util.invalidateTags([{ type: 'Message', id: request.threadId }]));
+    dispatch(refetchRequested(['Thread', ...JOB_DEPENDENT_TAGS]));
+  };
+}
+
+export interface CreateRequestPayload {
+  request: Pick<
+    ClientRequest,
+    'id' | 'threadId' | 'clientId' | 'clientName' | 'jobId' | 'jobTitle' | 'question' | 'dueDate'
+  >;
+  setAwaitingClient: boolean;
+}
+
+export const createRequest: WriteDefinition<CreateRequestPayload, ClientRequest> = {
+  kind: 'createRequest',
+  describe: () => 'Request',
+  describeSubject: ({ request }) => request.clientName,
+  getText: ({ request }) => request.question,
+  getItemIds: ({ request }) => [request.id],
+  getDependencyIds: ({ request }) => [request.threadId, ...(request.jobId ? [request.jobId] : [])],
+  getCreatedIds: ({ request }) => [request.id],
+  toRequest: ({ request: { id, threadId, question, dueDate, jobId }, setAwaitingClient }) => ({
+    url: '/requests',
+    method: 'POST',
+    data: { id, threadId, question, dueDate, jobId, setAwaitingClient },
+  }),
+  predictJob: {
+    getId: ({ request, setAwaitingClient }) => (setAwaitingClient && request.jobId) || undefined,
+    apply: (job, { createdAt }, { uid, role }) =>
+      job &&
+      predictJob(
+        job,
+        { type: 'setStatus', status: 'awaitingClient', hasOpenRequest: true },
+        { uid, isAdmin: role === 'admin' },
+        createdAt,
+      ),
+  },
+  storeResult: storeOwnRequest,
+};
+
+export interface CloseRequestPayload {
+  requestId: string;
+  question: string;
+  /** Null withdraws the request. */
+  answer: string | null;
+}
+
+export const closeRequest: WriteDefinition<CloseRequestPayload, ClientRequest> = {
+  kind: 'closeRequest',
+  describe: ({ answer }) => (answer === null ? 'Withdraw a request' : 'Answer'),
+  describeSubject: ({ question }) => question,
+  getText: ({ answer }) => answer ?? '',
+  getItemIds: ({ requestId }) => [requestId],
+  toRequest: ({ requestId, answer }) =>
+    answer === null
+      ? { url: `/requests/${requestId}/withdraw`, method: 'POST' }
+      : { url: `/requests/${requestId}/answer`, method: 'POST', data: { answer } },
+  storeResult: storeOwnRequest,
+};

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import type { EmptyStateProps } from '../../components/EmptyState';
+import { Add, Edit, MessageQuestion, Messages2, Profile2User } from '../../components/icons';
+import { List } from '../../components/List';
+import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
+import { useOpenRequests } from '../../offline/messages/requestHooks';
+import { useThreadList, useUnreadCounts } from '../../offline/messages/threadHooks';
+import { definePreference, usePreference } from '../../redux/preferencesSlice';
+import type { ThreadKind } from '../../services/threads';
+import { spacing } from '../../theme/metrics';
+import { NewThreadSheet } from './NewThreadSheet';
+import { ThreadRow } from './ThreadRow';
+
+const kindPreference = definePreference<ThreadKind>('threadKind', 'internal');
+
+function OpenRequestsRow(): ReactElement {
+  const navigation = useNavigation();
+  const { requests, totalCount } = useOpenRequests();
+  return (
+    <RowGroup>
+      <Row
+        title="Open requests"
+        icon={MessageQuestion}
+        tone="waiting"
+        value={requests && (totalCount > 0 ? `${totalCount} waiting` : 'None')}
+        onPress={() => navigation.navigate('OpenRequests')}
+      />
+    </RowGroup>
+  );
+}
+
+export function MessagesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [kind, setKind] = usePreference(kindPreference);
+  const [searchText, setSearchText] = useState('');
+  const [isUnreadOnly, setIsUnreadOnly] = useState(false);
+  const [isCreating, setIsCreating] = useState(false);
+  const search = useDebouncedValue(searchText.trim());
+  const counts = useUnreadCounts();
+  const { threads, ...query } = useThreadList({ kind, search, unread: isUnreadOnly || undefined });
+  const isFiltered = search !== '' || isUnreadOnly;
+
+  function clearFilters(): void {
+    setSearchText('');
+    setIsUnreadOnly(false);
+  }
+
+  const emptyStates: Record<ThreadKind, EmptyStateProps> = {
+    internal: {
+      icon: Messages2,
+      title: 'No threads yet',
+      message: 'Every job has a thread for the team, and you can start one on any subject.',
+      action: { label: 'Start a thread', icon: Add, onPress: () => setIsCreating(true) },
+    },
+    client: {
+      icon: Profile2User,
+      title: 'No clients yet',
+      message: 'Each client you add gets a thread for messages and requests.',
+      action: {
+        label: 'Add client',
+        icon: Add,
+        onPress: () => navigation.navigate('ClientEditor'),
+      },
+    },
+  };
+
+  return (
+    <Screen
+      variant="tab"
+      title="Messages"
+      subtitle={
+        counts.total > 0 ? `${counts.total.toLocaleString('en-US')} unread` : 'Nothing unread'
+      }
+      actions={
+        <RoundButton
+          icon={Edit}
+          label="New thread"
+          variant="primary"
+          onPress={() => setIsCreating(true)}
+        />
+      }
+      toolbar={
+        <>
+          <SegmentedControl<ThreadKind>
+            label="Threads"
+            options={[
+              { value: 'internal', label: 'Internal', count: counts.internal },
+              { value: 'client', label: 'Clients', count: counts.client },
+            ]}
+            value={kind}
+            onChange={setKind}
+          />
+          <View style={styles.filters}>
+            <View style={styles.search}>
+              <SearchField
+                value={searchText}
+                onChangeText={setSearchText}
+                placeholder="Search threads"
+              />
+            </View>
+            <Chip
+              label="Unread"
+              selected={isUnreadOnly}
+              onPress={() => setIsUnreadOnly(!isUnreadOnly)}
+            />
+          </View>
+        </>
+      }
+      scrollable={false}
+    >
+      <List
+        key={kind}
+        items={threads}
+        renderItem={(thread) => <ThreadRow thread={thread} />}
+        keyExtractor={({ id }) => id}
+        header={kind === 'client' && !isFiltered && <OpenRequestsRow />}
+        error={query.error}
+        onRefresh={query.refetch}
+        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        isLoadingNextPage={query.isFetchingNextPage}
+        empty={emptyStates[kind]}
+        onClearFilters={isFiltered ? clearFilters : undefined}
+      />
+      {isCreating && <NewThreadSheet onClose={() => setIsCreating(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { CountBadge } from '../../components/CountBadge';
+import { Briefcase, Messages2, People } from '../../components/icons';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { formatShortTimestamp } from '../../domain/calendarDate';
+import { useServerClock } from '../../redux/clock';
+import { useMember } from '../../redux/sessionHooks';
+import type { Thread } from '../../services/threads';
+import { spacing } from '../../theme/metrics';
+
+function describeLastMessage({ lastMessage }: Thread, memberUid: string): string {
+  if (lastMessage === null) return 'No messages yet';
+  const { kind, authorUid, authorName, body } = lastMessage;
+  const prefixes = {
+    request: 'Request',
+    answer: 'Answered',
+    text: authorUid === memberUid ? 'You' : authorName.split(' ')[0],
+  };
+  return `${prefixes[kind]}: ${body.replace(/\s+/g, ' ')}`;
+}
+
+interface ThreadRowProps {
+  thread: Thread;
+  /** Replaces the thread's title and client name, on a screen that already shows them. */
+  title?: string;
+}
+
+function ThreadIcon({ thread, title }: ThreadRowProps): ReactElement {
+  if (thread.kind === 'internal') {
+    return <IconTile icon={thread.jobId ? Briefcase : People} tone="info" />;
+  }
+  return title ? <IconTile icon={Messages2} /> : <Avatar name={thread.title} />;
+}
+
+export function ThreadRow({ thread, title }: ThreadRowProps): ReactElement {
+  const navigation = useNavigation();
+  const getNowMs = useServerClock();
+  const { unreadCount, lastMessageAt } = thread;
+  const preview = describeLastMessage(thread, useMember().uid);
+  const clientName = thread.jobId && !title ? thread.clientName : null;
+  const timeText = lastMessageAt && formatShortTimestamp(lastMessageAt, getNowMs());
+  const unreadText = unreadCount > 0 && `${unreadCount} unread`;
+  return (
+    <Card
+      label={[title ?? thread.title, clientName, unreadText, preview, timeText]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+      style={styles.card}
+    >
+      <ThreadIcon thread={thread} title={title} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
+            {title ?? thread.title}
+          </Text>
+          {timeText ? (
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {timeText}
+            </Text>
+          ) : null}
+        </View>
+        {clientName ? (
+          <Text variant="caption" numberOfLines={1}>
+            {clientName}
+          </Text>
+        ) : null}
+        <View style={styles.line}>
+          <Text
+            variant="secondary"
+            color={unreadCount > 0 ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,135 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, type FlatList } from 'react-native';
+
+import { isNotFoundError } from '../../api/apiError';
+import { Avatar } from '../../components/Avatar';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Briefcase, Lock, Messages2, SearchNormal1 } from '../../components/icons';
+import { RoundButton } from '../../components/RoundButton';
+import { ScalePressable } from '../../components/ScalePressable';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useContentInsets } from '../../components/useContentInsets';
+import { useThreadMessages, type ThreadMessages } from '../../offline/messages/messageHooks';
+import { useThread } from '../../offline/messages/threadHooks';
+import { useMember } from '../../redux/sessionHooks';
+import type { Thread } from '../../services/threads';
+import { SendRequestSheet } from '../requests/SendRequestSheet';
+import { useRequestSheets } from '../requests/useRequestSheets';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import type { MessageRouteParams } from './routeParams';
+import { getAudience, type Audience } from './threadAudience';
+import type { TimelineItem } from './timeline';
+import { useReadMark } from './useReadMark';
+
+/** Opens the job or the client that the thread belongs to. */
+function SubjectButton({ thread }: { thread: Thread }): ReactElement | null {
+  const navigation = useNavigation();
+  const { jobId, clientId } = thread;
+  if (jobId) {
+    const openJob = (): void => navigation.navigate('JobDetail', { jobId });
+    return <RoundButton icon={Briefcase} label="Open the job" tone="info" onPress={openJob} />;
+  }
+  if (!clientId) return null;
+  return (
+    <ScalePressable
+      label="Open the client"
+      onPress={() => navigation.navigate('ClientDetail', { clientId })}
+    >
+      <Avatar name={thread.title} />
+    </ScalePressable>
+  );
+}
+
+interface EmptyThreadProps {
+  history: ThreadMessages;
+  audience: Audience;
+}
+
+function EmptyThread({ history, audience }: EmptyThreadProps): ReactElement {
+  const hasFailed = !history.isLoading && !history.savedMessages && history.error !== undefined;
+  return (
+    <ScrollView contentContainerStyle={useContentInsets()} keyboardShouldPersistTaps="handled">
+      {history.isLoading && <Skeleton rowCount={3} />}
+      {hasFailed && <ErrorState error={history.error} onRetry={history.refetch} />}
+      {!history.isLoading && !hasFailed && (
+        <EmptyState
+          icon={audience.type === 'team' ? Lock : Messages2}
+          tone={audience.tone}
+          title="No messages yet"
+          message={audience.emptyMessage}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+function LoadedThread({ thread }: { thread: Thread }): ReactElement {
+  const audience = getAudience(thread, useMember());
+  const history = useThreadMessages(thread.id);
+  const { actions, sheets } = useRequestSheets();
+  const [isSendingRequest, setIsSendingRequest] = useState(false);
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+  useReadMark(thread, history.savedMessages);
+
+  return (
+    <Screen
+      title={thread.title}
+      subtitle={audience.subtitle}
+      actions={audience.type !== 'firm' && <SubjectButton thread={thread} />}
+      scrollable={false}
+      footer={
+        <Composer
+          threadId={thread.id}
+          audience={audience}
+          onSend={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+          onSendRequest={() => setIsSendingRequest(true)}
+        />
+      }
+    >
+      {history.messages.length === 0 ? (
+        <EmptyThread history={history} audience={audience} />
+      ) : (
+        <MessageList
+          ref={listRef}
+          history={history}
+          isInternal={audience.type === 'team'}
+          requestActions={actions}
+        />
+      )}
+      {sheets}
+      <SendRequestSheet
+        visible={isSendingRequest}
+        thread={thread}
+        onClose={() => setIsSendingRequest(false)}
+      />
+    </Screen>
+  );
+}
+
+export function ThreadScreen({
+  route,
+}: StaticScreenProps<MessageRouteParams['Thread']>): ReactElement {
+  const { thread, error, refetch } = useThread(route.params.threadId);
+  if (thread) return <LoadedThread key={thread.id} thread={thread} />;
+  if (isNotFoundError(error)) {
+    return (
+      <Screen title="Thread">
+        <EmptyState
+          icon={SearchNormal1}
+          tone="neutral"
+          title="Not found."
+          message="This thread doesn’t exist, or it isn’t shared with you."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Thread">
+      {error === undefined ? <Skeleton /> : <ErrorState error={error} onRetry={refetch} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { JobFilters, Schemas } from '../api/types';
+import { api } from './base';
+
+/** A job as its client sees it. */
+export type Engagement = Schemas['ClientJobRead'];
+
+const MAX_PAGE_SIZE = 200;
+
+export const { useGetEngagementsQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getEngagements: build.query<Engagement[], JobFilters>({
+      query: (filters) => ({ url: '/jobs', params: { ...filters, limit: MAX_PAGE_SIZE } }),
+      transformResponse: (page: Schemas['ClientJobPage']) => page.items,
+      providesTags: ['Job'],
+    }),
+  }),
+});
