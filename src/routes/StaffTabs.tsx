@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useUnreadCounts } from '../offline/messages/threadHooks';
+import { TimerBar } from '../pages/time/TimerBar';
 import { collectScreens } from './collectScreens';
 import { TabBar } from './tabBar/TabBar';
 import type { TabParamList } from './types';
@@ -10,7 +12,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TAB_NAMES: (keyof TabParamList)[] = ['Dashboard', 'Jobs', 'Clients', 'Messages', 'More'];
 
 function StaffTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} unreadCount={0} />;
+  const { total } = useUnreadCounts();
+  return <TabBar {...props} unreadCount={total} accessory={<TimerBar />} />;
 }
 
 export function StaffTabs(): ReactElement {

@@ -1,20 +1,20 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
+import { showToast } from '../components/toast';
 import { HOME_ROUTE_NAMES, type Audience } from './audience';
 import type { StackParamList } from './types';
 
-const INVITE = 'invite/:code';
 // An id from a link becomes part of a request's path.
 const THREAD = { path: 'thread/:threadId', parse: { threadId: encodeURIComponent } };
 const JOB = { path: 'job/:jobId', parse: { jobId: encodeURIComponent } };
 
 const LINKED_SCREENS: Record<Audience, PathConfigMap<StackParamList>> = {
-  signedOut: { AcceptInvite: INVITE },
+  signedOut: { AcceptInvite: 'invite/:code' },
   twoStepGate: {},
-  staff: { AcceptInvite: INVITE, Thread: THREAD, JobDetail: JOB },
-  admin: { AcceptInvite: INVITE, Thread: THREAD, JobDetail: JOB },
-  client: { AcceptInvite: INVITE, Thread: THREAD },
+  staff: { Thread: THREAD, JobDetail: JOB },
+  admin: { Thread: THREAD, JobDetail: JOB },
+  client: { Thread: THREAD },
 };
 
 /** Holds the link that launched the app, or one that has to wait for a sign-in . */
@@ -32,8 +32,12 @@ export class DeferredLink {
   }
 }
 
+function isInviteUrl(url: string): boolean {
+  return url.includes('/invite/');
+}
+
 function canOpenNow(url: string, audience: Audience): boolean {
-  return audience === 'signedOut' ? url.includes('/invite/') : audience !== 'twoStepGate';
+  return audience !== 'twoStepGate' && isInviteUrl(url) === (audience === 'signedOut');
 }
 
 export function createLinking(
@@ -51,6 +55,8 @@ export function createLinking(
     filter(url) {
       if (canOpenNow(url, audience)) return true;
       deferredLink.defer(url);
+      // The first link is read while rendering, before the toast host has mounted.
+      if (isInviteUrl(url)) setTimeout(() => showToast('Sign out to accept this invite.'));
 
       return false;
     },

@@ -1,1 +1,0 @@
-export { nativeModules } from '../nativeModules';
