@@ -1,1 +1,4 @@
-export const timeWording: Record<string, string> = {};
+export const timeWording: Record<string, string> = {
+  future_date: 'Choose today or an earlier date.',
+  not_entry_author: 'Only the person who logged this time, or an admin, can change it.',
+};

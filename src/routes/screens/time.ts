@@ -1,3 +1,4 @@
+import { MyTimeScreen } from '../../pages/time/MyTimeScreen';
 import type { AreaScreens } from '../types';
 
-export const timeScreens: AreaScreens = {};
+export const timeScreens: AreaScreens = { staff: { MyTime: MyTimeScreen } };

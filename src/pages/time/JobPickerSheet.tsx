@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Job } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { SearchNormal1 } from '../../components/icons';
+import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
+import { QueryContent } from '../../components/QueryContent';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
+import { useJobList } from '../../offline/jobs/jobHooks';
+import { useMember } from '../../redux/sessionHooks';
+
+interface JobPickerSheetProps {
+  onSelect(job: Job): void;
+  onClose(): void;
+}
+
+/** Offers the member's open jobs, and searches all of the firm's. */
+export function JobPickerSheet({ onSelect, onClose }: JobPickerSheetProps): ReactElement {
+  const { uid } = useMember();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const list = useJobList(search ? { search } : { open: true, assigneeUid: uid });
+
+  function renderJobs(jobs: Job[]): ReactElement {
+    if (jobs.length === 0) {
+      return (
+        <EmptyState
+          icon={SearchNormal1}
+          title={search ? 'No matches' : 'You have no open jobs'}
+          message="Search by client or job name to log time on any job."
+        />
+      );
+    }
+    return (
+      <View>
+        {jobs.map((job) => (
+          <Row
+            key={job.id}
+            title={job.clientName ?? 'Firm job'}
+            subtitle={job.title}
+            icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
+            tone={JOB_STATUS_APPEARANCE[job.status].tone}
+            onPress={() => onSelect(job)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Sheet visible onClose={onClose} title="Which job?">
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder="Search client or job"
+        variant="filled"
+      />
+      <QueryContent data={list.jobs} error={list.error} onRetry={list.refetch}>
+        {renderJobs}
+      </QueryContent>
+      {list.hasNextPage && (
+        <Text variant="secondary" align="center">
+          Search to find more jobs.
+        </Text>
+      )}
+    </Sheet>
+  );
+}
