@@ -1,0 +1,89 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Formik } from 'formik';
+import { type ReactElement, useState } from 'react';
+
+import type { Client } from '../../api/types';
+import { Card } from '../../components/Card';
+import { ErrorState } from '../../components/ErrorState';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormError } from '../../components/form/FormError';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { withFormErrors } from '../../components/form/withFormErrors';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { showToast } from '../../components/toast';
+import { pickChangedFields } from '../../domain/changedFields';
+import { useClient } from '../../offline/clients/clientHooks';
+import { updateClient } from '../../offline/clients/clientWrites';
+import { useFormWrite } from '../../offline/useWrite';
+import { ClientContactFields, ClientIdentityFields } from './ClientFields';
+import {
+  clientFormSchema,
+  type ClientFormValues,
+  createClientFormValues,
+  toClientDetails,
+} from './clientFormValues';
+import type { ClientRouteParams } from './routeParams';
+import { useCreateClient } from './useCreateClient';
+
+function ClientForm({ client }: { client?: Client }): ReactElement {
+  const navigation = useNavigation();
+  const createClient = useCreateClient();
+  const saveChanges = useFormWrite(updateClient);
+  // Fixed when the form opens, so that a colleague's later edit is not sent back as a change.
+  const [initialValues] = useState(() => createClientFormValues(client));
+
+  async function saveClient(values: ClientFormValues): Promise<void> {
+    if (client === undefined) {
+      const { id } = await createClient(values);
+      showToast('Client added');
+      navigation.dispatch(StackActions.replace('ClientDetail', { clientId: id }));
+      return;
+    }
+    const changes = pickChangedFields(toClientDetails(values), toClientDetails(initialValues));
+    if (Object.keys(changes).length > 0) {
+      await saveChanges({ client, changes });
+      showToast('Client updated');
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={clientFormSchema}
+      onSubmit={withFormErrors(saveClient)}
+    >
+      <Screen
+        title={client ? 'Edit client' : 'New client'}
+        footer={
+          <>
+            <FormError />
+            <SubmitButton label={client ? 'Save client' : 'Add client'} />
+          </>
+        }
+      >
+        <Card variant="summary">
+          <ClientIdentityFields autoFocus={client === undefined} />
+        </Card>
+        <Card variant="summary">
+          <ClientContactFields />
+        </Card>
+        <DiscardGuard />
+      </Screen>
+    </Formik>
+  );
+}
+
+export function ClientEditorScreen({
+  route,
+}: StaticScreenProps<ClientRouteParams['ClientEditor']>): ReactElement {
+  const clientId = route.params?.clientId;
+  const { client, error, refetch } = useClient(clientId);
+  if (client || clientId === undefined) return <ClientForm client={client} />;
+  return (
+    <Screen title="Edit client">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Client, Job } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { Add } from '../../components/icons';
+import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
+import { JobStatusBadge } from '../../components/JobStatusBadge';
+import { QueryContent } from '../../components/QueryContent';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { formatDate, getLocalDate } from '../../domain/calendarDate';
+import { isJobOverdue } from '../../domain/jobDates';
+import { useToday } from '../../redux/clock';
+import type { ClientJobs } from './useClientJobs';
+
+const MAX_SHOWN_JOB_COUNT = 4;
+
+function ClientJobRow({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const status = JOB_STATUS_APPEARANCE[job.status];
+  const isOverdue = isJobOverdue(job, today);
+  const dateText = job.completedAt
+    ? `Done ${formatDate(getLocalDate(job.completedAt), today)}`
+    : `Due ${formatDate(job.dueDate, today)}`;
+  const subtitle = isOverdue ? `${dateText} · ${status.label}` : dateText;
+  return (
+    <Row
+      title={job.title}
+      subtitle={subtitle}
+      label={[job.title, subtitle, isOverdue ? 'Overdue' : status.label].join(', ')}
+      icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
+      tone={status.tone}
+      trailing={
+        isOverdue ? <Badge label="Overdue" tone="danger" /> : <JobStatusBadge status={job.status} />
+      }
+      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+    />
+  );
+}
+
+interface ClientJobsSectionProps {
+  client: Client;
+  jobs: ClientJobs;
+}
+
+export function ClientJobsSection({
+  client,
+  jobs: { items, totalCount, error, refetch },
+}: ClientJobsSectionProps): ReactElement {
+  const navigation = useNavigation();
+  const seeAllAction = {
+    label: `See all ${totalCount}`,
+    onPress: () =>
+      navigation.navigate('FilteredJobs', { title: client.name, filters: { clientId: client.id } }),
+  };
+  return (
+    <>
+      <SectionHeader title="Jobs" action={totalCount > 0 ? seeAllAction : undefined} />
+      <QueryContent
+        data={items}
+        error={error}
+        onRetry={refetch}
+        skeleton={<Skeleton rowCount={1} />}
+      >
+        {(jobs) => (
+          <RowGroup>
+            {jobs.slice(0, MAX_SHOWN_JOB_COUNT).map((job) => (
+              <ClientJobRow key={job.id} job={job} />
+            ))}
+            {totalCount === 0 && (
+              <Row
+                title="No jobs yet"
+                subtitle="Start one from a template"
+                icon={Add}
+                tone="accent"
+                disabledReason={client.archived ? 'Restore this client to start one' : undefined}
+                onPress={() => navigation.navigate('JobEditor', { clientId: client.id })}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryContent>
+    </>
+  );
+}

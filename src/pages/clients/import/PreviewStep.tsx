@@ -1,0 +1,135 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { DocumentUpload } from '../../../components/icons';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useContentInsets } from '../../../components/useContentInsets';
+import { formatCount } from '../../../domain/plural';
+import type { ImportResult } from '../../../services/clientImport';
+import { spacing } from '../../../theme/metrics';
+import { ImportFooter } from './ImportFooter';
+import { buildPreviewGroups, type PreviewGroup } from './previewGroups';
+import { PreviewRowCard } from './PreviewRowCard';
+import type { ImportDraft, ImportFlow } from './useImportFlow';
+
+function PreviewNotice({
+  preview: { createdCount, errorCount },
+}: {
+  preview: ImportResult;
+}): ReactElement | null {
+  if (errorCount > 0) {
+    const title = `${formatCount(errorCount, 'row')} can’t be imported`;
+    return (
+      <Notice
+        tone="danger"
+        title={title}
+        message="Fix them in your file and import it again, now or later. No client is added twice."
+      />
+    );
+  }
+  return createdCount === 0 ? (
+    <Notice title="Nothing new" message="Everyone in this file is already one of your clients." />
+  ) : null;
+}
+
+function PreviewList({
+  group,
+  preview,
+}: {
+  group: PreviewGroup;
+  preview: ImportResult;
+}): ReactElement {
+  const contentInsets = useContentInsets();
+  const unlistedCount = group.rowCount - group.rows.length;
+  return (
+    <FlashList
+      data={group.rows}
+      keyExtractor={({ rowNumber }) => String(rowNumber)}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <PreviewRowCard row={item} tone={group.tone} />
+        </View>
+      )}
+      contentContainerStyle={contentInsets}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <PreviewNotice preview={preview} />
+        </View>
+      }
+      ListFooterComponent={
+        unlistedCount > 0 ? (
+          <Text variant="secondary" align="center">
+            And {formatCount(unlistedCount, 'more row')}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+export function PreviewStep({
+  flow,
+  draft,
+}: {
+  flow: ImportFlow;
+  draft: ImportDraft;
+}): ReactElement {
+  const { preview } = draft;
+  const groups = useMemo(() => buildPreviewGroups(preview), [preview]);
+  const [selectedGroup, setSelectedGroup] = useState(groups[0]);
+  // Back returns to the columns, and waits while the import runs.
+  usePreventRemove(true, () => {
+    if (!flow.isBusy) flow.returnToColumns(draft);
+  });
+
+  return (
+    <Screen
+      title="Preview"
+      subtitle="Step 3 of 3 · Nothing is added yet"
+      scrollable={false}
+      toolbar={
+        <ChipRow wrap>
+          {groups.map((group) => (
+            <Chip
+              key={group.label}
+              label={`${group.label} ${group.rowCount.toLocaleString('en-US')}`}
+              selected={group === selectedGroup}
+              onPress={() => setSelectedGroup(group)}
+            />
+          ))}
+        </ChipRow>
+      }
+      footer={
+        preview.createdCount > 0 ? (
+          <ImportFooter
+            flow={flow}
+            label={`Import ${formatCount(preview.createdCount, 'client')}`}
+            onPress={() => flow.importClients(draft)}
+          />
+        ) : (
+          <ImportFooter
+            flow={flow}
+            label="Choose another file"
+            icon={DocumentUpload}
+            onPress={flow.chooseFile}
+          />
+        )
+      }
+    >
+      {selectedGroup && (
+        <PreviewList key={selectedGroup.label} group={selectedGroup} preview={preview} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  cell: { paddingBottom: spacing.sm },
+});
