@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { JobStatus } from '../../api/types';
+import { Card } from '../../components/Card';
+import { JOB_STATUS_APPEARANCE } from '../../components/jobAppearance';
+import { ScalePressable } from '../../components/ScalePressable';
+import { Text } from '../../components/Text';
+import { formatCount } from '../../domain/plural';
+import type { JobReport } from '../../services/reports';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { DonutChart } from './DonutChart';
+
+export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElement {
+  const navigation = useNavigation();
+  const { colors, tones } = useTheme();
+  const totalCount = rows.reduce((total, row) => total + row.count, 0);
+  const shownRows = rows.filter((row) => row.status !== 'cancelled' || row.count > 0);
+
+  // Cancelled shares its tone with Not started, and the chart has to tell them apart.
+  const getColor = (status: JobStatus): string =>
+    status === 'cancelled' ? colors.border : tones[JOB_STATUS_APPEARANCE[status].tone].graphic;
+
+  return (
+    <Card variant="summary" style={styles.card}>
+      <Text variant="rowTitle" role="heading">
+        Jobs by status
+      </Text>
+      <View style={styles.content}>
+        <DonutChart
+          segments={rows.map(({ status, count }) => ({
+            key: status,
+            value: count,
+            color: getColor(status),
+          }))}
+        >
+          <Text variant={totalCount < 10_000 ? 'tabTitle' : 'title'} maxFontSizeMultiplier={1}>
+            {totalCount.toLocaleString('en-US')}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            {totalCount === 1 ? 'job' : 'jobs'}
+          </Text>
+        </DonutChart>
+        <View style={styles.legend}>
+          {shownRows.map(({ status, count }) => {
+            const { label } = JOB_STATUS_APPEARANCE[status];
+            return (
+              <ScalePressable
+                key={status}
+                label={`${label}, ${formatCount(count, 'job')}`}
+                onPress={() =>
+                  navigation.navigate('FilteredJobs', {
+                    title: label,
+                    filters: { status: [status] },
+                  })
+                }
+                style={styles.row}
+              >
+                <View style={[styles.dot, { backgroundColor: getColor(status) }]} />
+                <Text variant="secondary" style={styles.label}>
+                  {label}
+                </Text>
+                <Text variant="label" tabular>
+                  {count.toLocaleString('en-US')}
+                </Text>
+              </ScalePressable>
+            );
+          })}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
+  legend: { flexGrow: 1, flexBasis: 160 },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  dot: { width: 9, height: 9, borderRadius: radii.pill },
+  label: { flex: 1 },
+});
