@@ -19,6 +19,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/faults/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],

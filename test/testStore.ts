@@ -6,6 +6,7 @@ import { networkChanged } from '../src/redux/connectivitySlice';
 import { api } from '../src/services/base';
 import { createAppStore, type AppStore } from '../src/store';
 import { buildFirm, buildMember } from './factories';
+import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { FakeSocket } from './fakeSocket';
@@ -69,7 +70,12 @@ export async function createTestStore({
   firm = buildFirm(),
 }: TestStoreOptions = {}): Promise<TestStore> {
   const socket = new FakeSocket(() => server.isOffline);
-  const app = launch(server, socket, createFakeDevice(socket.createSocket), new MemoryStorage());
+  const app = launch(
+    server,
+    socket,
+    createFakeDevice(socket.createSocket, FakeDatePicker),
+    new MemoryStorage(),
+  );
   // The server's clock starts at `firm.serverTime` and runs with the device's.
   const clockOffsetMs = Date.parse(firm.serverTime) - Date.now();
   server.onByDefault('GET /me', () => ({

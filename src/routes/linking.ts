@@ -17,7 +17,7 @@ const LINKED_SCREENS: Record<Audience, PathConfigMap<StackParamList>> = {
   client: { Thread: THREAD },
 };
 
-/** Holds the link that launched the app, or one that has to wait for a sign-in . */
+/** Holds the link that launched the app, or one that has to wait for a sign-in or a sign-out. */
 export class DeferredLink {
   constructor(private url: string | null) {}
 

@@ -4,6 +4,7 @@ import type { AppThunk } from '../../redux/hooks';
 import { selectNeedsTwoStepSetup } from '../../redux/sessionSlice';
 import { sendRequest } from '../../services/sendRequest';
 import type { RootState } from '../../store';
+import { saveState } from '../saveState';
 import { getLane, type Lane } from '../writeDefinition';
 import { writeDelayed, writeRefused, writeRemoved, type QueueEntry } from '../writeQueueSlice';
 import { dependsOnEntry, getDefinition } from '../writeRegistry';
@@ -77,7 +78,12 @@ async function deliverEntry(context: TaskContext, entry: QueueEntry, lane: Lane)
     const canRetry = isServerError(error)
       ? serverErrorCount < MAX_SERVER_ERROR_COUNT
       : isTransientError(error);
-    if (!canRetry) return context.dispatch(refuseEntry(entry, error));
+    if (!canRetry) {
+      context.dispatch(refuseEntry(entry, error));
+      // Otherwise a restart could send this entry again after the ones behind it.
+      await context.pause(context.dispatch(saveState()));
+      return;
+    }
 
     context.dispatch(writeDelayed(entry.id));
     // A closed socket has its own backoff; the entry is sent again as soon as it reopens.

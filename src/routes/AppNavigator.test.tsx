@@ -1,0 +1,97 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { buildFirm, buildMember } from '../../test/factories';
+import { renderApp } from '../../test/render';
+import { settle } from '../../test/renderStoreHook';
+import { signOut, startSession } from '../offline/sessionLifecycle';
+import { CrashBoundary } from './CrashBoundary';
+
+const client = buildMember({ role: 'client', clientId: 'client-id' });
+
+it.each([
+  ['SignIn', { member: null }],
+  ['Dashboard', { member: buildMember({ role: 'staff' }) }],
+  ['ClientHome', { member: client }],
+  ['TwoStepGate', { firm: buildFirm({ requireTwoStep: true }) }],
+])('starts on %s', async (routeName, options) => {
+  const { getCurrentRoute } = await renderApp(options);
+
+  expect(getCurrentRoute()?.name).toBe(routeName);
+});
+
+it('gives staff no admin screen', async () => {
+  const { navigation } = await renderApp({ member: buildMember({ role: 'staff' }) });
+
+  expect(navigation.getRootState().routeNames).not.toContain('Reports');
+});
+
+it('returns to Sign in when the session ends', async () => {
+  const { store, getCurrentRoute } = await renderApp({ url: 'tickbook://job/job-id' });
+
+  await settle(() => store.dispatch(signOut()));
+
+  expect(getCurrentRoute()?.name).toBe('SignIn');
+});
+
+describe('a link that launches the app', () => {
+  it.each([
+    ['invite/ABCD2345', null, { name: 'AcceptInvite', params: { code: 'ABCD2345' } }],
+    ['job/job-id', buildMember(), { name: 'JobDetail', params: { jobId: 'job-id' } }],
+    ['thread/thread-id', client, { name: 'Thread', params: { threadId: 'thread-id' } }],
+  ])('opens %s above the home screen', async (path, member, expectedRoute) => {
+    const { navigation, getCurrentRoute } = await renderApp({ member, url: `tickbook://${path}` });
+
+    expect(getCurrentRoute()).toMatchObject(expectedRoute);
+    expect(navigation.canGoBack()).toBe(true);
+  });
+
+  it('does not open a job for a client', async () => {
+    const { getCurrentRoute } = await renderApp({ member: client, url: 'tickbook://job/job-id' });
+
+    expect(getCurrentRoute()?.name).toBe('ClientHome');
+  });
+
+  it('opens a job after the sign-in that it had to wait for', async () => {
+    const { store, getCurrentRoute } = await renderApp({
+      member: null,
+      url: 'tickbook://job/job-id',
+    });
+
+    await settle(() =>
+      store.dispatch(startSession({ token: 'token', member: buildMember(), firm: buildFirm() })),
+    );
+
+    expect(getCurrentRoute()?.name).toBe('JobDetail');
+  });
+
+  it('opens an invite after the sign-out that it asks for', async () => {
+    const { store, getCurrentRoute } = await renderApp({ url: 'tickbook://invite/ABCD2345' });
+    expect(await screen.findByText('Sign out to accept this invite.')).toBeOnTheScreen();
+
+    await settle(() => store.dispatch(signOut()));
+
+    expect(getCurrentRoute()?.name).toBe('AcceptInvite');
+  });
+});
+
+it('reports a render error and offers to start again', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const error = new Error('Render failed');
+  const renderContent = jest.fn().mockImplementation(() => {
+    throw error;
+  });
+  const Content = () => renderContent();
+  const crashReporter = { reportCrash: jest.fn() };
+  render(
+    <CrashBoundary crashReporter={crashReporter}>
+      <Content />
+    </CrashBoundary>,
+  );
+  expect(crashReporter.reportCrash).toHaveBeenCalledWith(error);
+
+  renderContent.mockImplementation(() => <Text>Recovered</Text>);
+  fireEvent.press(screen.getByRole('button', { name: 'Start again' }));
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
