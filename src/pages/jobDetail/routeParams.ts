@@ -1,3 +1,4 @@
 export type JobDetailRouteParams = {
   JobDetail: { jobId: string };
+  EditJobSteps: { jobId: string };
 };

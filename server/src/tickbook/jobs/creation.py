@@ -5,12 +5,11 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context
-from tickbook.clients.models import Client
-from tickbook.core.errors import ConflictError, InvalidInputError, NotFoundError
+from tickbook.clients.service import get_client
+from tickbook.core.errors import ConflictError, InvalidInputError
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import CreationActivity
@@ -22,6 +21,7 @@ from tickbook.jobs.rules import People, check_people
 from tickbook.jobs.schemas import JobCreate, JobRead
 from tickbook.jobs.validation import check_active_staff, check_job_type, check_tax_year, get_actor
 from tickbook.templates.models import StepDefinition, Template
+from tickbook.templates.service import get_template
 from tickbook.threads.models import Thread, ThreadKind
 
 JOB_TYPE_LABELS = {
@@ -106,8 +106,9 @@ async def build_new_job(context: Context, body: JobCreate) -> NewJob:
     """Validate `body` for the caller, and fill in what it leaves to the template."""
     check_tax_year(body.tax_year, context.today)
     check_job_type(body.job_type, body.client_id)
-    if body.client_id is not None:
-        await _check_client(context, body.client_id)
+    if body.client_id is not None and (await get_client(context, body.client_id)).archived:
+        message = f"Client {body.client_id} is archived"
+        raise ConflictError("client_archived", message, field="clientId")
     template = await _resolve_template(context, body)
     if body.step_ids is not None and not (
         len(body.step_ids) == len(set(body.step_ids)) == len(template.steps)
@@ -141,32 +142,13 @@ async def build_new_job(context: Context, body: JobCreate) -> NewJob:
     )
 
 
-async def _check_client(context: Context, client_id: UUID) -> None:
-    is_archived = await context.session.scalar(
-        select(Client.archived).where(
-            Client.firm_id == context.caller.firm_id, Client.id == client_id
-        )
-    )
-    if is_archived is None:
-        raise NotFoundError("Client", client_id)
-    if is_archived:
-        raise ConflictError("client_archived", f"Client {client_id} is archived", field="clientId")
-
-
 async def _resolve_template(context: Context, body: JobCreate) -> Template:
     """Return the stored template, or an unsaved one that holds the steps of `body`."""
     if body.steps is not None:
         return Template(steps=[step.model_dump() for step in body.steps])
     if body.template_id is None:
         raise InvalidInputError("missing", "templateId or steps is required", field="templateId")
-    template = await context.session.scalar(
-        select(Template).where(
-            Template.firm_id == context.caller.firm_id, Template.id == body.template_id
-        )
-    )
-    if template is None:
-        raise NotFoundError("Template", body.template_id)
-    return template
+    return await get_template(context, body.template_id)
 
 
 def _build_job_row(job: NewJob, firm_id: UUID, now: datetime) -> dict[str, object]:

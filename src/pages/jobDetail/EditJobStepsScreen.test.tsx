@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildReviewedJob, createJobServer, PREPARER, pressControl } from '../../../test/jobDetail';
+import { renderScreen } from '../../../test/render';
+import { EditJobStepsScreen } from './EditJobStepsScreen';
+
+const EDITS_ROUTE = 'POST /jobs/:id/step-edits';
+
+async function renderEditor(job) {
+  const server = createJobServer(job);
+  const params = { jobId: job.id };
+  return {
+    ...(await renderScreen(EditJobStepsScreen, { server, member: PREPARER, params })),
+    server,
+  };
+}
+
+it('sends only the step that was renamed', async () => {
+  const job = buildReviewedJob(1);
+  const { server, getCurrentRoute } = await renderEditor(job);
+
+  fireEvent.changeText(await screen.findByDisplayValue('Prepare return'), 'Prepare 1040 ');
+  await pressControl('button', 'Save steps');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  expect(server.getRequests(EDITS_ROUTE)[0].body.edits).toEqual([
+    { type: 'update', stepId: job.steps[1].id, title: 'Prepare 1040' },
+  ]);
+});
+
+it('asks for the name of an added step', async () => {
+  await renderEditor(buildReviewedJob(1));
+
+  await pressControl('button', 'Add step');
+  await pressControl('button', 'Save steps');
+
+  expect(await screen.findByText('Name this step, or remove it.')).toBeOnTheScreen();
+});
+
+it('does not let the preparer move a step past the review', async () => {
+  const { server } = await renderEditor(buildReviewedJob(1));
+
+  await pressControl('button', /step 2/i);
+  await pressControl('button', 'Move down');
+  await pressControl('button', 'Save steps');
+
+  expect(await screen.findByText(/Only the reviewer or an admin/)).toBeOnTheScreen();
+  expect(server.getRequests(EDITS_ROUTE)).toEqual([]);
+});

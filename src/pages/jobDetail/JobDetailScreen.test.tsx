@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPage, NOW } from '../../../test/factories';
+import {
+  ADMIN,
+  buildReviewedJob,
+  createJobServer,
+  findStatus,
+  PREPARER,
+  pressControl,
+  renderJobDetail,
+} from '../../../test/jobDetail';
+
+describe('loading', () => {
+  it('says that a deleted job is not found', async () => {
+    const job = buildReviewedJob(0);
+    const server = createJobServer(job);
+    server.fail('GET /jobs/:id', 404, 'not_found');
+
+    await renderJobDetail(job, PREPARER, server);
+
+    expect(await screen.findByText('Not found.')).toBeOnTheScreen();
+  });
+
+  it('retries a failed load', async () => {
+    const job = buildReviewedJob(0);
+    const server = createJobServer(job);
+    server.fail('GET /jobs/:id', 500, 'internal_error');
+    await renderJobDetail(job, PREPARER, server);
+
+    server.on('GET /jobs/:id', () => job);
+    await pressControl('button', 'Retry');
+
+    expect(await findStatus('Not started')).toBeOnTheScreen();
+  });
+
+  it("shows a colleague's change as it arrives", async () => {
+    const job = buildReviewedJob(0);
+    const { socket } = await renderJobDetail(job);
+
+    await act(async () => socket.emit('job.updated', { ...job, status: 'inProgress', version: 2 }));
+
+    expect(await findStatus('In progress')).toBeOnTheScreen();
+  });
+});
+
+describe('summary', () => {
+  it.each([
+    [{ dueDate: '2027-04-15' }, 'Due: Thu, Apr 15, in 36 days'],
+    [{ dueDate: '2027-03-10' }, 'Due: Wed, Mar 10, Today'],
+    [{ dueDate: '2027-03-09' }, 'Due: Tue, Mar 9, 1 day overdue'],
+    [
+      { dueDate: '2027-10-15', originalDueDate: '2027-04-15' },
+      'Due: Fri, Oct 15, Extended from Apr 15',
+    ],
+  ])('describes the due date of %j', async (fields, name) => {
+    await renderJobDetail(buildReviewedJob(1, fields));
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it('says by how much the budget is exceeded', async () => {
+    await renderJobDetail(buildReviewedJob(1, { budgetMinutes: 240, loggedMinutes: 285 }));
+
+    expect(await screen.findByText('45m over the 4h budget')).toBeOnTheScreen();
+  });
+
+  it('sends only the changed due date', async () => {
+    const { server } = await renderJobDetail(buildReviewedJob(1));
+
+    await pressControl('button', /^Due/);
+    fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-05-03');
+
+    expect(await screen.findByText('Mon, May 3')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(server.getRequests('PATCH /jobs/:id')[0].body).toEqual({ dueDate: '2027-05-03' }),
+    );
+  });
+
+  it('reassigns the job in place', async () => {
+    await renderJobDetail(buildReviewedJob(1));
+
+    await pressControl('button', /^Assignee/);
+    await pressControl('radio', 'Dan Okafor');
+
+    expect(await screen.findByRole('button', { name: 'Assignee: Dan Okafor' })).toBeOnTheScreen();
+  });
+
+  it('does not let staff assign the job to its reviewer', async () => {
+    await renderJobDetail(buildReviewedJob(1));
+
+    await pressControl('button', /^Assignee/);
+
+    expect(await screen.findByRole('radio', { name: /^Maya Chen, Only an admin/ })).toBeDisabled();
+  });
+
+  it('tells the assignee why the reviewer of a started job is fixed', async () => {
+    await renderJobDetail(buildReviewedJob(1));
+
+    await pressControl('button', /^Reviewer/);
+
+    expect(await screen.findByText(/only an admin or the reviewer/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+});
+
+describe('menu', () => {
+  it('offers staff neither Cancel nor Delete', async () => {
+    await renderJobDetail(buildReviewedJob(1));
+
+    await pressControl('button', 'Job actions');
+
+    expect(await screen.findByRole('button', { name: 'Edit job' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /(Cancel|Delete) job/ })).toBeNull();
+  });
+
+  it('names the hours lost before deleting, then leaves the screen', async () => {
+    const job = buildReviewedJob(1, { loggedMinutes: 190 });
+    const { server, getCurrentRoute } = await renderJobDetail(job, ADMIN);
+    server.on('DELETE /jobs/:id', () => undefined);
+
+    await pressControl('button', 'Job actions');
+    await pressControl('button', 'Delete job');
+    expect(await screen.findByText(/3h 10m of logged time/)).toBeOnTheScreen();
+    await pressControl('button', 'Delete job');
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
+  });
+
+  it('disables deletion offline', async () => {
+    const { goOffline } = await renderJobDetail(buildReviewedJob(1), ADMIN);
+    await goOffline();
+
+    await pressControl('button', 'Job actions');
+    await pressControl('button', 'Delete job');
+
+    expect(await screen.findByRole('button', { name: 'Delete job' })).toBeDisabled();
+  });
+});
+
+describe('notes and activity', () => {
+  async function submitNote(text) {
+    await pressControl('tab', 'Notes');
+    await pressControl('button', 'Add note');
+    fireEvent.changeText(screen.getByLabelText('Note'), text);
+    await pressControl('button', 'Save note');
+  }
+
+  it('shows an offline note at once', async () => {
+    const { goOffline } = await renderJobDetail(buildReviewedJob(1));
+    await goOffline();
+
+    await submitNote('Called about the K-1.');
+
+    expect(await screen.findByText('Called about the K-1.')).toBeOnTheScreen();
+  });
+
+  it('keeps the draft of a note that holds a full tax ID', async () => {
+    const { server } = await renderJobDetail(buildReviewedJob(1));
+
+    await submitNote('SSN is 123-45-6789');
+
+    expect(await screen.findByText(/last 4 digits/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('SSN is 123-45-6789');
+    expect(server.getRequests('POST /jobs/:id/notes')).toEqual([]);
+  });
+
+  it('lists activity as sentences', async () => {
+    const { server } = await renderJobDetail(buildReviewedJob(1));
+    const details = { type: 'assigneeChanged', previous: ADMIN.uid, current: PREPARER.uid };
+    server.on('GET /jobs/:id/activity', () =>
+      buildPage([{ sequenceNumber: 1, actorName: 'Maya Chen', details, createdAt: NOW }]),
+    );
+
+    await pressControl('tab', 'Activity');
+
+    expect(
+      await screen.findByText('Maya Chen changed the assignee from Dan Okafor to Sam Patel'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Job } from '../../api/types';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Clock, TickCircle } from '../../components/icons';
+import { getCurrentStep } from '../../domain/jobDates';
+import { getEarlierSteps } from '../../domain/jobRules';
+import { useMember } from '../../redux/sessionHooks';
+import { LogTimeSheet } from '../time/LogTimeSheet';
+import { TimerButton } from '../time/TimerButton';
+import { RequestChangesSheet } from './RequestChangesSheet';
+import { useStepCompletion } from './useStepCompletion';
+
+interface JobFooterProps {
+  job: Job;
+  /** Whether the reviewer of a job in review gets Approve instead of the time buttons. */
+  showsReviewActions: boolean;
+}
+
+export function JobFooter({ job, showsReviewActions }: JobFooterProps): ReactElement {
+  const member = useMember();
+  const { completeSteps } = useStepCompletion(job);
+  const [sheetName, setSheetName] = useState<'time' | 'changes' | null>(null);
+  const closeSheet = (): void => setSheetName(null);
+  const isAwaitingMe = job.status === 'inReview' && job.reviewerUid === member.uid;
+  const reviewStep = isAwaitingMe ? getCurrentStep(job) : undefined;
+  const earlierSteps = reviewStep ? getEarlierSteps(job, reviewStep.id) : [];
+
+  return (
+    <>
+      {reviewStep && showsReviewActions ? (
+        <ButtonRow key="review">
+          {earlierSteps.length > 0 && (
+            <Button
+              label="Request changes"
+              variant="secondary"
+              onPress={() => setSheetName('changes')}
+            />
+          )}
+          <Button label="Approve" icon={TickCircle} onPress={() => completeSteps([reviewStep])} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow key="time">
+          <TimerButton job={job} />
+          <Button label="Log time" icon={Clock} onPress={() => setSheetName('time')} />
+        </ButtonRow>
+      )}
+      <LogTimeSheet job={job} visible={sheetName === 'time'} onClose={closeSheet} />
+      {sheetName === 'changes' && (
+        <RequestChangesSheet job={job} earlierSteps={earlierSteps} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

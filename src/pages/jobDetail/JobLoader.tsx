@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { isApiError } from '../../api/apiError';
+import type { Job } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { SearchNormal1 } from '../../components/icons';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useJob } from '../../offline/jobs/jobHooks';
+import { NotSavedNotice } from '../notSaved/NotSavedNotice';
+
+interface JobLoaderProps {
+  jobId: string;
+  children(job: Job, refetch: () => unknown): ReactElement;
+}
+
+/** Renders `children` for the job, or a whole screen while it loads or when it cannot. */
+export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { job, error, isLoading, refetch } = useJob(jobId);
+  const isNotFound = isApiError(error) ? error.status === 404 : !job && !isLoading && !error;
+
+  if (isNotFound) {
+    return (
+      <Screen title="Job">
+        <NotSavedNotice itemId={jobId} />
+        <EmptyState
+          icon={SearchNormal1}
+          tone="neutral"
+          title="Not found."
+          message="This job may have been deleted."
+          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  if (job) return children(job, refetch);
+  return (
+    <Screen title="Job">
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage, NOW } from '../../../test/factories';
+import {
+  ADMIN,
+  buildReviewedJob,
+  createJobServer,
+  findStatus,
+  PREPARER,
+  pressControl,
+  renderJobDetail,
+} from '../../../test/jobDetail';
+
+async function chooseStatus(label) {
+  await pressControl('button', /^Status/);
+  await pressControl('radio', new RegExp(`^${label}`));
+}
+
+it.each([
+  'Not started, A step is already done.',
+  'In progress, The next step is a review. Untick an earlier step to go back.',
+  'Complete, Maya has to approve first.',
+  'Cancelled, Only an admin can cancel a job.',
+])('lists a status that is not possible with its reason: %s', async (name) => {
+  await renderJobDetail(buildReviewedJob(2));
+
+  await pressControl('button', /^Status/);
+
+  expect(await screen.findByRole('radio', { name })).toBeDisabled();
+});
+
+it('starts a job by hand', async () => {
+  await renderJobDetail(buildReviewedJob(0));
+
+  await chooseStatus('In progress');
+
+  expect(await findStatus('In progress')).toBeOnTheScreen();
+});
+
+it('offers to tick only the remaining steps that the member may tick', async () => {
+  await renderJobDetail(buildReviewedJob(0));
+
+  await chooseStatus('Complete');
+  await pressControl('button', 'Mark 2 steps done');
+
+  expect(await findStatus('In review')).toBeOnTheScreen();
+});
+
+it('reopens a complete job', async () => {
+  await renderJobDetail(buildReviewedJob(3));
+
+  await chooseStatus('In progress');
+  await pressControl('button', 'Reopen job');
+
+  expect(await screen.findByText('1 of 3 steps')).toBeOnTheScreen();
+});
+
+it('offers a request when the client has none open', async () => {
+  await renderJobDetail(buildReviewedJob(1));
+
+  await chooseStatus('Awaiting client');
+
+  expect(await screen.findByLabelText('Question')).toBeOnTheScreen();
+});
+
+it('awaits a client who has an open request, and shows it', async () => {
+  const job = buildReviewedJob(1);
+  const server = createJobServer(job);
+  const request = {
+    id: 'request',
+    clientId: job.clientId,
+    threadId: job.clientThreadId,
+    jobId: null,
+    question: 'Where is the W-2?',
+    state: 'open',
+    dueDate: null,
+    answeredAt: null,
+    jobTitle: null,
+    createdAt: NOW,
+  };
+  server.on('GET /requests', () => buildPage([request]));
+  await renderJobDetail(job, PREPARER, server);
+
+  await chooseStatus('Awaiting client');
+
+  expect(await findStatus('Awaiting client')).toBeOnTheScreen();
+  expect(screen.getByText('Where is the W-2?')).toBeOnTheScreen();
+});
+
+it('cancels after a confirmation', async () => {
+  await renderJobDetail(buildReviewedJob(1), ADMIN);
+
+  await chooseStatus('Cancelled');
+  await pressControl('button', 'Cancel job');
+
+  expect(await findStatus('Cancelled')).toBeOnTheScreen();
+});

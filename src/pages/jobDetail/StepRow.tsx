@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Job, Step } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { CHECK_MARK_SIZE, CheckMark } from '../../components/CheckMark';
+import { Lock } from '../../components/icons';
+import { PendingMark } from '../../components/PendingMark';
+import { ScalePressable } from '../../components/ScalePressable';
+import { Text } from '../../components/Text';
+import { formatDate, formatTimestamp, getLocalDate, toInstant } from '../../domain/calendarDate';
+import { useWriteState } from '../../offline/queueHooks';
+import { useServerClock } from '../../redux/clock';
+import { makeStyles } from '../../theme/makeStyles';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { useActor } from './useActor';
+import { useNames } from './useNames';
+
+interface StepRowProps {
+  job: Job;
+  step: Step;
+  isCurrent: boolean;
+  onPress(): void;
+}
+
+const ROUND_NAMES = ['Second round', 'Third round', 'Fourth round'];
+
+/** `Today, 9:12 AM` on the same day, otherwise `Mar 8`. */
+function formatStepTime(instant: string, nowMs: number): string {
+  const today = getLocalDate(toInstant(nowMs));
+  const date = getLocalDate(instant);
+  return date === today ? formatTimestamp(instant, nowMs) : formatDate(date, today);
+}
+
+export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const actor = useActor();
+  const { getShortName } = useNames();
+  const getNow = useServerClock();
+  const writeState = useWriteState(step.id);
+  const isDone = step.doneAt !== null;
+  const isLocked = step.needsReview && actor.uid !== job.reviewerUid;
+  const currentTone = step.needsReview ? 'info' : 'accent';
+
+  function getCaption(): string {
+    if (step.doneAt)
+      return `${getShortName(step.doneBy)} · ${formatStepTime(step.doneAt, getNow())}`;
+    const count = step.changeRequestCount;
+    const round = count > 0 && (ROUND_NAMES[count - 1] ?? `Round ${count + 1}`);
+    const lock = isLocked && `Only ${getShortName(job.reviewerUid)} can approve`;
+    const position = isCurrent && (step.needsReview ? 'Ready for your review' : 'Up next');
+    return [lock, round].filter(Boolean).join(' · ') || position || '';
+  }
+  const caption = getCaption();
+
+  return (
+    <View>
+      <ScalePressable
+        role="checkbox"
+        label={step.title}
+        accessibilityHint={caption}
+        aria-checked={isDone}
+        disabled={isLocked || job.status === 'cancelled'}
+        onPress={onPress}
+        style={styles.row}
+      >
+        {isLocked && !isDone ? (
+          <View style={styles.lock}>
+            <Lock size={14} color={colors.textSecondary} />
+          </View>
+        ) : (
+          <CheckMark checked={isDone} tone={isCurrent ? currentTone : undefined} />
+        )}
+        <View style={styles.texts}>
+          <Text
+            variant={isCurrent ? 'rowTitle' : 'bodyMedium'}
+            color={isDone ? 'textSecondary' : 'text'}
+          >
+            {step.title}
+          </Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </View>
+        {writeState === 'pending' && <PendingMark />}
+        {writeState === 'notSaved' && <Badge label="Not saved" tone="danger" />}
+        {writeState === 'saved' && step.needsReview && (
+          <Badge label={isDone ? 'Approved' : 'Review'} tone={isDone ? 'success' : 'info'} />
+        )}
+      </ScalePressable>
+      {step.changeRequestNote && step.changeRequestedAt ? (
+        <View accessible style={styles.note}>
+          <Text variant="caption">
+            {getShortName(step.changeRequestedBy)} asked for changes ·{' '}
+            {formatStepTime(step.changeRequestedAt, getNow())}
+          </Text>
+          <Text variant="bodyMedium" selectable>
+            {step.changeRequestNote}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 11,
+  },
+  lock: {
+    width: CHECK_MARK_SIZE,
+    height: CHECK_MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.input,
+  },
+  texts: { flex: 1 },
+  note: {
+    gap: 2,
+    marginLeft: CHECK_MARK_SIZE + spacing.md,
+    marginBottom: spacing.card,
+    padding: spacing.md,
+    borderRadius: radii.tile,
+    backgroundColor: colors.input,
+  },
+}));

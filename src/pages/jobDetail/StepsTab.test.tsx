@@ -1,0 +1,136 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  ADMIN,
+  buildReviewedJob,
+  findStatus,
+  pressControl,
+  renderJobDetail,
+  REVIEWER,
+} from '../../../test/jobDetail';
+
+const STEP_ROUTE = 'PATCH /jobs/:id/steps/:stepId';
+
+function getStep(name) {
+  return screen.getByRole('checkbox', { name });
+}
+
+it('starts the job with the first tick', async () => {
+  await renderJobDetail(buildReviewedJob(0));
+
+  await pressControl('checkbox', 'Collect documents');
+
+  expect(await findStatus('In progress')).toBeOnTheScreen();
+  expect(getStep('Collect documents')).toBeChecked();
+  expect(screen.getByText('1 of 3 steps')).toBeOnTheScreen();
+});
+
+it('undoes the first tick back to Not started', async () => {
+  await renderJobDetail(buildReviewedJob(0));
+  await pressControl('checkbox', 'Collect documents');
+
+  await pressControl('button', 'Undo');
+
+  expect(await findStatus('Not started')).toBeOnTheScreen();
+  expect(getStep('Collect documents')).not.toBeChecked();
+});
+
+it('says to whom a tick sent the job for review', async () => {
+  await renderJobDetail(buildReviewedJob(1));
+
+  await pressControl('checkbox', 'Prepare return');
+
+  expect(await screen.findByText('Sent to Maya for review')).toBeOnTheScreen();
+});
+
+it('locks the review step for an admin who is not the reviewer', async () => {
+  await renderJobDetail(buildReviewedJob(2), ADMIN);
+
+  expect(await screen.findByText('Only Maya can approve')).toBeOnTheScreen();
+  expect(getStep('Review return')).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it('completes the job when the reviewer approves', async () => {
+  await renderJobDetail(buildReviewedJob(2), REVIEWER);
+
+  await pressControl('button', 'Approve');
+
+  expect(await findStatus('Complete')).toBeOnTheScreen();
+  expect(screen.getByText('All done')).toBeOnTheScreen();
+});
+
+it('approves together with the open earlier steps in one write', async () => {
+  const { server } = await renderJobDetail(buildReviewedJob(1), REVIEWER);
+
+  await pressControl('checkbox', 'Review return');
+  await pressControl('button', 'Mark 1 earlier step done and approve');
+
+  expect(await findStatus('Complete')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(server.getRequests(STEP_ROUTE).map(({ body }) => body)).toEqual([
+      { done: true, completeEarlierSteps: true },
+    ]),
+  );
+});
+
+it('warns that unticking clears a later sign-off', async () => {
+  await renderJobDetail(buildReviewedJob(3));
+
+  await pressControl('checkbox', 'Collect documents');
+  expect(await screen.findByText(/Every sign-off after it is cleared/)).toBeOnTheScreen();
+  await pressControl('button', 'Untick step');
+
+  expect(await findStatus('In progress')).toBeOnTheScreen();
+  expect(getStep('Review return')).not.toBeChecked();
+});
+
+it('shows a change request and its round on the review step', async () => {
+  await renderJobDetail(buildReviewedJob(2), REVIEWER);
+
+  await pressControl('button', 'Request changes');
+  fireEvent.changeText(screen.getByLabelText('What needs to change'), 'Cost basis is missing.');
+  await pressControl('button', 'Send back');
+
+  expect(await screen.findByText('Changes requested')).toBeOnTheScreen();
+  expect(screen.getByText('Cost basis is missing.')).toBeOnTheScreen();
+  expect(screen.getByText('Second round')).toBeOnTheScreen();
+  expect(getStep('Prepare return')).not.toBeChecked();
+});
+
+it('needs a note to request changes', async () => {
+  await renderJobDetail(buildReviewedJob(2), REVIEWER);
+
+  await pressControl('button', 'Request changes');
+  await pressControl('button', 'Send back');
+
+  expect(await screen.findByText('Say what needs to change.')).toBeOnTheScreen();
+});
+
+it('marks an offline tick as pending until it is sent', async () => {
+  const { goOffline, goOnline } = await renderJobDetail(buildReviewedJob(0));
+  await goOffline();
+
+  await pressControl('checkbox', 'Collect documents');
+  expect(await screen.findAllByText('Pending')).toHaveLength(2);
+  await goOnline();
+
+  await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
+  expect(getStep('Collect documents')).toBeChecked();
+});
+
+it('takes back a refused tick and says why', async () => {
+  const { server } = await renderJobDetail(buildReviewedJob(0));
+  server.fail(STEP_ROUTE, 409, 'job_cancelled');
+
+  await pressControl('checkbox', 'Collect documents');
+
+  expect(await screen.findByText(/This job is cancelled/)).toBeOnTheScreen();
+  expect(getStep('Collect documents')).not.toBeChecked();
+});
+
+it('disables the steps of a cancelled job', async () => {
+  await renderJobDetail(buildReviewedJob(1, { status: 'cancelled' }));
+
+  expect(await screen.findByRole('checkbox', { name: 'Prepare return' })).toBeDisabled();
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ArrowDown2 } from '../../components/icons';
+import { ScalePressable } from '../../components/ScalePressable';
+import { Text } from '../../components/Text';
+import { sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+interface SummaryFieldProps {
+  label: string;
+  value: string;
+  caption?: string;
+  isAlarming?: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+/** A value of the summary card that opens its picker when pressed. */
+export function SummaryField({
+  label,
+  value,
+  caption,
+  isAlarming = false,
+  disabled,
+  onPress,
+}: SummaryFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isAlarming ? 'danger' : undefined;
+  return (
+    <ScalePressable
+      label={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.field}
+    >
+      <View style={styles.label}>
+        <Text variant="caption">{label}</Text>
+        {!disabled && <ArrowDown2 size={10} color={colors.textSecondary} />}
+      </View>
+      <Text variant="rowTitle" color={color} numberOfLines={2}>
+        {value}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color={color}>
+          {caption}
+        </Text>
+      ) : null}
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: sizes.touchTarget },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
