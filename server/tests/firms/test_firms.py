@@ -33,10 +33,12 @@ async def test_unknown_time_zone_is_refused(visitor, time_zone):
     assert response.json()["fieldErrors"][0]["field"] == "timeZone"
 
 
-async def test_time_zone_list_starts_with_the_united_states(visitor):
-    first_item = (await visitor.get("/time-zones")).json()["items"][0]
-    assert first_item["id"] == "America/New_York"
-    assert first_item["description"] == "United States, Eastern (most areas)"
+async def test_time_zone_list_starts_with_the_main_us_zones(visitor):
+    items = (await visitor.get("/time-zones")).json()["items"]
+    assert items[:2] == [
+        {"id": "America/New_York", "description": "United States, Eastern (most areas)"},
+        {"id": "America/Chicago", "description": "United States, Central (most areas)"},
+    ]
 
 
 @pytest.mark.parametrize(

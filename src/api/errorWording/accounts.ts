@@ -2,7 +2,7 @@ export const accountsWording: Record<string, string> = {
   admin_required: 'Only an admin can do that.',
   already_member: 'Someone at this firm already has this address.',
   client_role_fixed: "A client's login can't become a staff login.",
-  email_taken: 'This email address already has a Tickbook account.',
+  email_taken: 'This email address already has an account. Sign in, or use another address.',
   invalid_credentials: 'Email or password is incorrect.',
   invalid_invite: 'This invite is no longer valid.',
   invalid_reset_code: 'This code is wrong or has expired.',

@@ -37,7 +37,7 @@ function InviteSteps({ linkedCode }: { linkedCode: string }): ReactElement {
       <IntroCard
         icon={Ticket}
         title="Enter your code"
-        message="It's the 8 characters in the email from your firm. If it has expired, ask the firm for a new one."
+        message="It's in the email from your firm. If it has expired, ask them for a new one."
       >
         <CodeField name="code" label="Invite code" />
         <FormError />
@@ -53,7 +53,7 @@ export function AcceptInviteScreen({
 }: StaticScreenProps<AuthRouteParams['AcceptInvite']>): ReactElement {
   const linkedCode = route.params?.code ?? '';
   return (
-    <Screen title="Accept invite">
+    <Screen hasInlineSubmit title="Accept invite">
       <InviteSteps key={linkedCode} linkedCode={linkedCode} />
     </Screen>
   );

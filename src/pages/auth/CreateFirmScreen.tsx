@@ -14,14 +14,14 @@ import { emailAddress, newPassword } from '../../domain/fieldRules';
 import { startSession } from '../../offline/sessionLifecycle';
 import { useAppDispatch } from '../../redux/hooks';
 import { useCreateFirmMutation } from '../../services/firm';
-import { displayName } from './fieldRules';
+import { memberName } from './fieldRules';
 import { FirmFields, firmSchema } from './FirmFields';
 import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
 import { useNextField } from './useNextField';
 
 const createFirmSchema = firmSchema.shape({
-  owner: object({ displayName: displayName(), email: emailAddress(), password: newPassword() }),
+  owner: object({ displayName: memberName(), email: emailAddress(), password: newPassword() }),
 });
 
 function createInitialValues(): Schemas['FirmCreate'] {

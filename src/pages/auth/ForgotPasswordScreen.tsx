@@ -22,7 +22,7 @@ export function ForgotPasswordScreen({
   const [sendResetCode] = useSendResetCodeMutation();
   const [recipient, setRecipient] = useState<string | null>(null);
   return (
-    <Screen title="Forgot password">
+    <Screen hasInlineSubmit title="Forgot password">
       {recipient === null ? (
         <Formik
           initialValues={{ email: route.params?.email ?? '' }}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { object } from 'yup';
 import type { Schemas } from '../../api/types';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { withFormErrors } from '../../components/form/withFormErrors';
@@ -11,7 +12,7 @@ import { newPassword } from '../../domain/fieldRules';
 import { startSession } from '../../offline/sessionLifecycle';
 import { useAppDispatch } from '../../redux/hooks';
 import { useAcceptInviteMutation } from '../../services/invites';
-import { displayName } from './fieldRules';
+import { memberName } from './fieldRules';
 import { IntroCard } from './IntroCard';
 import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
@@ -23,7 +24,7 @@ const ROLE_PHRASES: Record<Schemas['Role'], string> = {
   client: 'a client',
 };
 
-const joinSchema = object({ displayName: displayName(), password: newPassword() });
+const joinSchema = object({ displayName: memberName(), password: newPassword() });
 
 export interface CheckedInvite extends Readonly<Schemas['InvitePreview']> {
   code: string;
@@ -35,18 +36,19 @@ export function JoinFirmForm({ invite }: { invite: CheckedInvite }): ReactElemen
   const [passwordRef, focusPasswordProps] = useNextField();
   return (
     <Formik
-      initialValues={{ displayName: '', password: '' }}
+      initialValues={{ email: invite.email, displayName: '', password: '' }}
       validationSchema={joinSchema}
-      onSubmit={withFormErrors(async (values) => {
-        const session = await acceptInvite({ ...values, code: invite.code }).unwrap();
+      onSubmit={withFormErrors(async ({ displayName, password }) => {
+        const session = await acceptInvite({ code: invite.code, displayName, password }).unwrap();
         await dispatch(startSession(session));
       })}
     >
       <IntroCard
         icon={Buildings}
         title={invite.firmName}
-        message={`You're invited as ${ROLE_PHRASES[invite.role]}. You'll sign in with ${invite.email}.`}
+        message={`You're invited as ${ROLE_PHRASES[invite.role]}. Choose a password to join.`}
       >
+        <EmailField name="email" label="Email" autoComplete="username" editable={false} />
         <NameField name="displayName" {...focusPasswordProps} />
         <NewPasswordField ref={passwordRef} name="password" label="Password" />
         <FormError />

@@ -49,7 +49,7 @@ export function SignInScreen(): ReactElement {
   const [passwordRef, focusPasswordProps] = useNextField();
   const { signIn, codeSheet } = useSignIn();
   return (
-    <Screen variant="plain">
+    <Screen variant="plain" hasInlineSubmit>
       <View style={styles.brand}>
         <Logo />
         <Text variant="number" color="heading" role="heading" style={styles.name}>

@@ -35,7 +35,7 @@ export function TwoStepCodeSheet({ onClose, onSubmit }: TwoStepCodeSheetProps): 
             hint={
               isRecovery
                 ? 'Each code works once. If you have none left, an admin can reset your two-step sign-in.'
-                : 'The 6 digits that your authenticator app shows for Tickbook.'
+                : 'The 6 digits from your authenticator app.'
             }
             isNumeric={!isRecovery}
             autoFocus

@@ -9,6 +9,6 @@ export function enteredCode(): StringSchema<string> {
   return string().trim().required('Enter the code.');
 }
 
-export function displayName(): StringSchema<string> {
+export function memberName(): StringSchema<string> {
   return shortText('Enter your name.');
 }

@@ -47,7 +47,7 @@ export function AuthenticatorCard({ setup, onDone }: AuthenticatorCardProps): Re
       <IntroCard
         icon={Mobile}
         title="Add Tickbook to your app"
-        message="Open your authenticator app from here, or paste this key into it. Then enter the code it shows."
+        message="Open your authenticator app, or paste the key into it. Then enter its code."
       >
         <Button
           label="Open authenticator app"

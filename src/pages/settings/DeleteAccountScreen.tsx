@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { formatCount } from '../../domain/plural';
 import { useUnsentCount } from '../../offline/queueHooks';
-import { signOut } from '../../offline/sessionLifecycle';
+import { signOutAndErase } from '../../offline/sessionLifecycle';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useAppDispatch } from '../../redux/hooks';
 import { useFirm, useIsAdmin, useMember } from '../../redux/sessionHooks';
@@ -28,6 +28,7 @@ const firmSchema = accountSchema.shape({ name: string().trim().required("Type th
 
 function AccountDeletionForm(): ReactElement {
   const dispatch = useAppDispatch();
+  const { uid } = useMember();
   const firm = useFirm();
   const unsentCount = useUnsentCount();
   const offlineReason = useOfflineReason('delete your account');
@@ -38,7 +39,7 @@ function AccountDeletionForm(): ReactElement {
       validationSchema={accountSchema}
       onSubmit={withFormErrors(async (values) => {
         await deleteAccount(values).unwrap();
-        dispatch(signOut());
+        await dispatch(signOutAndErase(uid));
         showToast('Your account is deleted');
       })}
     >
@@ -64,6 +65,7 @@ function AccountDeletionForm(): ReactElement {
 
 function FirmDeletionForm(): ReactElement {
   const dispatch = useAppDispatch();
+  const { uid } = useMember();
   const firm = useFirm();
   const offlineReason = useOfflineReason('delete the firm');
   const [deleteFirm] = useDeleteFirmMutation();
@@ -73,7 +75,7 @@ function FirmDeletionForm(): ReactElement {
       validationSchema={firmSchema}
       onSubmit={withFormErrors(async (values) => {
         await deleteFirm(values).unwrap();
-        dispatch(signOut());
+        await dispatch(signOutAndErase(uid));
         showToast('The firm is deleted');
       })}
     >
@@ -83,7 +85,7 @@ function FirmDeletionForm(): ReactElement {
         title="This deletes the whole firm"
         message="You're its only admin. Every client, job, time entry and message is erased for good, along with everyone's sign-in."
       >
-        <Notice message="To leave and keep the firm, make someone else an admin in Team first." />
+        <Notice message="To leave and keep the firm, first make someone else an admin in Team. To keep a copy of your records, export them from Reports." />
         <TextField
           name="name"
           label="Firm name"
@@ -118,7 +120,7 @@ function AdminDeletionForm(): ReactElement {
 
 export function DeleteAccountScreen(): ReactElement {
   return (
-    <Screen title="Delete my account">
+    <Screen hasInlineSubmit title="Delete my account">
       {useIsAdmin() ? <AdminDeletionForm /> : <AccountDeletionForm />}
     </Screen>
   );

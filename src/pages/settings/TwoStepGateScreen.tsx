@@ -10,7 +10,7 @@ export function TwoStepGateScreen(): ReactElement {
   const firm = useFirm();
   const { requestSignOut, signOutSheet } = useSignOut();
   return (
-    <Screen variant="tab" title="Two-step sign-in" subtitle={firm.name}>
+    <Screen hasInlineSubmit variant="tab" title="Two-step sign-in" subtitle={firm.name}>
       <TwoStepSettings />
       <Button label="Sign out" variant="text" onPress={requestSignOut} />
       {signOutSheet}

@@ -4,7 +4,7 @@ import { TwoStepSettings } from './TwoStepSettings';
 
 export function TwoStepScreen(): ReactElement {
   return (
-    <Screen title="Two-step sign-in">
+    <Screen hasInlineSubmit title="Two-step sign-in">
       <TwoStepSettings />
     </Screen>
   );

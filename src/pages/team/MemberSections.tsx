@@ -33,14 +33,11 @@ export function MemberSections({ members, invites }: MemberSectionsProps): React
   const activeAdmins = activeMembers.filter(({ role }) => role === 'admin');
 
   function renderMember(member: Member): ReactElement {
-    const hasActions = isAdmin && !(member.deleted && member.role === 'client');
     const openMenu = (): void => {
       setSelectedUid(member.uid);
       setIsMenuOpen(true);
     };
-    return (
-      <MemberRow key={member.uid} member={member} onPress={hasActions ? openMenu : undefined} />
-    );
+    return <MemberRow key={member.uid} member={member} onPress={isAdmin ? openMenu : undefined} />;
   }
 
   return (

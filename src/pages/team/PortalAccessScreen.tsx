@@ -17,7 +17,8 @@ export function PortalAccessScreen({
   const { data, error, refetch } = useMembersAndInvites({ clientId });
   const [isInviting, setIsInviting] = useState(false);
   const openInviteSheet = (): void => setIsInviting(true);
-  const isEmpty = data?.members.length === 0 && data.invites.length === 0;
+  const members = data?.members.filter(({ deleted }) => !deleted) ?? [];
+  const isEmpty = members.length === 0 && data?.invites.length === 0;
   return (
     <Screen
       title="Portal access"
@@ -36,7 +37,7 @@ export function PortalAccessScreen({
         />
       ) : (
         <QueryContent data={data} error={error} onRetry={refetch}>
-          {(lists) => <MemberSections {...lists} />}
+          {({ invites }) => <MemberSections members={members} invites={invites} />}
         </QueryContent>
       )}
       <InviteSheet

@@ -14,6 +14,15 @@ from tickbook.core.schemas import ResponseSchema
 
 _WEEK_SECONDS = 7 * 24 * 3600
 _LOOKAHEAD_WEEK_COUNT = 53
+_MAIN_US_ZONES = (
+    "America/New_York",
+    "America/Chicago",
+    "America/Denver",
+    "America/Phoenix",
+    "America/Los_Angeles",
+    "America/Anchorage",
+    "Pacific/Honolulu",
+)
 _TIME_ZONE_NAMES = frozenset(files("tzdata").joinpath("zones").read_text("utf-8").split())
 
 
@@ -46,9 +55,11 @@ def _read_table(file_name: str) -> list[list[str]]:
 
 @cache
 def list_time_zones() -> list[TimeZoneRead]:
-    """List the zones of the United States, then every other, without aliases."""
+    """List the main zones of the United States, its other zones, then the rest, without aliases."""
     country_names = {row[0]: row[1] for row in _read_table("iso3166.tab")}
-    rows = sorted(_read_table("zone.tab"), key=lambda row: row[0] != "US")
+    rows = sorted(
+        _read_table("zone.tab"), key=lambda row: (row[2] not in _MAIN_US_ZONES, row[0] != "US")
+    )
     time_zones = [
         TimeZoneRead(id=name, description=", ".join([country_names[country_code], *regions]))
         for country_code, _coordinates, name, *regions in rows

@@ -8,7 +8,7 @@ from tickbook.core.database import Base
 
 
 class TwoStepCredential(Base):
-    """A member's authenticator. `seed` is set exactly when `Member.two_step_enabled` is."""
+    """A member's authenticator. Sign-in checks it while `Member.two_step_enabled` is set."""
 
     __tablename__ = "two_step_credentials"
 
