@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { Formik, type FormikHelpers, getIn } from 'formik';
+import { Formik, getIn } from 'formik';
 import { type ReactElement, useState } from 'react';
 
-import { applyFormError } from '../../api/errorWording';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { DurationField } from '../../components/form/DurationField';
 import { FieldRow } from '../../components/form/FieldRow';
-import { FormError } from '../../components/form/FormError';
 import { SelectField } from '../../components/form/SelectField';
-import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
+import { withFormErrors } from '../../components/form/withFormErrors';
 import { JOB_TYPE_OPTIONS, TAX_FORM_OPTIONS } from '../../components/jobAppearance';
 import { Screen } from '../../components/Screen';
 import { StepListEditor } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { pickChangedFields } from '../../domain/changedFields';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import {
   type Template,
@@ -23,12 +22,12 @@ import {
   useDeleteTemplateMutation,
   useUpdateTemplateMutation,
 } from '../../services/templates';
+import { FormFooter } from '../../components/form/FormFooter';
 import {
   createFormValues,
   type TemplateFormValues,
   templateSchema,
   toTemplateBody,
-  toTemplateChanges,
 } from './templateFormValues';
 import { TemplateMenu } from './TemplateMenu';
 
@@ -50,25 +49,20 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
   const template = isCopy ? undefined : source;
   const isDeleting = deletion.isLoading || deletion.isSuccess;
 
-  async function saveTemplate(
-    values: TemplateFormValues,
-    helpers: FormikHelpers<TemplateFormValues>,
-  ): Promise<void> {
-    const request = template
-      ? updateTemplate({ id: template.id, changes: toTemplateChanges(values, initialValues) })
-      : createTemplate(toTemplateBody(values));
-    try {
-      await request.unwrap();
-    } catch (error) {
-      applyFormError(error, helpers);
-      return;
-    }
+  async function saveTemplate(values: TemplateFormValues): Promise<void> {
+    const body = toTemplateBody(values);
+    const changes = pickChangedFields(body, toTemplateBody(initialValues));
+    await (template ? updateTemplate({ id: template.id, changes }) : createTemplate(body)).unwrap();
     showToast('Template saved');
     navigation.goBack();
   }
 
   return (
-    <Formik initialValues={initialValues} validationSchema={templateSchema} onSubmit={saveTemplate}>
+    <Formik
+      initialValues={initialValues}
+      validationSchema={templateSchema}
+      onSubmit={withFormErrors(saveTemplate)}
+    >
       {({ values, errors, dirty, isSubmitting, submitCount, setFieldValue }) => (
         <Screen
           title={template ? 'Edit template' : 'New template'}
@@ -81,15 +75,10 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
               />
             )
           }
-          footer={
-            <>
-              <FormError />
-              <SubmitButton label="Save template" disabledReason={offlineReason} />
-            </>
-          }
+          footer={<FormFooter label="Save template" disabledReason={offlineReason} />}
         >
           <Card variant="summary">
-            <TextField name="name" label="Name" placeholder="Monthly close" returnKeyType="done" />
+            <TextField name="name" label="Name" returnKeyType="done" />
             <SelectField name="jobType" label="Job type" options={JOB_TYPE_OPTIONS} />
             <FieldRow>
               <SelectField

@@ -1,3 +1,4 @@
+import { JobEditorScreen } from '../../pages/jobEditor/JobEditorScreen';
 import type { AreaScreens } from '../types';
 
-export const jobEditorScreens: AreaScreens = {};
+export const jobEditorScreens: AreaScreens = { staff: { JobEditor: JobEditorScreen } };

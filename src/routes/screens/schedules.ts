@@ -1,3 +1,4 @@
+import { ScheduleEditorScreen } from '../../pages/schedules/ScheduleEditorScreen';
 import type { AreaScreens } from '../types';
 
-export const schedulesScreens: AreaScreens = {};
+export const schedulesScreens: AreaScreens = { staff: { ScheduleEditor: ScheduleEditorScreen } };

@@ -1,0 +1,36 @@
+import type { JobType, Schemas } from '../api/types';
+import { addMonths, getMonth, getYear } from './calendarDate';
+
+export type TaxForm = Schemas['TaxForm'];
+
+export interface TaxPeriod {
+  taxYear: number;
+  /** Set for Form 941 only. */
+  quarter: number | null;
+}
+
+const FIRST_TAX_YEAR = 2000;
+
+export function isReturn(jobType: JobType): boolean {
+  return jobType === 'individualReturn' || jobType === 'businessReturn';
+}
+
+/** A filing covers the period that ended last; other work belongs to the current year. */
+export function getDefaultTaxPeriod(
+  jobType: JobType,
+  taxForm: TaxForm | null,
+  today: string,
+): TaxPeriod {
+  if (taxForm === '941') {
+    const month = addMonths(getMonth(today), -3);
+    return { taxYear: Number(month.slice(0, 4)), quarter: Math.ceil(Number(month.slice(5)) / 3) };
+  }
+  const isFiling = taxForm !== null || isReturn(jobType);
+  return { taxYear: getYear(today) - (isFiling ? 1 : 0), quarter: null };
+}
+
+/** Returns every tax year that a job may have, newest first. */
+export function listTaxYears(today: string): number[] {
+  const lastYear = getYear(today) + 1;
+  return Array.from({ length: lastYear - FIRST_TAX_YEAR + 1 }, (_, index) => lastYear - index);
+}

@@ -1,0 +1,71 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createPlanningServer,
+  individual,
+  preparer,
+  pressButton,
+  selectOption,
+} from '../../../test/planning';
+import { renderScreen } from '../../../test/render';
+import { BulkCreateJobsScreen } from './BulkCreateJobsScreen';
+
+async function openScreen(params?: object) {
+  const server = createPlanningServer();
+  server.on('POST /jobs/bulk', () => ({ createdCount: 1200, skipped: [] }));
+  const app = await renderScreen(BulkCreateJobsScreen, { server, member: preparer, params });
+
+  async function create() {
+    await pressButton('Continue');
+    await pressButton('Create 1,200 jobs');
+    await screen.findByText('1,200 jobs created');
+    return server.getRequests('POST /jobs/bulk').at(-1)?.body;
+  }
+  return { ...app, create };
+}
+
+it('defaults to a return for every individual, due on each one’s deadline', async () => {
+  const { create } = await openScreen();
+
+  expect(await create()).toMatchObject({
+    clientFilters: { kind: 'individual' },
+    templateId: 'Form 1040 return',
+    taxYear: 2026,
+    dueDate: null,
+  });
+});
+
+it('leaves out the clients that the user marks', async () => {
+  const { create } = await openScreen();
+  fireEvent.press(await screen.findByLabelText('Except'));
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Elena Vasquez/ }));
+  await pressButton('Done');
+
+  expect((await create()).excludedClientIds).toEqual([individual.id]);
+});
+
+it('takes preselected clients', async () => {
+  const { create } = await openScreen({ clientIds: [individual.id], clientKind: 'individual' });
+
+  expect((await create()).clientIds).toEqual([individual.id]);
+});
+
+it('asks for clients and a date for a template without a form', async () => {
+  await openScreen();
+  await selectOption('Template', 'Monthly close');
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose at least one client.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a due date.')).toBeOnTheScreen();
+});
+
+it('closes without a prompt once the edited form is applied', async () => {
+  const { create, getCurrentRoute } = await openScreen();
+  await selectOption('Tax year', '2025');
+  await create();
+
+  await pressButton('Done');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+});

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { Formik } from 'formik';
+import { type ReactElement, useState } from 'react';
+
+import type { Job, Member } from '../../api/types';
+import { Card } from '../../components/Card';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { DurationField } from '../../components/form/DurationField';
+import { FieldRow } from '../../components/form/FieldRow';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { Repeat } from '../../components/icons';
+import { JOB_TYPE_OPTIONS, TAX_FORM_OPTIONS } from '../../components/jobAppearance';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/toast';
+import { isReviewerLocked } from '../../domain/jobPeople';
+import { useClient } from '../../offline/clients/clientHooks';
+import { updateJob } from '../../offline/jobs/jobWrites';
+import { useFormWrite } from '../../offline/useWrite';
+import { useIsAdmin, useMember } from '../../redux/sessionHooks';
+import { DueDateField } from './DueDateField';
+import {
+  createEditJobSchema,
+  createInitialValues,
+  type EditJobValues,
+  toJobChanges,
+} from './editJobValues';
+import { FormFooter } from '../../components/form/FormFooter';
+import { withFormErrors } from '../../components/form/withFormErrors';
+import { PeopleFields } from './PeopleFields';
+import { QuarterField, TaxYearField } from './WorkFields';
+
+interface EditJobFormProps {
+  job: Job;
+  members: Member[];
+}
+
+const OPTIONAL_TAX_FORM_OPTIONS = [{ value: null, label: 'None' }, ...TAX_FORM_OPTIONS];
+
+export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
+  const navigation = useNavigation();
+  const { uid } = useMember();
+  const isAdmin = useIsAdmin();
+  const saveChanges = useFormWrite(updateJob);
+  const { client } = useClient(job.clientId ?? undefined);
+  const [initialValues] = useState(() => createInitialValues(job));
+  const { scheduleId } = job;
+
+  async function submit(values: EditJobValues): Promise<void> {
+    const changes = toJobChanges(values, initialValues);
+    if (Object.keys(changes).length > 0) {
+      await saveChanges({ job, changes });
+      showToast('Job saved');
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <Formik
+      initialValues={initialValues}
+      validationSchema={createEditJobSchema(isAdmin, initialValues)}
+      onSubmit={withFormErrors(submit)}
+    >
+      <Screen
+        title="Edit job"
+        subtitle={job.clientName ?? 'The firm’s own work'}
+        footer={
+          <FormFooter
+            label="Save job"
+            disabledReason={
+              job.status === 'cancelled' ? 'A cancelled job can’t be changed.' : undefined
+            }
+          />
+        }
+      >
+        <Card variant="summary">
+          <TextField
+            name="title"
+            label="Title"
+            hint={job.clientId ? 'The client sees this title.' : undefined}
+            returnKeyType="done"
+          />
+          <FieldRow>
+            <SelectField
+              name="jobType"
+              label="Job type"
+              options={JOB_TYPE_OPTIONS}
+              disabled={job.clientId === null}
+            />
+            <TaxYearField />
+          </FieldRow>
+          <FieldRow>
+            <SelectField name="taxForm" label="Tax form" options={OPTIONAL_TAX_FORM_OPTIONS} />
+            <DurationField name="budgetMinutes" label="Time budget" placeholder="None" />
+          </FieldRow>
+          <QuarterField />
+        </Card>
+        <Card variant="summary">
+          <PeopleFields
+            members={members}
+            reviewerLockedReason={
+              isReviewerLocked(job, { uid, isAdmin })
+                ? 'Only the reviewer or an admin can change it now.'
+                : undefined
+            }
+          />
+          <DueDateField
+            fiscalYearEndMonth={job.clientId ? client?.fiscalYearEndMonth : 12}
+            isExtended={job.originalDueDate !== null}
+          />
+        </Card>
+        {scheduleId && (
+          <RowGroup>
+            <Row
+              icon={Repeat}
+              tone="accent"
+              title="This job repeats"
+              subtitle="Edit, pause or end the later ones"
+              onPress={() => navigation.navigate('ScheduleEditor', { scheduleId })}
+            />
+          </RowGroup>
+        )}
+        <DiscardGuard />
+      </Screen>
+    </Formik>
+  );
+}

@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildSchedule,
+  createPlanningServer,
+  pressButton,
+  selectOption,
+} from '../../../test/planning';
+import { renderScreen } from '../../../test/render';
+import type { Schedule } from '../../services/schedules';
+import { ScheduleEditorScreen } from './ScheduleEditorScreen';
+
+async function openEditor(fields: Partial<Schedule> = {}) {
+  let schedule = buildSchedule(fields);
+  const server = createPlanningServer();
+  server.on('GET /schedules/:id', () => schedule);
+  server.on('PATCH /schedules/:id', ({ body }) => (schedule = { ...schedule, ...body }));
+  const app = await renderScreen(ScheduleEditorScreen, {
+    server,
+    params: { scheduleId: schedule.id },
+  });
+  await screen.findByText('March 2027 bookkeeping');
+  return {
+    ...app,
+    getChanges: () => server.getRequests('PATCH /schedules/:id').map(({ body }) => body),
+  };
+}
+
+it('sends only the field that changed', async () => {
+  const { getChanges, getCurrentRoute } = await openEditor();
+
+  await selectOption('Repeat', 'Every quarter');
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+  expect(getChanges()).toEqual([{ frequency: 'quarterly' }]);
+});
+
+it('pauses, and then offers to resume', async () => {
+  const { getChanges } = await openEditor();
+
+  await pressButton('Pause');
+
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+  expect(getChanges()).toEqual([{ state: 'paused' }]);
+});
+
+it('ends only after a confirmation', async () => {
+  const { getChanges } = await openEditor();
+  await pressButton('End');
+  expect(getChanges()).toEqual([]);
+
+  await pressButton('End recurring job');
+
+  expect(await screen.findByText('This recurring job has ended')).toBeOnTheScreen();
+});
+
+it('shows a refused date under its field', async () => {
+  const { server } = await openEditor();
+  server.fail('PATCH /schedules/:id', 422, 'period_already_created', 'nextDueDate');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/That period already has a job/)).toBeOnTheScreen();
+});
+
+it('has no date field when the dates follow a federal deadline', async () => {
+  await openEditor({ taxForm: '941', frequency: 'quarterly' });
+
+  expect(screen.getByText('On the federal deadline for Form 941')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Next due date')).toBeNull();
+});
+
+it('disables changes offline and says why', async () => {
+  const { goOffline } = await openEditor();
+
+  await goOffline();
+
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+  expect(screen.getByText(/Connect to change a recurring job/)).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import { array, object, type Schema } from 'yup';
+
+import { budgetSchema } from '../../components/form/durationSchema';
+import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
+import { pickChangedFields } from '../../domain/changedFields';
+import { optionalText, shortText } from '../../domain/fieldRules';
+import {
+  MAX_SCHEDULE_NAME_LENGTH,
+  type Schedule,
+  type ScheduleUpdate,
+} from '../../services/schedules';
+import { createReviewerSchema, type PeopleValues } from '../jobEditor/peopleValues';
+
+export interface ScheduleValues
+  extends Pick<Schedule, 'name' | 'frequency' | 'leadDays' | 'budgetMinutes'>, PeopleValues {
+  nextDueDate: string;
+  steps: EditableStep[];
+}
+
+export function createScheduleValues(schedule: Schedule, canRemoveReview: boolean): ScheduleValues {
+  const { name, frequency, leadDays, budgetMinutes, assigneeUid, reviewerUid } = schedule;
+  return {
+    name,
+    frequency,
+    leadDays,
+    budgetMinutes,
+    assigneeUid,
+    reviewerUid,
+    nextDueDate: schedule.nextPeriods[0]?.dueDate ?? '',
+    steps: schedule.steps.map((step) =>
+      createEditableStep({ ...step, isReviewLocked: step.needsReview && !canRemoveReview }),
+    ),
+  };
+}
+
+function toScheduleUpdate(values: ScheduleValues): ScheduleUpdate {
+  const steps = values.steps.map(({ title, needsReview }) => ({ title, needsReview }));
+  return { ...values, steps };
+}
+
+export function toScheduleChanges(
+  values: ScheduleValues,
+  initialValues: ScheduleValues,
+): ScheduleUpdate {
+  return pickChangedFields(toScheduleUpdate(values), toScheduleUpdate(initialValues));
+}
+
+export function createScheduleSchema(isAdmin: boolean, previous: PeopleValues): Schema {
+  return object({
+    name: optionalText(MAX_SCHEDULE_NAME_LENGTH).required('Enter a name.'),
+    reviewerUid: createReviewerSchema(isAdmin, previous),
+    budgetMinutes: budgetSchema,
+    steps: array(object({ title: shortText('Name this step, or remove it.') })),
+  });
+}

@@ -1,0 +1,48 @@
+import type { Schemas } from '../api/types';
+import { api, JOB_DEPENDENT_TAGS } from './base';
+
+export type JobChange = Schemas['BulkJobUpdate']['change'];
+
+export type BulkRequest =
+  | { url: '/jobs/bulk'; data: Schemas['BulkJobCreate'] }
+  | { url: '/jobs/bulk/roll-forward'; data: Schemas['RollForwardRequest'] }
+  | { url: '/jobs/bulk/update'; data: Schemas['BulkJobUpdate'] };
+
+export type SkippedItem = Schemas['SkippedClient'] | Schemas['SkippedJob'];
+
+export interface BulkResult {
+  jobCount: number;
+  skipped: SkippedItem[];
+}
+
+/** The server's limit for a list of ids. A selection by filters is not bound by it. */
+export const MAX_ID_COUNT = 2000;
+
+function toBulkResult(
+  response: Schemas['BulkCreateResult'] | Schemas['BulkUpdateResult'],
+): BulkResult {
+  const jobCount = 'createdCount' in response ? response.createdCount : response.updatedCount;
+  return { jobCount, skipped: response.skipped };
+}
+
+const bulkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    previewBulkAction: build.query<BulkResult, BulkRequest>({
+      query: ({ url, data }) => ({ url, method: 'POST', data: { ...data, dryRun: true } }),
+      transformResponse: toBulkResult,
+      keepUnusedDataFor: 0,
+      extraOptions: { isSaved: false },
+    }),
+    runBulkAction: build.mutation<BulkResult, { request: BulkRequest; idempotencyKey: string }>({
+      query: ({ request, idempotencyKey }) => ({
+        ...request,
+        method: 'POST',
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
+      transformResponse: toBulkResult,
+      invalidatesTags: JOB_DEPENDENT_TAGS,
+    }),
+  }),
+});
+
+export const { usePreviewBulkActionQuery, useRunBulkActionMutation } = bulkApi;
