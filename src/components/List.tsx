@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
@@ -29,6 +30,8 @@ interface ListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   extraData?: unknown;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
 }
 
 // FlashList would otherwise scroll past a row that is inserted at the top.
@@ -57,16 +60,21 @@ export function List<Item>({
   onClearFilters,
   header,
   footer,
+  scrollResetKey,
   ...listProps
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const contentInsets = useContentInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
   const canRetryNextPage = Boolean(error) && Boolean(items?.length) && !isLoadingNextPage;
 
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={items}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
       onEndReached={onEndReached}

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { spacing } from '../theme/metrics';
 import { BannerContext } from './BannerContext';
+import { BottomFade } from './BottomFade';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollViewContext } from './ScrollViewContext';
@@ -28,11 +29,14 @@ interface ScreenProps extends ScreenHeaderProps {
   /** With false, `children` fill the screen and bring their own scroll view and margins. */
   scrollable?: boolean;
   centered?: boolean;
+  /** The submit button follows the last field, and must stay above the keyboard with it. */
+  hasInlineSubmit?: boolean;
   children: ReactNode;
 }
 
 /** Keeps a focused input's hint or error above the keyboard. */
 const FOCUSED_INPUT_CLEARANCE = 48;
+const INLINE_SUBMIT_CLEARANCE = 150;
 
 export function Screen({
   variant = 'stack',
@@ -41,6 +45,7 @@ export function Screen({
   onRefresh,
   scrollable = true,
   centered = false,
+  hasInlineSubmit = false,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -53,6 +58,7 @@ export function Screen({
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
+  const inputClearance = hasInlineSubmit ? INLINE_SUBMIT_CLEARANCE : FOCUSED_INPUT_CLEARANCE;
 
   const footerBar = hasFooter && (
     <View
@@ -76,7 +82,7 @@ export function Screen({
           <>
             <KeyboardAwareScrollView
               ref={scrollViewRef}
-              bottomOffset={FOCUSED_INPUT_CLEARANCE + (hasFooter ? footerHeight - bottomInset : 0)}
+              bottomOffset={inputClearance + (hasFooter ? footerHeight - bottomInset : 0)}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               style={styles.fill}
@@ -102,6 +108,7 @@ export function Screen({
             {footerBar}
           </KeyboardAvoidingView>
         )}
+        {variant === 'tab' && !hasFooter && <BottomFade height={bottomInset} />}
       </View>
     </HasFooterContext>
   );

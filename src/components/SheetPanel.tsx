@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { radii, sizes, spacing } from '../theme/metrics';
 import { Close } from './icons';
 import { Portal } from './Portal';
 import { RoundButton } from './RoundButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
@@ -83,14 +84,7 @@ function SheetLayout({
             <RoundButton icon={Close} label="Close" variant="filled" onPress={onClose} />
           </View>
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
@@ -139,7 +133,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  scroller: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 }));

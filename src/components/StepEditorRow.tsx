@@ -67,6 +67,9 @@ export function StepEditorRow({
               placeholder="Name this step"
               value={typedTitle}
               autoFocus={autoFocus}
+              multiline
+              scrollEnabled={false}
+              submitBehavior="blurAndSubmit"
               returnKeyType="done"
               onChangeText={(title) => {
                 setTypedTitle(title);
@@ -114,7 +117,8 @@ const useStyles = makeStyles(({ colors }) => ({
     ...typography.bodyMedium,
     flex: 1,
     marginRight: spacing.sm,
-    paddingVertical: spacing.card,
+    paddingTop: spacing.card,
+    paddingBottom: spacing.card,
   },
   error: { paddingLeft: sizes.touchTarget - spacing.xs, paddingBottom: spacing.sm },
 }));

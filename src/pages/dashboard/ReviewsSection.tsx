@@ -21,7 +21,7 @@ function ReviewRow({ job }: { job: Job }): ReactElement {
   return (
     <Row
       title={heading}
-      subtitle={`${subheading} · from ${getFirstName(getMemberName(job.assigneeUid))}`}
+      subtitle={`${subheading} · from\u00a0${getFirstName(getMemberName(job.assigneeUid))}`}
       icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
       tone="info"
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import type { JobFilters } from '../../api/types';
 import { Columns } from '../../components/Columns';
+import { DayChart } from '../../components/DayChart';
 import { Briefcase, Calendar, Danger } from '../../components/icons';
 import { formatLongDate } from '../../domain/calendarDate';
+import { formatCount } from '../../domain/plural';
 import type { Dashboard } from '../../services/dashboard';
 import { CountCard } from './CountCard';
 import type { DashboardFilters } from './dashboardFilters';
-import { WeekChart } from './WeekChart';
 
 /** The counts and the week's chart. Each opens the list of the jobs that it counts. */
 export function WeekSummary({
@@ -19,6 +20,13 @@ export function WeekSummary({
   filters: DashboardFilters;
 }): ReactElement {
   const navigation = useNavigation();
+
+  const days = dashboard.dueByDay.map(({ date, count }) => ({
+    date,
+    value: count,
+    valueText: String(count),
+    description: `${formatCount(count, 'job')} due`,
+  }));
 
   function openJobs(title: string, jobFilters: JobFilters): void {
     navigation.navigate('FilteredJobs', { title, filters: jobFilters });
@@ -49,8 +57,8 @@ export function WeekSummary({
           onPress={() => openJobs('Overdue', filters.overdue)}
         />
       </Columns>
-      <WeekChart
-        days={dashboard.dueByDay}
+      <DayChart
+        days={days}
         today={dashboard.today}
         onPressDay={(date) => openJobs(`Due ${formatLongDate(date)}`, filters.getDueOn(date))}
       />

@@ -62,6 +62,7 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
   const {
     jobs,
     totalCount = 0,
+    isStale,
     error,
     hasNextPage,
     isFetchingNextPage,
@@ -73,6 +74,7 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
     [jobs, today, filters, hasNextPage],
   );
   const selection = useJobSelection(filters, jobs?.map((job) => job.id) ?? [], totalCount);
+  const loadingText = error ? undefined : 'Loading…';
   const isFocused = useIsFocused();
   useAndroidBackButton(selection.stop, selection.isActive && isFocused);
 
@@ -98,13 +100,13 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
     <Screen
       variant={isTab ? 'tab' : 'stack'}
       title={selection.isActive ? `${selection.count.toLocaleString('en-US')} selected` : title}
-      subtitle={jobs && describeList(totalCount, filters, uid)}
+      subtitle={jobs && !isStale ? describeList(totalCount, filters, uid) : loadingText}
       actions={
         selection.isActive ? (
           <RoundButton icon={Close} label="Stop selecting" onPress={selection.stop} />
         ) : (
           <>
-            <JobListMenu jobCount={totalCount} selection={selection} />
+            <JobListMenu jobCount={isStale ? 0 : totalCount} selection={selection} />
             {isTab && (
               <RoundButton
                 icon={Add}
@@ -125,16 +127,11 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
           fixedFilters={fixedFilters ?? {}}
         />
       }
-      footer={
-        selection.isActive && (
-          <SelectionBar selection={selection} filters={filters} totalCount={totalCount} />
-        )
-      }
+      footer={selection.isActive && <SelectionBar selection={selection} totalCount={totalCount} />}
       scrollable={false}
     >
       <List
-        // A new list starts at the top.
-        key={JSON.stringify(filters)}
+        scrollResetKey={JSON.stringify(filters)}
         items={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

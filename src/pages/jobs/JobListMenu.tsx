@@ -5,6 +5,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Forward, Layer, More, People, TickSquare } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { formatCount } from '../../domain/plural';
+import { useOfflineReason } from '../../redux/connectivitySlice';
 import type { JobSelection } from './useJobSelection';
 
 export function JobListMenu({
@@ -15,6 +16,7 @@ export function JobListMenu({
   selection: JobSelection;
 }): ReactElement {
   const navigation = useNavigation();
+  const offlineReason = useOfflineReason('change several jobs');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -32,9 +34,10 @@ export function JobListMenu({
           },
           jobCount > 1 && {
             label: `Select all ${formatCount(jobCount, 'job')}`,
-            description: 'Everything that matches this list',
+            description: 'Change everything in this list at once',
             icon: Layer,
-            onPress: selection.selectAll,
+            disabledReason: offlineReason,
+            onPress: selection.openActionsForAll,
           },
           {
             label: 'Create jobs for many clients',

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
@@ -29,6 +29,9 @@ interface JobRowProps {
   isSelected?: boolean;
 }
 
+/** With less room for a text, the badges beside it wrap onto their own line. */
+const MIN_TEXT_WIDTH = 110;
+
 const WRITE_STATE_LABELS = { saved: undefined, pending: 'Pending', notSaved: 'Not saved' };
 
 export const JobRow = memo(function JobRow({
@@ -39,6 +42,8 @@ export const JobRow = memo(function JobRow({
   isSelected,
 }: JobRowProps): ReactElement {
   const cardStyles = useCardStyles();
+  const { fontScale } = useWindowDimensions();
+  const minTextWidth = { flexBasis: MIN_TEXT_WIDTH * fontScale };
   const today = useToday();
   const writeState = useWriteState(job.id);
 
@@ -77,16 +82,16 @@ export const JobRow = memo(function JobRow({
             <CheckMark checked={isSelected} shape="square" />
           )}
         </View>
-        <View style={styles.line}>
-          <View style={styles.titles}>
-            <Text variant="rowTitle" numberOfLines={2}>
+        <View style={styles.titles}>
+          <View style={styles.headingLine}>
+            <Text variant="rowTitle" numberOfLines={2} style={[styles.heading, minTextWidth]}>
               {heading}
             </Text>
-            <Text variant="secondary" numberOfLines={2}>
-              {subheading}
-            </Text>
+            <JobStatusBadge status={job.status} />
           </View>
-          <JobStatusBadge status={job.status} />
+          <Text variant="secondary" numberOfLines={2}>
+            {subheading}
+          </Text>
         </View>
       </View>
       <StepBar
@@ -95,7 +100,7 @@ export const JobRow = memo(function JobRow({
         tone={tone}
       />
       <View style={styles.footer}>
-        <View style={styles.step}>
+        <View style={[styles.step, minTextWidth]}>
           <Avatar name={assigneeName} size="small" tone="neutral" />
           <Text variant="secondary" color="text" numberOfLines={1} style={styles.stepTitle}>
             {stepTitle}
@@ -113,16 +118,14 @@ export const JobRow = memo(function JobRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   leading: { width: sizes.tile, alignItems: 'center' },
-  // On a narrow screen or with large text, the badges wrap under the texts.
-  line: {
-    flex: 1,
+  titles: { flex: 1 },
+  headingLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  heading: { flexGrow: 1, flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -133,7 +136,6 @@ const styles = StyleSheet.create({
   },
   step: {
     flexGrow: 1,
-    flexBasis: 110,
     minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,33 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import type { JobFilters } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { BulkActionSheet } from '../bulk/BulkActionSheet';
 import type { JobSelection } from './useJobSelection';
 
-interface SelectionBarProps {
+export function SelectionBar({
+  selection,
+  totalCount,
+}: {
   selection: JobSelection;
-  filters: JobFilters;
   totalCount: number;
-}
-
-export function SelectionBar({ selection, filters, totalCount }: SelectionBarProps): ReactElement {
+}): ReactElement {
   const offlineReason = useOfflineReason('change several jobs');
-  // A copy, because applying the action can remove the selected jobs from the list.
-  const [target, setTarget] = useState<{
-    jobCount: number;
-    selection: { filters: JobFilters } | { jobIds: string[] };
-  } | null>(null);
-
-  function openActions(): void {
-    setTarget({
-      jobCount: selection.count,
-      selection: selection.isAllSelected ? { filters } : { jobIds: [...selection.jobIds] },
-    });
-  }
-
   return (
     <>
       <ButtonRow>
@@ -45,14 +31,14 @@ export function SelectionBar({ selection, filters, totalCount }: SelectionBarPro
           label="Actions"
           disabled={selection.count === 0}
           disabledReason={offlineReason}
-          onPress={openActions}
+          onPress={selection.openActions}
         />
       </ButtonRow>
-      {target && (
+      {selection.actionTarget && (
         <BulkActionSheet
           visible
-          {...target}
-          onClose={() => setTarget(null)}
+          {...selection.actionTarget}
+          onClose={selection.closeActions}
           onApplied={selection.stop}
         />
       )}

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 
 import type { JobFilters } from '../../api/types';
-import { useLatestCallback } from '../../components/useLatestCallback';
+
+interface ActionTarget {
+  selection: { filters: JobFilters } | { jobIds: string[] };
+  jobCount: number;
+}
 
 export interface JobSelection {
   isActive: boolean;
@@ -10,44 +14,65 @@ export interface JobSelection {
   /** The selected jobs among those loaded. */
   jobIds: ReadonlySet<string>;
   count: number;
+  /** A snapshot of the selection while its actions are open; an action can change the list. */
+  actionTarget: ActionTarget | undefined;
   start(): void;
   selectAll(): void;
-  stop(): void;
-  /** Starts selection mode if needed. The function is stable across renders. */
+  /** Starts selection mode if needed. */
   toggleJob(jobId: string): void;
+  openActions(): void;
+  openActionsForAll(): void;
+  closeActions(): void;
+  stop(): void;
 }
 
-type SelectionState = { filtersKey: string; jobIds: ReadonlySet<string> | 'all' };
-
-const NO_JOB_IDS: ReadonlySet<string> = new Set();
+interface SelectionState {
+  filtersKey: string;
+  selectedIds: string[] | 'all';
+  actionTarget?: ActionTarget;
+}
 
 /** A change of `filters` empties the selection, so that it never holds a job that is not listed. */
 export function useJobSelection(
   filters: JobFilters,
-  listedJobIds: string[],
+  listedIds: string[],
   totalCount: number,
 ): JobSelection {
   const filtersKey = JSON.stringify(filters);
   const [state, setState] = useState<SelectionState | null>(null);
-  if (state && state.filtersKey !== filtersKey) setState({ filtersKey, jobIds: NO_JOB_IDS });
+  if (state && state.filtersKey !== filtersKey) setState({ ...state, filtersKey, selectedIds: [] });
 
-  const selectedIds = state?.jobIds ?? NO_JOB_IDS;
-  const jobIds = new Set(listedJobIds.filter((id) => selectedIds === 'all' || selectedIds.has(id)));
+  const selectedIds = state?.selectedIds ?? [];
+  const isAllSelected = selectedIds === 'all';
+  const jobIds = new Set(
+    isAllSelected ? listedIds : selectedIds.filter((id) => listedIds.includes(id)),
+  );
 
-  const toggleJob = useLatestCallback((jobId: string) => {
-    const nextJobIds = new Set(jobIds);
-    if (!nextJobIds.delete(jobId)) nextJobIds.add(jobId);
-    setState({ filtersKey, jobIds: nextJobIds });
-  });
+  function select(nextIds: SelectionState['selectedIds'], actionTarget?: ActionTarget): void {
+    setState({ filtersKey, selectedIds: nextIds, actionTarget });
+  }
+
+  function openActionsForAll(): void {
+    select('all', { selection: { filters }, jobCount: totalCount });
+  }
+
+  function openActionsForSelected(): void {
+    select(selectedIds, { selection: { jobIds: [...jobIds] }, jobCount: jobIds.size });
+  }
 
   return {
     isActive: state !== null,
-    isAllSelected: selectedIds === 'all',
+    isAllSelected,
     jobIds,
-    count: selectedIds === 'all' ? totalCount : jobIds.size,
-    start: () => setState({ filtersKey, jobIds: NO_JOB_IDS }),
-    selectAll: () => setState({ filtersKey, jobIds: 'all' }),
+    count: isAllSelected ? totalCount : jobIds.size,
+    actionTarget: state?.actionTarget,
+    start: () => select([]),
+    selectAll: () => select('all'),
+    toggleJob: (jobId) =>
+      select(jobIds.has(jobId) ? [...jobIds].filter((id) => id !== jobId) : [...jobIds, jobId]),
+    openActions: isAllSelected ? openActionsForAll : openActionsForSelected,
+    openActionsForAll,
+    closeActions: () => setState((current) => current && { ...current, actionTarget: undefined }),
     stop: () => setState(null),
-    toggleJob,
   };
 }

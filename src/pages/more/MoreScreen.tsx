@@ -10,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { formatDuration } from '../../domain/duration';
 import { useFirm, useIsAdmin, useMember } from '../../redux/sessionHooks';
 import { useSignOut } from '../settings/useSignOut';
+import { useMyWeekMinutes } from '../time/useMyWeekMinutes';
 import { FirmSection } from './FirmSection';
 
 export function MoreScreen(): ReactElement {
@@ -17,7 +18,7 @@ export function MoreScreen(): ReactElement {
   const { displayName, email } = useMember();
   const firm = useFirm();
   const isAdmin = useIsAdmin();
-  const weekMinutes = 0;
+  const weekMinutes = useMyWeekMinutes();
   const { requestSignOut, signOutSheet } = useSignOut();
 
   return (

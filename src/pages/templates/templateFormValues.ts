@@ -49,16 +49,3 @@ export function toTemplateBody(values: TemplateFormValues): Schemas['TemplateCre
     steps: values.steps.map(({ title, needsReview }) => ({ title: title.trim(), needsReview })),
   };
 }
-
-/** Omits the unchanged fields, so that a colleague's edit of one of them is not overwritten. */
-export function toTemplateChanges(
-  values: TemplateFormValues,
-  initialValues: TemplateFormValues,
-): Schemas['TemplateUpdate'] {
-  const initialBody: Record<string, unknown> = toTemplateBody(initialValues);
-  return Object.fromEntries(
-    Object.entries(toTemplateBody(values)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialBody[name]),
-    ),
-  );
-}

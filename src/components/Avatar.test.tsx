@@ -1,0 +1,13 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { Avatar } from './Avatar';
+
+it.each([
+  ['Maya Chen', 'MC'],
+  ['Okafor & Chen CPAs', 'OC'],
+  ['élan', 'É'],
+])('abbreviates %s as %s', (name, expected) => {
+  render(<Avatar name={name} />);
+
+  expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen();
+});

@@ -1,0 +1,175 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildJob,
+  buildMember,
+  buildPage,
+  buildStep,
+  MEMBER_UID,
+  TODAY,
+} from '../../../test/factories';
+import { createFakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/formActions';
+import { renderScreen } from '../../../test/render';
+import { flushPromises, restartTestStore } from '../../../test/testStore';
+import { addDays } from '../../domain/calendarDate';
+import type { Dashboard } from '../../services/dashboard';
+import { DashboardScreen } from './DashboardScreen';
+
+const taskJob = buildJob({ dueDate: TODAY, steps: [buildStep({ title: 'Submit payroll' })] });
+
+function createServer(fields: Partial<Dashboard> = {}) {
+  const dashboard: Dashboard = {
+    today: TODAY,
+    hasJobs: true,
+    openCount: 24,
+    dueSoonCount: 8,
+    overdueCount: 2,
+    dueByDay: Array.from({ length: 8 }, (_, offset) => ({
+      date: addDays(TODAY, offset),
+      count: 1,
+    })),
+    tasksDueToday: [taskJob],
+    taskCount: 1,
+    waitingForReview: [],
+    waitingForReviewCount: 0,
+    ...fields,
+  };
+  const server = createFakeServer();
+  server.on('GET /dashboard', () => dashboard);
+  server.on('GET /members', () => buildPage([buildMember()]));
+  return server;
+}
+
+async function renderDashboard(fields: Partial<Dashboard> = {}) {
+  const app = await renderScreen(DashboardScreen, { server: createServer(fields) });
+  await screen.findByText('My tasks due today');
+  return app;
+}
+
+async function chooseMyScope() {
+  await pressButton('Showing: Firm');
+  fireEvent.press(screen.getByRole('radio', { name: /^Mine/ }));
+  await act(flushPromises);
+}
+
+async function completeTask(title: string) {
+  fireEvent.press(screen.getByRole('checkbox', { name: title }));
+  await act(flushPromises);
+}
+
+describe('counts', () => {
+  it.each([
+    ['My open jobs, 24', { open: true, assigneeUid: MEMBER_UID }],
+    ['Due in 7 days, 8', { open: true, dueFrom: TODAY, dueTo: '2027-03-17' }],
+    ['Overdue, 2', { open: true, overdue: true }],
+    ['Friday, March 12, 1 job due', { open: true, dueFrom: '2027-03-12', dueTo: '2027-03-12' }],
+  ])('opens the list behind "%s"', async (label, expected) => {
+    const app = await renderDashboard();
+
+    await pressButton(label);
+
+    expect(app.getCurrentRoute()?.params).toHaveProperty('filters', expected);
+  });
+
+  it('limits the overdue list to my jobs in the Mine scope', async () => {
+    const app = await renderDashboard();
+    await chooseMyScope();
+
+    await pressButton('Overdue, 2');
+
+    expect(app.getCurrentRoute()?.params).toHaveProperty('filters.assigneeUid', MEMBER_UID);
+  });
+
+  it('remembers the scope after a restart', async () => {
+    const app = await renderDashboard();
+    await chooseMyScope();
+    screen.unmount();
+
+    await renderScreen(DashboardScreen, { app: await restartTestStore(app) });
+
+    expect(await screen.findByRole('button', { name: 'Showing: Mine' })).toBeVisible();
+  });
+});
+
+describe('tasks', () => {
+  it('sends the step that is ticked', async () => {
+    const { server } = await renderDashboard();
+    const route = 'PATCH /jobs/:jobId/steps/:stepId';
+    server.on(route, () => ({ ...taskJob, version: 2 }));
+
+    await completeTask('Submit payroll');
+
+    await waitFor(() =>
+      expect(server.getRequests(route)).toMatchObject([
+        { params: { stepId: taskJob.steps[0]?.id }, body: { done: true } },
+      ]),
+    );
+  });
+
+  it('lowers the counts when the last step is ticked offline', async () => {
+    const app = await renderDashboard();
+    await app.goOffline();
+
+    await completeTask('Submit payroll');
+
+    expect(await screen.findByLabelText('My open jobs, 23')).toBeVisible();
+    expect(screen.getByLabelText('Due in 7 days, 7')).toBeVisible();
+    expect(screen.getByText('Nothing due today')).toBeVisible();
+  });
+
+  it('brings the task back with Undo', async () => {
+    const app = await renderDashboard();
+    await app.goOffline();
+    await completeTask('Submit payroll');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('checkbox', { name: 'Submit payroll' })).toBeVisible();
+  });
+
+  it('moves a job to my reviews when its next step is my review', async () => {
+    const steps = [
+      buildStep({ title: 'Prepare' }),
+      buildStep({ title: 'Review', needsReview: true }),
+    ];
+    const app = await renderDashboard({
+      tasksDueToday: [buildJob({ dueDate: TODAY, reviewerUid: MEMBER_UID, steps })],
+    });
+    await app.goOffline();
+
+    await completeTask('Prepare');
+
+    expect(await screen.findByText('Waiting for my review')).toBeVisible();
+  });
+});
+
+describe('states', () => {
+  it('shows the set-up steps to the admin of a firm without jobs', async () => {
+    await renderScreen(DashboardScreen, {
+      server: createServer({ hasJobs: false, tasksDueToday: [] }),
+    });
+
+    expect(await screen.findByText('No jobs yet')).toBeVisible();
+    expect(screen.getByText('Invite your team')).toBeVisible();
+  });
+
+  it('hides the admin steps from staff', async () => {
+    await renderScreen(DashboardScreen, {
+      server: createServer({ hasJobs: false, tasksDueToday: [] }),
+      member: buildMember({ role: 'staff' }),
+    });
+
+    await screen.findByText('No jobs yet');
+    expect(screen.queryByText('Invite your team')).toBeNull();
+  });
+
+  it('offers Retry after a failed load', async () => {
+    const server = createServer();
+    server.fail('GET /dashboard', 500, 'internal_error');
+
+    await renderScreen(DashboardScreen, { server });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+});
