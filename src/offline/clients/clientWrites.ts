@@ -1,6 +1,6 @@
 import type { Client, Schemas } from '../../api/types';
 import type { AppThunk } from '../../redux/hooks';
-import { api } from '../../services/base';
+import { refetchAfterWrite } from '../refetch';
 import { saveResponse } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
 
@@ -30,7 +30,7 @@ export function predictCreatedClient(body: NewClient, firmId: string, createdAt:
 function storeClient(client: Client): AppThunk {
   return (dispatch) => {
     dispatch(saveResponse('getClient', client.id, client));
-    dispatch(api.util.invalidateTags(['Client', 'Job', 'Dashboard', 'Thread', 'Schedule']));
+    dispatch(refetchAfterWrite(['Client', 'Job', 'Dashboard', 'Thread', 'Schedule']));
   };
 }
 

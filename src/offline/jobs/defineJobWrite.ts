@@ -1,7 +1,8 @@
 import type { HttpRequest } from '../../api/httpClient';
 import type { Job, Member } from '../../api/types';
 import type { AppThunk } from '../../redux/hooks';
-import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
+import { JOB_DEPENDENT_TAGS } from '../../services/base';
+import { refetchAfterWrite } from '../refetch';
 import { saveResponse } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
 import type { QueueEntry } from '../writeQueueSlice';
@@ -29,7 +30,7 @@ export function describeJob({ title, clientName }: Omit<JobReference, 'id'>): st
 export function storeJob(job: Job): AppThunk {
   return (dispatch) => {
     dispatch(saveResponse('getJob', job.id, job));
-    dispatch(api.util.invalidateTags(JOB_DEPENDENT_TAGS));
+    dispatch(refetchAfterWrite(JOB_DEPENDENT_TAGS));
   };
 }
 

@@ -1,8 +1,9 @@
 import type { Job, JobNote, Member, Page, Schemas } from '../../api/types';
 import { predictJob, type JobAction } from '../../domain/jobRules';
 import type { StepEdit } from '../../domain/stepEdits';
-import { api, type PagedData } from '../../services/base';
+import { type PagedData } from '../../services/base';
 import { prependToPages } from '../pagedData';
+import { refetchAfterWrite } from '../refetch';
 import { updateResponses } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
 import type { QueueEntry } from '../writeQueueSlice';
@@ -47,7 +48,7 @@ export const createJob: WriteDefinition<JobCreation, Job> = {
   },
   storeResult: (job) => (dispatch) => {
     dispatch(storeJob(job));
-    dispatch(api.util.invalidateTags(['Thread']));
+    dispatch(refetchAfterWrite(['Thread']));
   },
 };
 
