@@ -148,3 +148,9 @@ async def test_row_limit_excludes_title_and_footer_rows(preparer):
 
 async def test_portal_member_cannot_import(portal_user):
     assert (await upload_file(portal_user, "Name\nAnn Alder\n")).status_code == 404
+
+
+async def test_workbook_with_too_many_rows_is_refused_before_it_is_parsed(preparer):
+    content = build_archive("xl/worksheets/sheet1.xml", "<row><c><v>1</v></c></row>" * 30_000)
+
+    assert (await upload_file(preparer, content)).json()["code"] == "too_many_rows"

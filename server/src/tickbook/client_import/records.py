@@ -8,6 +8,7 @@ from pydantic import ValidationError
 
 from tickbook.client_import import names, values
 from tickbook.client_import.columns import ColumnIndexes, format_for_display
+from tickbook.client_import.emails import parse_first_email
 from tickbook.client_import.layout import Table
 from tickbook.client_import.rows import Row
 from tickbook.client_import.schemas import ImportField, ImportRowError, ImportRowErrorCode
@@ -27,7 +28,6 @@ _PERSON_NAME_FIELDS = (
 _VERBATIM_FIELDS = {ImportField.NAME, ImportField.FIRST_NAME, ImportField.LAST_NAME}
 _ERROR_CODES_BY_ATTRIBUTE = {
     "name": ImportRowErrorCode.INVALID_NAME,
-    "email": ImportRowErrorCode.INVALID_EMAIL,
     "phone": ImportRowErrorCode.INVALID_PHONE,
 }
 _EIN_PATTERN = re.compile(r"\w{2}-\w{7}")
@@ -95,8 +95,6 @@ def _parse_details(cells: Cells, kind: ClientKind) -> dict[str, object]:
     tax_id, ein = cells.get(ImportField.TAX_ID), cells.get(ImportField.EIN)
     if text := (ein or tax_id) if kind is ClientKind.BUSINESS else (tax_id or ein):
         details["tax_id_last4"] = values.parse_tax_id_last4(text)
-    if text := cells.get(ImportField.EMAIL):
-        details["email"] = values.parse_first_email(text)
     if text := cells.get(ImportField.PHONE):
         details["phone"] = values.parse_first_phone(text)
     if text := cells.get(ImportField.FISCAL_YEAR_END):
@@ -132,6 +130,8 @@ def _parse_record(row_number: int, cells: Cells) -> Record:
     kind = stated_kind or _infer_kind(cells, name)
     _check_name(name, kind)
     client = _validate_client({"name": name, "kind": kind, **_parse_details(cells, kind)})
+    if text := cells.get(ImportField.EMAIL):
+        client.email = parse_first_email(text)
     return Record(row_number, client, stated_kind)
 
 

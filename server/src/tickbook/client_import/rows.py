@@ -10,6 +10,8 @@ from tickbook.exports.spreadsheet_text import unescape_text
 
 # Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
 _INVISIBLE_PATTERN = re.compile(r"[\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+_IN_WORD_MARK_PATTERN = re.compile(r"[\u0300-\u036f.'\u2019]")
+_PUNCTUATION_PATTERN = re.compile(r"[!-/:-@\[-`{-~\u2010-\u201f]")
 _MAX_CELL_LENGTH = 1000
 
 
@@ -50,6 +52,5 @@ def create_row(number: int, texts: Iterable[str]) -> Row:
 
 def fold_text(text: str) -> str:
     """Return the words of `text` in lower case, without accents or punctuation."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    joined = re.sub(r"[\u0300-\u036f.'\u2019]", "", decomposed).replace("&", " and ")
-    return " ".join(re.sub(r"[!-/:-@\[-`{-~\u2010-\u201f]", " ", joined).split())
+    joined = _IN_WORD_MARK_PATTERN.sub("", unicodedata.normalize("NFKD", text.casefold()))
+    return " ".join(_PUNCTUATION_PATTERN.sub(" ", joined.replace("&", " and ")).split())

@@ -2,6 +2,7 @@
 
 import calendar
 import re
+from functools import lru_cache
 
 from tickbook.client_import.rows import fold_text
 from tickbook.client_import.schemas import ImportRowErrorCode
@@ -36,7 +37,6 @@ _TAX_ID_PATTERN = re.compile(r"(?:[0-9]{5}|[x*#\u2022\u25cf]*|ending(?:in)?)([0-
 _NUMERIC_TAX_ID_PATTERN = re.compile(r"([0-9]{1,4}|[0-9]{7,9})(?:[.,]00?)?")
 _SCIENTIFIC_PATTERN = re.compile(r"\d(?:[.,]\d+)?e\+?\d+", re.IGNORECASE)
 _PHONE_LABEL_PATTERN = re.compile(r"\b(?:phone|mobile|cell|work|home|fax|other):", re.IGNORECASE)
-_EMAIL_PATTERN = re.compile(r"(?:mailto:|[^@<]*<)?([^\s,;<>]+@[^\s,;<>/]+)>?(?:\s*[\s,;/].*)?")
 _DIGIT_RUN_PATTERN = re.compile(r"\d(?:[\W_]{0,3}\d){6,}")
 _PHONE_DIGIT_COUNTS = (10, 11)
 
@@ -63,6 +63,7 @@ def mask_tax_ids(text: str) -> str:
     return _DIGIT_RUN_PATTERN.sub(mask_digit_run, text)
 
 
+@lru_cache(maxsize=64)
 def parse_kind(text: str) -> ClientKind:
     words = fold_text(text).split()
     if any(_INDIVIDUAL_PATTERN.fullmatch(word) for word in words):
@@ -105,11 +106,6 @@ def parse_tax_id_last4(text: str) -> str:
     raise RowError(
         ImportRowErrorCode.INVALID_TAX_ID, "taxId is neither a 9-digit ID nor its last 4 digits"
     )
-
-
-def parse_first_email(text: str) -> str:
-    match = _EMAIL_PATTERN.fullmatch(text)
-    return match[1] if match else text
 
 
 def parse_first_phone(text: str) -> str:

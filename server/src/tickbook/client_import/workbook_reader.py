@@ -1,6 +1,7 @@
 """Reading of .xlsx workbooks."""
 
 import io
+import re
 from collections.abc import Iterator
 from contextlib import closing
 from datetime import date
@@ -24,18 +25,28 @@ from tickbook.client_import.rows import Row, Sheet, create_row
 from tickbook.core.errors import ApiError, InvalidInputError, TooLargeError
 
 _EXCEL_ROW_COUNT = 1_048_576
+_CELL_VALUE_PATTERN = re.compile(rb"<[vt](?: [^>]*)?>[^<]")
 
 
-def _check_expanded_size(content: bytes) -> None:
+def _check_expanded_size(archive: ZipFile) -> None:
     # `ZipFile` reads no more of an entry than its declared size.
-    with ZipFile(io.BytesIO(content)) as archive:
-        expanded_byte_count = sum(entry.file_size for entry in archive.infolist())
+    expanded_byte_count = sum(entry.file_size for entry in archive.infolist())
     if expanded_byte_count > MAX_EXPANDED_WORKBOOK_BYTES:
         raise TooLargeError(
             "workbook_too_large",
             f"file expands to {expanded_byte_count} bytes; "
             f"the limit is {MAX_EXPANDED_WORKBOOK_BYTES}",
         )
+
+
+def _check_smallest_sheet(archive: ZipFile) -> None:
+    """Refuse a workbook whose sheets are all too long, without the seconds that parsing takes."""
+    row_counts = [
+        sum(1 for row in archive.read(name).split(b"</row>") if _CELL_VALUE_PATTERN.search(row))
+        for name in archive.namelist()
+        if name.startswith("xl/worksheets/sheet")
+    ]
+    check_row_count(min(filter(None, row_counts), default=0), MAX_READ_ROW_COUNT)
 
 
 def _format_value(value: object) -> str:
@@ -80,7 +91,9 @@ def _find_client_sheet_names(workbook: Workbook) -> list[str]:
 
 
 def _read_sheet(content: bytes, sheet_name: str | None) -> tuple[Sheet, list[str]]:
-    _check_expanded_size(content)
+    with ZipFile(io.BytesIO(content)) as archive:
+        _check_expanded_size(archive)
+        _check_smallest_sheet(archive)
     workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     with closing(workbook):
         sheet_names = _find_client_sheet_names(workbook)

@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, func, literal, or_
+from sqlalchemy import ColumnElement, func, literal, or_, select
 
 from tickbook.clients.models import Client
 from tickbook.clients.name_keys import build_name_key
@@ -14,7 +14,9 @@ _NUMBER_PATTERN = re.compile(r"[()+.-]*[0-9][0-9()+.-]*")
 
 def match_client_name(word: str) -> ColumnElement[bool]:
     """Return the condition that the name contains `word`, ignoring case and accents."""
-    return func.strpos(Client.name_key, build_name_key(literal(word))) > 0
+    # As a subquery, the word's key is computed once and not for every row.
+    word_key = select(build_name_key(literal(word))).scalar_subquery()
+    return func.strpos(Client.name_key, word_key) > 0
 
 
 def _match_search_word(word: str) -> ColumnElement[bool]:
