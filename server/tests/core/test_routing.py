@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from tickbook.app import create_app
 from tickbook.auth.context import IDEMPOTENT, StaffContext
 from tickbook.clients.models import Client, ClientKind
-from tickbook.core.routing import create_router
+from tickbook.core.routing import DEFAULT_MAX_BODY_SIZE, create_router
 from tickbook.core.schemas import RequestSchema, ShortText
 
 
@@ -107,3 +107,19 @@ async def test_health_answers_when_database_does(anonymous):
     response = await anonymous.get("/health")
 
     assert response.status_code == 200
+
+
+async def test_body_over_limit_is_refused_as_json(http):
+    response = await http.post("/sample", json={"name": "x" * DEFAULT_MAX_BODY_SIZE})
+
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+
+
+async def test_chunked_body_over_limit_is_refused_as_json(http):
+    async def generate_chunks():
+        for _ in range(2):
+            yield b" " * DEFAULT_MAX_BODY_SIZE
+
+    response = await http.post("/sample", content=generate_chunks())
+
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")

@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Sequence
-from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -10,11 +9,21 @@ from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from tickbook.core.errors import ApiError, ErrorResponse, FieldError, UnavailableError
+from tickbook.core.errors import (
+    ApiError,
+    ErrorResponse,
+    FieldError,
+    TooLargeError,
+    UnavailableError,
+)
 
 logger = logging.getLogger(__name__)
+
+_HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "content_too_large"}
 
 
 def build_validation_response(errors: Sequence[ErrorDetails]) -> ErrorResponse:
@@ -39,7 +48,36 @@ def _render_error(
     return JSONResponse(body.model_dump(mode="json"), status_code, headers)
 
 
+class BodyLimitErrorMiddleware:
+    """Replaces the plain text with which Starlette refuses a body over `max_body_size`."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if message["type"] == "http.response.start" and _is_plain_413(message):
+                is_replaced = True
+                error = TooLargeError(_HTTP_ERROR_CODES[413], "The request body is over the limit")
+                await _render_error(error.status_code, error.to_schema())(scope, receive, send)
+            if not is_replaced:
+                await send(message)
+
+        await self.app(scope, receive, send_or_replace)
+
+
+def _is_plain_413(start_message: Message) -> bool:
+    if start_message["status"] != TooLargeError.status_code:
+        return False
+    return Headers(raw=start_message["headers"])["content-type"] != JSONResponse.media_type
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    app.add_middleware(BodyLimitErrorMiddleware)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return _render_error(error.status_code, error.to_schema(), error.headers)
@@ -52,7 +90,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = _HTTP_ERROR_CODES.get(error.status_code, "bad_request")
         body = ErrorResponse(code=code, message=error.detail)
         return _render_error(error.status_code, body, dict(error.headers or {}))
 
