@@ -10,9 +10,9 @@ interface DonutChartProps {
   children: ReactNode;
 }
 
-const SIZE = 124;
+const SIZE = 140;
 const CENTER = SIZE / 2;
-const STROKE_WIDTH = 15;
+const STROKE_WIDTH = 17;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP_LENGTH = 3;

@@ -75,7 +75,7 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, paddingBottom: spacing.sm },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xl,
   },
-  legend: { flexGrow: 1, flexBasis: 160 },
+  legend: { flexGrow: 1, flexBasis: 150 },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -58,7 +58,7 @@ describe('Reports', () => {
 
     fireEvent.press(await screen.findByRole('button', { name }));
 
-    await screen.findByText(/No jobs|No matches/);
+    await screen.findByText('All clear');
     expect(app.getCurrentRoute().params.filters).toEqual(expectedFilters);
   });
 
@@ -84,7 +84,7 @@ describe('Workload', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Sam Patel, Due soon, 4' }));
 
-    await screen.findByText(/No jobs|No matches/);
+    await screen.findByText('All clear');
     expect(app.getCurrentRoute().params.filters).toEqual({
       open: true,
       assigneeUid: 'sam',

@@ -7,28 +7,21 @@ import { formatDuration } from '../../domain/duration';
 import { spacing } from '../../theme/metrics';
 
 interface BudgetMeterProps {
-  label: string;
   usedMinutes: number;
-  budgetMinutes: number | null;
+  budgetMinutes: number;
 }
 
-export function BudgetMeter({ label, usedMinutes, budgetMinutes }: BudgetMeterProps): ReactElement {
-  const isOverBudget = budgetMinutes !== null && usedMinutes > budgetMinutes;
-  const budgetText = budgetMinutes === null ? '' : ` of ${formatDuration(budgetMinutes)} budget`;
+export function BudgetMeter({ usedMinutes, budgetMinutes }: BudgetMeterProps): ReactElement {
+  const isOverBudget = usedMinutes > budgetMinutes;
   return (
     <View style={styles.meter}>
       <View style={styles.texts}>
-        <Text variant="secondary">{label}</Text>
+        <Text variant="secondary">With this entry</Text>
         <Text variant="label" color={isOverBudget ? 'danger' : 'text'} tabular>
-          {formatDuration(usedMinutes) + budgetText}
+          {`${formatDuration(usedMinutes)} of ${formatDuration(budgetMinutes)} budget`}
         </Text>
       </View>
-      {budgetMinutes !== null && (
-        <ProgressBar
-          value={usedMinutes / budgetMinutes}
-          tone={isOverBudget ? 'danger' : 'accent'}
-        />
-      )}
+      <ProgressBar value={usedMinutes / budgetMinutes} tone={isOverBudget ? 'danger' : 'accent'} />
     </View>
   );
 }

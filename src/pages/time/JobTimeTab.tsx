@@ -3,17 +3,17 @@ import { type ReactElement, useState } from 'react';
 import type { Job, TimeEntry } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Clock } from '../../components/icons';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
+import { SectionHeader } from '../../components/SectionHeader';
 import { formatRelativeDate } from '../../domain/calendarDate';
+import { formatDuration } from '../../domain/duration';
 import { useJobTimeEntries } from '../../offline/timeEntries/timeEntryHooks';
 import { useToday } from '../../redux/clock';
 import { useIsAdmin, useMember } from '../../redux/sessionHooks';
 import { useMemberName } from '../../services/members';
-import { BudgetMeter } from './BudgetMeter';
 import { EditTimeEntrySheet } from './EditTimeEntrySheet';
 import { TimeEntryRow } from './TimeEntryRow';
 
@@ -53,14 +53,8 @@ export function JobTimeTab({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      {(job.loggedMinutes > 0 || job.budgetMinutes !== null) && (
-        <Card>
-          <BudgetMeter
-            label="Time logged"
-            usedMinutes={job.loggedMinutes}
-            budgetMinutes={job.budgetMinutes}
-          />
-        </Card>
+      {job.loggedMinutes > 0 && (
+        <SectionHeader title="Time logged" trailingText={formatDuration(job.loggedMinutes)} />
       )}
       <QueryContent data={list.entries} error={list.error} onRetry={list.refetch}>
         {renderEntries}

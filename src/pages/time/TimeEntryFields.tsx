@@ -34,7 +34,6 @@ export function TimeEntryFields({ jobId, savedMinutes = 0 }: TimeEntryFieldsProp
       />
       {job && job.budgetMinutes !== null && (
         <BudgetMeter
-          label="With this entry"
           usedMinutes={job.loggedMinutes + addedMinutes}
           budgetMinutes={job.budgetMinutes}
         />

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Clock, Pause, Stop, Timer1 } from '../../components/icons';
+import { Clock, Pause, Timer1 } from '../../components/icons';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
 import { formatElapsedTime } from '../../domain/duration';
@@ -12,6 +12,7 @@ import { describeJob } from '../../offline/jobs/defineJobWrite';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { StopIcon } from './StopIcon';
 import { TimerSheet } from './TimerSheet';
 import { useElapsedSeconds, useTimer } from './useTimer';
 
@@ -50,7 +51,7 @@ export function TimerBar(): ReactElement | null {
         label={isRunning ? 'Stop' : 'Log'}
         accessibilityLabel={isRunning ? 'Stop timer' : 'Log timer'}
         size="small"
-        icon={isRunning ? Stop : Clock}
+        icon={isRunning ? StopIcon : Clock}
         onPress={() => {
           stop();
           setIsSheetVisible(true);

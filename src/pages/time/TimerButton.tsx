@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { playSelectionHaptic } from '../../components/haptics';
-import { Play, Stop } from '../../components/icons';
+import { Play } from '../../components/icons';
 import { formatElapsedTime } from '../../domain/duration';
 import type { Timer } from '../../domain/timer';
 import type { JobReference } from '../../offline/jobs/defineJobWrite';
+import { StopIcon } from './StopIcon';
 import { TimerSheet } from './TimerSheet';
 import { useElapsedSeconds, useTimer } from './useTimer';
 
@@ -17,7 +18,7 @@ function StopButton({ timer, onPress }: { timer: Timer; onPress(): void }): Reac
       label={`${isRunning ? 'Stop' : 'Log'} ${elapsedTime}`}
       accessibilityLabel={isRunning ? 'Stop timer' : 'Log timer'}
       variant="secondary"
-      icon={Stop}
+      icon={StopIcon}
       onPress={onPress}
     />
   );
