@@ -16,9 +16,9 @@ export interface Command {
   stdio?: StdioOptions;
 }
 
-async function stopProcess(child: ChildProcess): Promise<void> {
+async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
   const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
-  child.kill('SIGTERM');
+  child.kill(signal);
   await once(child, 'exit');
   clearTimeout(timer);
 }
@@ -44,8 +44,8 @@ export class ProcessGroup {
     if (code !== 0) throw new LaunchError(`${command.name} failed (${signal ?? code})`);
   }
 
-  async stop(): Promise<void> {
-    await Promise.all([...this.children].map(stopProcess));
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    await Promise.all([...this.children].map((child) => stopProcess(child, signal)));
   }
 
   private spawnChild({ executable, args, env, stdio }: Command): ChildProcess {

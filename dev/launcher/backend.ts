@@ -65,14 +65,11 @@ async function waitUntilHealthy(apiUrl: string, exitSignal: AbortSignal): Promis
   throw new LaunchError(`${apiUrl}/health did not answer 200 within ${STARTUP_TIMEOUT_MS} ms`);
 }
 
-/** Starts the mail sink, the Celery worker with beat and the API. Resolves to the API's URL. */
-export async function startBackend(group: ProcessGroup, options: BackendOptions): Promise<string> {
-  const { apiHost, apiPort, smtpPort, mailDirectory, isVerbose } = options;
-  const quietFlags = isVerbose ? [] : ['--quiet'];
-  const commands: [string, ...string[]][] = [
-    ['tickbook_dev.mail_sink', String(smtpPort), mailDirectory, ...quietFlags],
-    ['tickbook_dev.worker'],
-    [
+/** Starts the API, and resolves to its URL once it is healthy. */
+export async function startApi(group: ProcessGroup, options: BackendOptions): Promise<string> {
+  const { apiHost, apiPort, isVerbose } = options;
+  group.start(
+    createPythonCommand(options, [
       'uvicorn',
       '--factory',
       'tickbook.app:create_app',
@@ -80,11 +77,18 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
       `--port=${apiPort}`,
       `--log-level=${isVerbose ? 'info' : 'warning'}`,
       '--timeout-graceful-shutdown=3',
-    ],
-  ];
-  for (const args of commands) group.start(createPythonCommand(options, args));
-
+    ]),
+  );
   const apiUrl = `http://${apiHost === '0.0.0.0' ? '127.0.0.1' : apiHost}:${apiPort}`;
   await waitUntilHealthy(apiUrl, group.exitSignal);
   return apiUrl;
+}
+
+/** Starts the mail sink, the Celery worker with beat, and the API. Resolves to the API's URL. */
+export function startBackend(group: ProcessGroup, options: BackendOptions): Promise<string> {
+  const { smtpPort, mailDirectory, isVerbose } = options;
+  const sinkArgs = [String(smtpPort), mailDirectory, ...(isVerbose ? [] : ['--quiet'])];
+  group.start(createPythonCommand(options, ['tickbook_dev.mail_sink', ...sinkArgs]));
+  group.start(createPythonCommand(options, ['tickbook_dev.worker']));
+  return startApi(group, options);
 }

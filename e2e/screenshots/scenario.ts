@@ -29,6 +29,16 @@ async function takeStableScreenshot(app: AppDriver): Promise<Buffer> {
   return previousFrame;
 }
 
+/** A media change is dispatched with the next frame, and React renders it after that. */
+function waitUntilIdle(page: Page): Promise<unknown> {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 5000 })),
+      ),
+  );
+}
+
 function getFileName(page: Page, name: string, colorScheme: string): string {
   const width = page.viewportSize()?.width;
   return `${name}-${colorScheme}${width === 390 ? '' : `-${width}`}.png`;
@@ -39,6 +49,7 @@ async function captureScreen(app: AppDriver, name: string): Promise<void> {
   await app.waitForRequests();
   for (const colorScheme of ['dark', 'light'] as const) {
     await app.page.emulateMedia({ colorScheme });
+    await waitUntilIdle(app.page);
     const filePath = path.join(OUTPUT_DIRECTORY, getFileName(app.page, name, colorScheme));
     await writeFile(filePath, await takeStableScreenshot(app));
   }

@@ -64,7 +64,7 @@ async def _write_portal_threads(firm: DemoFirm) -> None:
     )
     request = await bakery.send_request(47, "Maya", "When did you start using the new oven?")
     await bakery.send_request(46, "Maya", "Did the business pay your health insurance?", 2)
-    await bakery.mark_read("Dan", "Sam")
+    await bakery.mark_read("Dan", "Maya", "Sam", "Jo")
     await bakery.answer_request(21, "Jo", request, "We bought the oven in June.")
     await bakery.send_message(20, "Jo", "I'll check the insurance with our bookkeeper tonight.")
 
@@ -76,7 +76,7 @@ async def _write_portal_threads(firm: DemoFirm) -> None:
         3 * DAY, "Elena", request, "$4,200 for one lot, $1,850 for the other."
     )
     await elena.send_message(3 * DAY - 40, "Sam", "Thanks, that is what we needed.")
-    await elena.mark_read("Dan", "Maya")
+    await elena.mark_read("Dan", "Maya", "Sam", "Elena")
     await elena.send_message(25, "Elena", "Is there anything else you need from me?")
 
 
@@ -121,19 +121,22 @@ async def _write_internal_threads(firm: DemoFirm) -> None:
     member_uids = [firm.members[name].uid for name in ("Maya", "Sam", "Priya")]
     body = {"title": "Busy season plan", "memberUids": member_uids}
     team = Conversation(firm, (await firm.send_request("Dan", "POST", "/threads", body))["id"])
-    await team.send_message(7 * DAY, "Dan", "Business returns first, then 1040s in the order in.")
+    await team.send_message(
+        7 * DAY, "Dan", "Business returns first, then the 1040s as they arrive."
+    )
     await team.send_message(7 * DAY - 12, "Priya", "I can take all the payroll filings.")
     await team.send_message(DAY + HOUR, "Maya", "I have room for reviews every afternoon.")
-    await team.mark_read("Dan", "Sam", "Priya")
+    await team.mark_read("Dan", "Maya", "Sam", "Priya")
 
     partnership = Conversation(firm, firm.jobs["partnership return"]["threadId"])
     await partnership.send_message(2 * DAY, "Dan", "Did the new partner buy in at book value?")
+    await partnership.mark_read("Maya")
     await partnership.send_message(3 * HOUR, "Maya", "Yes. The capital accounts tie out now.")
 
     bakery = Conversation(firm, firm.jobs["bakery return"]["threadId"])
     await bakery.send_message(3 * DAY, "Maya", "Officer pay looks low next to the distributions.")
     await bakery.send_message(3 * DAY - 30, "Dan", "Agreed. I will raise it with Jo.")
-    await bakery.mark_read("Maya")
+    await bakery.mark_read("Dan", "Maya")
 
     review = Conversation(firm, firm.jobs["second round"]["threadId"])
     await review.send_message(35, "Sam", "@Maya Chen the basis is in for both sales.")

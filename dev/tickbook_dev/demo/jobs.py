@@ -12,7 +12,8 @@ def _describe_period(plan: JobPlan, template: Json, due_date: date, today: date)
         month = due_date.replace(day=1) - timedelta(days=1)
         return {"taxYear": month.year, "title": f"{month:%B %Y} bookkeeping"}
     if plan.template_name == PAYROLL:
-        return {"taxYear": due_date.year, "title": f"{due_date:%B} {due_date.day} payroll"}
+        title = f"{due_date:%b} {due_date.day}, {due_date.year} payroll"
+        return {"taxYear": due_date.year, "title": title}
     if plan.template_name == FORM_941:
         day = due_date - timedelta(days=92)
         quarter = (day.month + 2) // 3
