@@ -23,8 +23,10 @@ export function DueDateField({ job }: { job: Job }): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = formatDate(job.dueDate, today);
   const isInCurrentYear = getYear(job.dueDate) === getYear(today);
+  const isOverdue = isJobOverdue(job, today);
+  const color = isOverdue ? 'danger' : undefined;
   const extensionCaption =
-    job.originalDueDate && !isJobOverdue(job, today)
+    job.originalDueDate && !isOverdue
       ? `Extended from ${formatDate(job.originalDueDate, job.dueDate)}`
       : undefined;
 
@@ -42,7 +44,8 @@ export function DueDateField({ job }: { job: Job }): ReactElement {
         label="Due"
         value={isInCurrentYear ? `${formatWeekday(job.dueDate)}, ${date}` : date}
         caption={extensionCaption ?? describeTimeLeft(job, today)}
-        isAlarming={isJobOverdue(job, today)}
+        valueColor={color}
+        captionColor={color}
         disabled={job.status === 'cancelled'}
         onPress={() => setIsPickerOpen(true)}
       />

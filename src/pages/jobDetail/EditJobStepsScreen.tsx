@@ -6,8 +6,7 @@ import { array, object } from 'yup';
 import { describeErrorCode } from '../../api/errorWording';
 import type { Job } from '../../api/types';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
-import { FormError } from '../../components/form/FormError';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { FormFooter } from '../../components/form/FormFooter';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Screen } from '../../components/Screen';
 import { type EditableStep, StepListEditor } from '../../components/StepListEditor';
@@ -81,12 +80,7 @@ function StepsForm({ job }: { job: Job }): ReactElement {
         <Screen
           title="Edit steps"
           subtitle={[job.clientName, job.title].filter(Boolean).join(' · ')}
-          footer={
-            <>
-              <FormError />
-              <SubmitButton label="Save steps" />
-            </>
-          }
+          footer={<FormFooter label="Save steps" />}
         >
           <StepListEditor
             steps={values.steps}

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { isApiError } from '../../api/apiError';
 import type { Job } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { SearchNormal1 } from '../../components/icons';
+import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useJob } from '../../offline/jobs/jobHooks';
 import { NotSavedNotice } from '../notSaved/NotSavedNotice';
 
@@ -37,9 +36,5 @@ export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
     );
   }
   if (job) return children(job, refetch);
-  return (
-    <Screen title="Job">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-    </Screen>
-  );
+  return <PendingScreen title="Job" error={error} onRetry={refetch} />;
 }

@@ -4,6 +4,7 @@ import { describeErrorCode } from '../../api/errorWording';
 import type { Job } from '../../api/types';
 import type { Option } from '../../components/OptionRow';
 import { OptionSheet } from '../../components/OptionSheet';
+import { formatDuration } from '../../domain/duration';
 import { findPeopleRefusal, isReviewerLocked, type People } from '../../domain/jobPeople';
 import { formatCount } from '../../domain/plural';
 import { useStaffMembers } from '../../services/members';
@@ -29,10 +30,15 @@ export function PersonField({ job, field }: PersonFieldProps): ReactElement {
   const reviewStepCount = job.steps.filter(({ needsReview }) => needsReview).length;
   const isLocked = isReviewer && isReviewerLocked(job, actor);
   const isCurrentDisabled = members?.some(({ uid, active }) => uid === currentUid && !active);
+  const budgetMinutes = isReviewer ? null : job.budgetMinutes;
+  const isOverBudget = budgetMinutes !== null && job.loggedMinutes > budgetMinutes;
 
   function getCaption(): string | undefined {
-    if (currentUid === actor.uid) return 'You';
     if (isCurrentDisabled) return 'Disabled';
+    if (budgetMinutes !== null) {
+      return `${formatDuration(job.loggedMinutes)} of ${formatDuration(budgetMinutes)}`;
+    }
+    if (currentUid === actor.uid) return 'You';
     return isReviewer && reviewStepCount > 0
       ? formatCount(reviewStepCount, 'review step')
       : undefined;
@@ -68,6 +74,7 @@ export function PersonField({ job, field }: PersonFieldProps): ReactElement {
         label={label}
         value={currentUid ? getFullName(currentUid) : 'None'}
         caption={getCaption()}
+        captionColor={isCurrentDisabled || isOverBudget ? 'danger' : undefined}
         disabled={job.status === 'cancelled'}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -9,13 +9,13 @@ import { PendingMark } from '../../components/PendingMark';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
 import { formatDate, formatTimestamp, getLocalDate, toInstant } from '../../domain/calendarDate';
-import { useWriteState } from '../../offline/queueHooks';
 import { useServerClock } from '../../redux/clock';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { useActor } from './useActor';
 import { useNames } from './useNames';
+import { useVisibleWriteState } from './useVisibleWriteState';
 
 interface StepRowProps {
   job: Job;
@@ -39,7 +39,7 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
   const actor = useActor();
   const { getShortName } = useNames();
   const getNow = useServerClock();
-  const writeState = useWriteState(step.id);
+  const writeState = useVisibleWriteState(step.id);
   const isDone = step.doneAt !== null;
   const isLocked = step.needsReview && actor.uid !== job.reviewerUid;
   const currentTone = step.needsReview ? 'info' : 'accent';

@@ -112,7 +112,7 @@ it('marks an offline tick as pending until it is sent', async () => {
   await goOffline();
 
   await pressControl('checkbox', 'Collect documents');
-  expect(await screen.findAllByText('Pending')).toHaveLength(2);
+  await waitFor(() => expect(screen.getAllByText('Pending')).toHaveLength(2));
   await goOnline();
 
   await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));

@@ -11,7 +11,8 @@ interface SummaryFieldProps {
   label: string;
   value: string;
   caption?: string;
-  isAlarming?: boolean;
+  valueColor?: 'danger';
+  captionColor?: 'danger';
   disabled: boolean;
   onPress(): void;
 }
@@ -21,12 +22,12 @@ export function SummaryField({
   label,
   value,
   caption,
-  isAlarming = false,
+  valueColor,
+  captionColor,
   disabled,
   onPress,
 }: SummaryFieldProps): ReactElement {
   const { colors } = useTheme();
-  const color = isAlarming ? 'danger' : undefined;
   return (
     <ScalePressable
       label={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
@@ -38,11 +39,11 @@ export function SummaryField({
         <Text variant="caption">{label}</Text>
         {!disabled && <ArrowDown2 size={10} color={colors.textSecondary} />}
       </View>
-      <Text variant="rowTitle" color={color} numberOfLines={2}>
+      <Text variant="rowTitle" color={valueColor} numberOfLines={2}>
         {value}
       </Text>
       {caption ? (
-        <Text variant="caption" color={color}>
+        <Text variant="caption" color={captionColor}>
           {caption}
         </Text>
       ) : null}
