@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -18,6 +16,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  isWorkletFunction: () => false,
   useReducedMotion: () => true,
 }));
 jest.mock(
@@ -36,4 +35,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-beforeEach(() => AsyncStorage.clear());
+// A dropdown opens only after it has measured its position.
+beforeEach(() => {
+  jest
+    .requireActual('@react-native/jest-preset/jest/MockNativeMethods')
+    .default.measureInWindow.mockImplementation((report: (...frame: number[]) => void) =>
+      report(0, 0, 390, 52),
+    );
+});

@@ -10,8 +10,23 @@ const FULL_TAX_ID_PATTERN = new RegExp(
   'i',
 );
 
+// The digits around a dash of a UUID can look like an EIN.
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
 export const FULL_TAX_ID_MESSAGE = 'That looks like a full tax ID. Use only the last 4 digits.';
 
 export function containsFullTaxId(text: string): boolean {
   return FULL_TAX_ID_PATTERN.test(text);
+}
+
+/** Returns the path of the first text in `value` that holds a full tax ID. */
+export function findFullTaxIdPath(value: unknown): string[] | undefined {
+  if (typeof value === 'string')
+    return !UUID_PATTERN.test(value) && containsFullTaxId(value) ? [] : undefined;
+  if (typeof value !== 'object' || value === null) return undefined;
+  for (const [key, child] of Object.entries(value)) {
+    const path = findFullTaxIdPath(child);
+    if (path) return [key, ...path];
+  }
+  return undefined;
 }

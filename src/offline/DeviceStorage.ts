@@ -1,3 +1,4 @@
+import { findFullTaxIdPath } from '../domain/taxId';
 import type { PreferenceValues } from '../redux/preferencesSlice';
 import type { Profile } from '../redux/sessionSlice';
 import type { RootState } from '../store';
@@ -37,6 +38,13 @@ function isQueueEntry(entry: QueueEntry): boolean {
 
 function isSavedResponse(response: SavedResponse): boolean {
   return Number.isFinite(response.sequence + response.characterCount) && 'data' in response;
+}
+
+/** A draft that holds a full tax ID stays in memory only. */
+function omitFullTaxIds(preferences: PreferenceValues): PreferenceValues {
+  return Object.fromEntries(
+    Object.entries(preferences).filter(([, value]) => !findFullTaxIdPath(value)),
+  );
 }
 
 function didSucceed(operation: Promise<void>): Promise<boolean> {
@@ -102,7 +110,7 @@ export class DeviceStorage {
       );
       const results = [
         await didSucceed(this.session.save({ profile })),
-        await didSucceed(member.preferences.save(state.preferences)),
+        await didSucceed(member.preferences.save(omitFullTaxIds(state.preferences))),
         await didSucceed(member.cache.save(state.responseCache)),
       ];
       const isQueueSaved = await didSucceed(member.queue.save(entries));

@@ -2,8 +2,8 @@ import { addListener } from '@reduxjs/toolkit';
 
 import { createApiError, type ApiError } from '../api/apiError';
 import { toInstant } from '../domain/calendarDate';
-import { createId, isId } from '../domain/ids';
-import { containsFullTaxId } from '../domain/taxId';
+import { createId } from '../domain/ids';
+import { findFullTaxIdPath } from '../domain/taxId';
 import { selectIsOnline } from '../redux/connectivitySlice';
 import type { AppThunk } from '../redux/hooks';
 import { selectServerTimeMs } from '../redux/sessionSlice';
@@ -21,17 +21,6 @@ import {
 import { findDependents, getDefinition } from './writeRegistry';
 
 export type WriteOutcome = 'saved' | 'pending';
-
-/** Returns the path of the first text in `value` that holds a full tax ID. */
-function findFullTaxIdPath(value: unknown): string[] | undefined {
-  if (typeof value === 'string') return !isId(value) && containsFullTaxId(value) ? [] : undefined;
-  if (typeof value !== 'object' || value === null) return undefined;
-  for (const [key, child] of Object.entries(value)) {
-    const path = findFullTaxIdPath(child);
-    if (path) return [key, ...path];
-  }
-  return undefined;
-}
 
 function checkNoFullTaxId(definition: WriteDefinition, payload: unknown): void {
   const body =

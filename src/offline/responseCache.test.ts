@@ -67,6 +67,13 @@ it('does not save the response of an endpoint that opts out', async () => {
   expect(getCacheKeys()).toEqual([]);
 });
 
+it('does not save a search for a full tax ID', async () => {
+  await app.store.dispatch(jobsApi.endpoints.getJobs.initiate({ search: '123-45-6789' }));
+  await flushPromises();
+
+  expect(getCacheKeys()).toEqual([]);
+});
+
 it('evicts the least recently received response above 2 MB', async () => {
   for (const name of ['a', 'b', 'a', 'c'])
     app.store.dispatch(saveResponse('getText', name, 'x'.repeat(900_000)));

@@ -6,6 +6,7 @@ import type { Middleware } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import { isNotFoundError } from '../api/apiError';
+import { findFullTaxIdPath } from '../domain/taxId';
 import type { AppThunk } from '../redux/hooks';
 import { api, type EndpointOptions, type PagedData } from '../services/base';
 import type { AppDispatch, RootState } from '../store';
@@ -66,6 +67,8 @@ export function saveResponse(
   return (dispatch, getState) => {
     const { responseCache } = getState();
     if (isOlderVersion(data, responseCache[cacheKey]?.data)) return;
+    // The argument is stored too, and a search can hold a full tax ID.
+    if (findFullTaxIdPath(argument)) return;
     const sequence = getLastSequence(responseCache) + 1;
     dispatch(
       responsesSaved({ [cacheKey]: { endpointName, argument, sequence, ...limitSize(data) } }),

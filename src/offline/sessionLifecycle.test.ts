@@ -121,6 +121,16 @@ describe('a preference', () => {
     expect((await renderStoreHook(app, useScope)).result.current[0]).toBe('mine');
   });
 
+  it('is shown but not stored while it holds a full tax ID', async () => {
+    const app = await createTestStore();
+    const { result } = await renderStoreHook(app, useScope);
+
+    await settle(() => result.current[1]('SSN 123-45-6789'));
+
+    expect(result.current[0]).toBe('SSN 123-45-6789');
+    expect([...app.storage.values.values()].join()).not.toContain('123-45-6789');
+  });
+
   it('does not reach another member', async () => {
     const app = await createAppWithPreference();
     app.store.dispatch(signOut());

@@ -13,6 +13,7 @@ import { jobSelectors } from './jobs/jobSelectors';
 import { updateJob } from './jobs/jobWrites';
 import { sendMessage } from './messages/messageWrites';
 import { enqueueWrite, submitWrite } from './queueThunks';
+import { refetchRequested } from './refetch';
 
 const job = buildJob();
 let app: TestStore;
@@ -170,6 +171,16 @@ it('hides a job on job.deleted', async () => {
   await advanceTime(100);
 
   expect(getShownJob()).toBeUndefined();
+});
+
+it('serves both of two refetch requests made in one tick', async () => {
+  await openJobList();
+
+  app.store.dispatch(refetchRequested(['Thread']));
+  app.store.dispatch(refetchRequested(['Job']));
+  await flushPromises();
+
+  expect(app.server.getRequests('GET /jobs')).toHaveLength(2);
 });
 
 it('refetches twice for a burst of 100 events', async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { buildFirm, buildMember } from '../../test/factories';
+import { buildClient, buildFirm, buildMember, buildPage } from '../../test/factories';
+import { createFakeServer } from '../../test/fakeServer';
 import { renderApp } from '../../test/render';
 import { settle } from '../../test/renderStoreHook';
 import { signOut, startSession } from '../offline/sessionLifecycle';
@@ -32,6 +33,17 @@ it('returns to Sign in when the session ends', async () => {
   await settle(() => store.dispatch(signOut()));
 
   expect(getCurrentRoute()?.name).toBe('SignIn');
+});
+
+it('shows clients offline before their tab was ever opened', async () => {
+  const server = createFakeServer();
+  server.on('GET /clients', () => buildPage([buildClient({ name: 'Elena Vasquez' })]));
+  const { goOffline } = await renderApp({ server });
+  await goOffline();
+
+  await settle(() => fireEvent.press(screen.getByRole('tab', { name: 'Clients' })));
+
+  expect(await screen.findByText('Elena Vasquez')).toBeOnTheScreen();
 });
 
 describe('a link that launches the app', () => {

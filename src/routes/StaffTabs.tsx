@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { useUnreadCounts } from '../offline/messages/threadHooks';
+import { useOfflineReadiness } from '../offline/useOfflineReadiness';
 import { TimerBar } from '../pages/time/TimerBar';
 import { collectScreens } from './collectScreens';
 import { TabBar } from './tabBar/TabBar';
@@ -17,6 +18,7 @@ function StaffTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function StaffTabs(): ReactElement {
+  useOfflineReadiness();
   const screens = collectScreens('tabs');
   return (
     <Tab.Navigator

@@ -1,20 +1,23 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 
-import axios from 'axios';
-
-import { DATABASE_URL } from '../../dev/launcher/backend';
-import { DEV_DIRECTORY, PYTHON_PATH } from '../../dev/launcher/paths';
-import { waitUntil } from './waitUntil';
+import {
+  createPythonCommand,
+  DATABASE_URL,
+  startApi,
+  type BackendOptions,
+} from '../../dev/launcher/backend';
+import { PYTHON_PATH } from '../../dev/launcher/paths';
+import { ProcessGroup } from '../../dev/launcher/ProcessGroup';
 
 const HOST = '127.0.0.1';
 
 const PRINT_OUTBOX_SCRIPT = `
-import os, psycopg
-with psycopg.connect(os.environ["DATABASE_URL"]) as connection:
+import sys, psycopg
+with psycopg.connect(sys.argv[1]) as connection:
     print(*connection.execute("SELECT text_body FROM outbox_emails").fetchone())
 `;
 
@@ -29,60 +32,47 @@ async function findFreePort(): Promise<number> {
 /** The real API in a process of its own, on loopback, with a database of its own. */
 export class ServerProcess {
   url = '';
-  private port = 0;
-  private child: ChildProcess | undefined;
-  private readonly options;
+  private group = new ProcessGroup();
+  private readonly options: BackendOptions;
 
   constructor() {
     const databaseUrl = new URL(DATABASE_URL);
     databaseUrl.pathname = `/tickbook_faults_${randomBytes(6).toString('hex')}`;
-    const env = {
-      ...process.env,
-      DATABASE_URL: databaseUrl.href,
-      JWT_SECRET: randomBytes(32).toString('hex'),
+    // No worker or mail sink runs, so the mail options are never used.
+    const mailOptions = { smtpPort: 0, mailDirectory: '' };
+    this.options = {
+      databaseUrl: databaseUrl.href,
+      apiHost: HOST,
+      apiPort: 0,
+      isVerbose: false,
+      ...mailOptions,
     };
-    this.options = { cwd: DEV_DIRECTORY, env };
   }
 
   async create(): Promise<void> {
-    await this.runPython('-m', 'tickbook_dev.database', 'prepare');
-    this.port = await findFreePort();
-    this.url = `http://${HOST}:${this.port}`;
+    await this.group.run(createPythonCommand(this.options, ['tickbook_dev.database', 'prepare']));
+    this.options.apiPort = await findFreePort();
     await this.start();
   }
 
   async destroy(): Promise<void> {
     await this.kill();
-    await this.runPython('-m', 'tickbook_dev.database', 'drop');
+    await this.group.run(createPythonCommand(this.options, ['tickbook_dev.database', 'drop']));
   }
 
   async start(): Promise<void> {
-    const address = [`--host=${HOST}`, `--port=${this.port}`];
-    const args = [
-      '-m',
-      'uvicorn',
-      '--factory',
-      'tickbook.app:create_app',
-      ...address,
-      '--log-level=warning',
-    ];
-    this.child = spawn(PYTHON_PATH, args, { ...this.options, stdio: 'inherit' });
-    await waitUntil('the server is healthy', async () => {
-      const response = await axios.get(`${this.url}/health`, { proxy: false }).catch(() => null);
-      return response !== null;
-    });
+    this.group = new ProcessGroup();
+    this.url = await startApi(this.group, this.options);
   }
 
-  async kill(): Promise<void> {
-    if (this.child?.kill('SIGKILL')) await once(this.child, 'exit');
+  kill(): Promise<void> {
+    return this.group.stop('SIGKILL');
   }
 
-  /** Returns the code in the only email so far. No worker runs, so it is still in the outbox. */
+  /** Returns the code in the only email so far, which is still in the outbox. */
   async readInviteCode(): Promise<string | undefined> {
-    return /Code: (\w{8})/.exec(await this.runPython('-c', PRINT_OUTBOX_SCRIPT))?.[1];
-  }
-
-  private async runPython(...args: string[]): Promise<string> {
-    return (await promisify(execFile)(PYTHON_PATH, args, this.options)).stdout;
+    const args = ['-c', PRINT_OUTBOX_SCRIPT, this.options.databaseUrl];
+    const { stdout } = await promisify(execFile)(PYTHON_PATH, args);
+    return /Code: (\w{8})/.exec(stdout)?.[1];
   }
 }

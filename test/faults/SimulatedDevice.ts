@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import { create, type AxiosInstance } from 'axios';
 
 import { createHttpClient } from '../../src/api/httpClient';
 import type { Schemas } from '../../src/api/types';
@@ -23,7 +23,7 @@ export const PASSWORD = 'correct horse #1';
 /** Calls the server directly, with no faults. */
 export function createDirectClient(apiUrl: string, token?: string): AxiosInstance {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  return axios.create({ baseURL: apiUrl, headers, proxy: false });
+  return create({ baseURL: apiUrl, headers, proxy: false });
 }
 
 /** One member's phone: the app's real store, with the Jobs list, Clients and one thread open. */

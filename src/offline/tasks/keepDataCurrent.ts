@@ -41,23 +41,17 @@ export async function probeServer(context: TaskContext): Promise<never> {
 /** Serves the first `refetchRequested` at once, and later ones together after an interval. */
 export async function throttleRefetches(context: TaskContext): Promise<never> {
   const requestedTags = new Set<TagType>();
-  const collectTags = (action: unknown): boolean => {
+  // Never met, so that it stays subscribed for the whole session and misses no request.
+  void context.condition((action) => {
     if (refetchRequested.match(action)) action.payload.forEach((tag) => requestedTags.add(tag));
-    return requestedTags.size > 0;
-  };
+    return false;
+  });
   for (;;) {
-    if (requestedTags.size === 0) await context.condition(collectTags);
+    if (requestedTags.size === 0) await context.condition(refetchRequested.match);
     const tags = [...requestedTags];
     requestedTags.clear();
     context.dispatch(api.util.invalidateTags(tags));
-    await waitForAction(
-      context,
-      (action) => {
-        collectTags(action);
-        return false;
-      },
-      MIN_REFETCH_INTERVAL_MS,
-    );
+    await waitForAction(context, () => false, MIN_REFETCH_INTERVAL_MS);
   }
 }
 

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+
+import { useAppDispatch } from '../redux/hooks';
+import { useMember } from '../redux/sessionHooks';
+import { clientsApi } from '../services/clients';
+import { jobsApi } from '../services/jobs';
+import { useListMembersQuery } from '../services/members';
+import { useGetTemplatesQuery } from '../services/templates';
+import { threadsApi } from '../services/threads';
+
+const NO_RESULT = { selectFromResult: () => ({}) };
+const ONCE = { subscribe: false };
+
+/** Loads what staff need to work offline, before they have opened the screens that show it. */
+export function useOfflineReadiness(): void {
+  const dispatch = useAppDispatch();
+  const { uid } = useMember();
+
+  // A job cannot be created without these two, so they stay subscribed and therefore current.
+  useGetTemplatesQuery(undefined, NO_RESULT);
+  useListMembersQuery({}, NO_RESULT);
+
+  useEffect(() => {
+    void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true }, ONCE));
+    void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true, assigneeUid: uid }, ONCE));
+    void dispatch(clientsApi.endpoints.getClients.initiate({ archived: false }, ONCE));
+    void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'internal' }, ONCE));
+    void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'client' }, ONCE));
+  }, [dispatch, uid]);
+}
