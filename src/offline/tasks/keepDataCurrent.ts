@@ -39,20 +39,26 @@ export async function probeServer(context: TaskContext): Promise<never> {
 }
 
 /** Serves the first `refetchRequested` at once, and later ones together after an interval. */
-export async function throttleRefetches(context: TaskContext): Promise<never> {
+export async function throttleRefetches(context: TaskContext): Promise<void> {
   const requestedTags = new Set<TagType>();
-  // Never met, so that it stays subscribed for the whole session and misses no request.
-  void context.condition((action) => {
+
+  // Never true, so that it stays subscribed for the whole session and misses no request.
+  function collectTags(action: unknown): boolean {
     if (refetchRequested.match(action)) action.payload.forEach((tag) => requestedTags.add(tag));
     return false;
-  });
-  for (;;) {
-    if (requestedTags.size === 0) await context.condition(refetchRequested.match);
-    const tags = [...requestedTags];
-    requestedTags.clear();
-    context.dispatch(api.util.invalidateTags(tags));
-    await waitForAction(context, () => false, MIN_REFETCH_INTERVAL_MS);
   }
+
+  async function invalidateCollectedTags(): Promise<never> {
+    for (;;) {
+      if (requestedTags.size === 0) await context.condition(refetchRequested.match);
+      const tags = [...requestedTags];
+      requestedTags.clear();
+      context.dispatch(api.util.invalidateTags(tags));
+      await waitForAction(context, () => false, MIN_REFETCH_INTERVAL_MS);
+    }
+  }
+
+  await Promise.all([context.condition(collectTags), invalidateCollectedTags()]);
 }
 
 const isClockChange = isAnyOf(foregroundChanged, profileReceived);
