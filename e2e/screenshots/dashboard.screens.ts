@@ -1,4 +1,4 @@
-import { DEMO_LOGINS, expect, scenario } from './scenario';
+import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
 
 scenario('dashboard', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.manager);
@@ -17,4 +17,21 @@ scenario('more', async ({ app, capture }) => {
   await app.openTab('More');
   await expect(app.getText('Firm details')).toBeVisible();
   await capture('more');
+});
+
+scenario('long names', async ({ app, capture, firm }) => {
+  const client = await firm.createClient({
+    name: 'Featherstonehaugh-Montgomery Family Limited Partnership No. 2',
+  });
+  const title = 'Amended federal and state returns after the audit adjustment';
+  await firm.createJob({ clientId: client.id, title, dueDate: getDateFromToday(0) });
+  await firm.createJob({ clientId: client.id, dueDate: getDateFromToday(-400) });
+  await app.signIn(firm.admin);
+  await expect(app.getText('Collect documents')).toBeVisible();
+  await app.page.getByRole('checkbox').click();
+  await expect(app.getButton('Undo')).toBeVisible();
+  await capture('dashboard-long-names');
+  await app.openTab('Jobs');
+  await expect(app.getText('2 open jobs')).toBeVisible();
+  await capture('jobs-long-names');
 });

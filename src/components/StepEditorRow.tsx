@@ -48,7 +48,7 @@ export function StepEditorRow({
     <View style={styles.container}>
       <View style={styles.row}>
         <Sortable.Handle mode={step.isLocked ? 'fixed-order' : 'draggable'}>
-          <View style={styles.handle}>
+          <View testID={`step-handle-${stepNumber}`} style={styles.handle}>
             {step.isLocked ? (
               <TickCircle size={20} color={colors.success} variant="Bold" />
             ) : (

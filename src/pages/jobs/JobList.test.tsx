@@ -41,7 +41,7 @@ function createServer(jobs = [overdueJob, laterJob]) {
 
 async function renderJobs(server = createServer()) {
   const app = await renderScreen(JobsScreen, { server });
-  await screen.findByText(/open jobs?$/);
+  await screen.findByText(/^\d+ open jobs?$/);
   return app;
 }
 
