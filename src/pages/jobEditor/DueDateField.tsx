@@ -53,7 +53,6 @@ export function DueDateField({ fiscalYearEndMonth, isExtended }: DueDateFieldPro
       />
       {federalDate && isDueDateChosen && !isFederal && (
         <Notice
-          tone="neutral"
           message={`${source}: ${formatDate(federalDate)}`}
           action={{
             label: 'Use it',

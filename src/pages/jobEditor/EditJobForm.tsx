@@ -30,7 +30,7 @@ import {
 import { FormFooter } from '../../components/form/FormFooter';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { PeopleFields } from './PeopleFields';
-import { QuarterField, TaxYearField } from './WorkFields';
+import { QuarterField, TaxYearField, TypeAndYearRow } from './WorkFields';
 
 interface EditJobFormProps {
   job: Job;
@@ -82,15 +82,17 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
             hint={job.clientId ? 'The client sees this title.' : undefined}
             returnKeyType="done"
           />
-          <FieldRow>
-            <SelectField
-              name="jobType"
-              label="Job type"
-              options={JOB_TYPE_OPTIONS}
-              disabled={job.clientId === null}
-            />
-            <TaxYearField />
-          </FieldRow>
+          <TypeAndYearRow
+            jobTypeField={
+              <SelectField
+                name="jobType"
+                label="Job type"
+                options={JOB_TYPE_OPTIONS}
+                disabled={job.clientId === null}
+              />
+            }
+            taxYearField={<TaxYearField />}
+          />
           <FieldRow>
             <SelectField name="taxForm" label="Tax form" options={OPTIONAL_TAX_FORM_OPTIONS} />
             <DurationField name="budgetMinutes" label="Time budget" placeholder="None" />

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import type { JobType } from '../../api/types';
 import { Card } from '../../components/Card';
 import { DurationField } from '../../components/form/DurationField';
-import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { JOB_TYPE_OPTIONS } from '../../components/jobAppearance';
@@ -16,7 +15,7 @@ import { applyClient, applyWork, type NewJobValues } from './newJobValues';
 import { PeopleFields } from './PeopleFields';
 import { RepeatFields } from './RepeatFields';
 import type { JobOptions } from './useJobOptions';
-import { QuarterField, TaxYearField, TemplateField } from './WorkFields';
+import { QuarterField, TaxYearField, TemplateField, TypeAndYearRow } from './WorkFields';
 import { buildDefaultTitle, buildWorkValues, findOnlyTemplate } from './workValues';
 
 const FIRM_WORK_LABEL = 'No client (the firm’s own work)';
@@ -46,23 +45,29 @@ export function NewJobFields({ templates, members }: JobOptions): ReactElement {
           noneLabel={FIRM_WORK_LABEL}
           onChange={(client) => void setValues(applyClient(values, client, templates, today))}
         />
-        <FieldRow>
-          <SelectField
-            name="jobType"
-            label="Job type"
-            options={JOB_TYPE_OPTIONS}
-            disabled={values.isFirmWork}
-            onChange={(jobType) => {
-              if (jobType !== values.jobType)
-                chooseWork(jobType, findOnlyTemplate(templates, jobType));
-            }}
-          />
-          {hasTaxYear && (
-            <TaxYearField
-              onChange={(taxYear) => void setValues({ ...values, taxYear, isTaxYearChosen: true })}
+        <TypeAndYearRow
+          jobTypeField={
+            <SelectField
+              name="jobType"
+              label="Job type"
+              options={JOB_TYPE_OPTIONS}
+              disabled={values.isFirmWork}
+              onChange={(jobType) => {
+                if (jobType !== values.jobType)
+                  chooseWork(jobType, findOnlyTemplate(templates, jobType));
+              }}
             />
-          )}
-        </FieldRow>
+          }
+          taxYearField={
+            hasTaxYear && (
+              <TaxYearField
+                onChange={(taxYear) =>
+                  void setValues({ ...values, taxYear, isTaxYearChosen: true })
+                }
+              />
+            )
+          }
+        />
         <TemplateField
           templates={templates}
           onChange={(template) =>

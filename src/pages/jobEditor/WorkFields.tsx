@@ -1,10 +1,12 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SelectField } from '../../components/form/SelectField';
 import { listTaxYears } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
 import type { Template } from '../../services/templates';
+import { spacing } from '../../theme/metrics';
 import { describeTemplate } from '../templates/describeTemplate';
 import type { WorkValues } from './workValues';
 
@@ -18,6 +20,24 @@ const QUARTER_OPTIONS = [
 export function TaxYearField({ onChange }: { onChange?(taxYear: number): void }): ReactElement {
   const options = listTaxYears(useToday()).map((value) => ({ value, label: String(value) }));
   return <SelectField name="taxYear" label="Tax year" options={options} onChange={onChange} />;
+}
+
+interface TypeAndYearRowProps {
+  jobTypeField: ReactNode;
+  taxYearField: ReactNode;
+}
+
+/** Gives the job type the width that "Individual return" needs, and stacks the two without it. */
+export function TypeAndYearRow({ jobTypeField, taxYearField }: TypeAndYearRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.column, { flexBasis: 184 * fontScale }]}>{jobTypeField}</View>
+      {taxYearField ? (
+        <View style={[styles.column, { flexBasis: 96 * fontScale }]}>{taxYearField}</View>
+      ) : null}
+    </View>
+  );
 }
 
 /** Renders only for Form 941. */
@@ -59,3 +79,8 @@ export function TemplateField({ templates, onChange }: TemplateFieldProps): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

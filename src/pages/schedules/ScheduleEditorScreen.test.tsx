@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildSchedule,
@@ -43,6 +43,26 @@ it('pauses, and then offers to resume', async () => {
 
   expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   expect(getChanges()).toEqual([{ state: 'paused' }]);
+});
+
+it('shows the date that the server reports after resuming', async () => {
+  const { server } = await openEditor({ state: 'paused' });
+  const nextPeriods = [{ title: 'April 2027 bookkeeping', taxYear: 2027, dueDate: '2027-05-20' }];
+  server.on('GET /schedules/:id', () => buildSchedule({ nextPeriods }));
+
+  await pressButton('Resume');
+
+  expect(await screen.findByText('Thu, May 20, 2027')).toBeOnTheScreen();
+});
+
+it('keeps an unsaved edit when the schedule is paused', async () => {
+  await openEditor();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'close');
+
+  await pressButton('Pause');
+
+  await screen.findByRole('button', { name: 'Resume' });
+  expect(screen.getByDisplayValue('close')).toBeOnTheScreen();
 });
 
 it('ends only after a confirmation', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Formik, getIn } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Member } from '../../api/types';
 import { Card } from '../../components/Card';
@@ -44,8 +44,14 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
   const isAdmin = useIsAdmin();
   const offlineReason = useOfflineReason('change a recurring job');
   const [updateSchedule] = useUpdateScheduleMutation();
-  const [initialValues] = useState(() =>
-    createScheduleValues(schedule, isAdmin || uid === schedule.reviewerUid),
+  const [isEdited, setIsEdited] = useState(false);
+  const [source, setSource] = useState(schedule);
+  // The form follows the server's copy, which may arrive after a cached one, until it is edited.
+  if (source !== schedule && !isEdited) setSource(schedule);
+  const canRemoveReview = isAdmin || uid === source.reviewerUid;
+  const initialValues = useMemo(
+    () => createScheduleValues(source, canRemoveReview),
+    [source, canRemoveReview],
   );
   const { name, jobType, taxForm, nextPeriods } = schedule;
   const isPaused = schedule.state === 'paused';
@@ -60,6 +66,8 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
   return (
     <Formik
       initialValues={initialValues}
+      enableReinitialize
+      innerRef={(formik) => void (formik && setIsEdited(formik.dirty))}
       validationSchema={createScheduleSchema(isAdmin, initialValues)}
       onSubmit={withFormErrors(submit)}
     >

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Pause, Play, Stop } from '../../components/icons';
+import { CloseCircle, Pause, Play } from '../../components/icons';
 import { showResultToast } from '../../components/showResultToast';
 import { useIsOnline } from '../../redux/connectivitySlice';
 import { type Schedule, useUpdateScheduleMutation } from '../../services/schedules';
@@ -39,7 +39,7 @@ export function ScheduleStateButtons({ schedule }: { schedule: Schedule }): Reac
         />
         <Button
           label="End"
-          icon={Stop}
+          icon={CloseCircle}
           variant="secondary"
           size="small"
           disabled={!isOnline}

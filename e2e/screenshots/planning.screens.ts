@@ -1,0 +1,81 @@
+import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
+
+scenario('job editor', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.manager);
+  await app.openTab('Jobs');
+  await app.pressButton('New job');
+  await app.pressButton('Create job');
+  await expect(app.getText('Choose a client.')).toBeVisible();
+  await capture('job-editor-errors');
+
+  await app.pressButton('Client');
+  await app.page.getByRole('searchbox').last().fill('Harbor Light');
+  await app.page.getByRole('radio', { name: /^Harbor Light Bakery/ }).click();
+  await app.selectOption('Template', 'S corporation (1120-S)');
+  await expect(app.getText(/^Federal deadline/)).toBeVisible();
+  await capture('job-editor');
+
+  await app.selectOption('Template', 'Monthly close');
+  await app.pressButton('Due date');
+  await app.pickDate(getDateFromToday(10));
+  await app.selectOption('Repeat', 'Every month');
+  await expect(app.getText('This job and the next ones')).toBeVisible();
+  await app.getField('Time budget').scrollIntoViewIfNeeded();
+  await capture('job-editor-repeat');
+});
+
+scenario('recurring job and job changes', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.admin);
+  await app.openTab('Clients');
+  await app.page.getByRole('searchbox').last().fill('Harbor Light');
+  await app.pressButton(/^Harbor Light Bakery/);
+  await app.pressButton(/^Bookkeeping, Every month/);
+  await expect(app.getText('Next jobs')).toBeVisible();
+  await capture('schedule-editor');
+
+  await app.pressButton('Back');
+  await app
+    .getButton(/Business return/)
+    .first()
+    .click();
+  await app.pressButton('Job actions');
+  await app.pressButton(/^Edit job/);
+  await expect(app.getButton('Save job')).toBeVisible();
+  await capture('job-editor-edit');
+
+  await app.pressButton('Back');
+  await app.pressButton('Job actions');
+  await app.pressButton(/^File extension/);
+  await expect(app.getText(/^Automatic extension/)).toBeVisible();
+  await capture('job-extension');
+});
+
+scenario('bulk actions', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.admin);
+  await app.openTab('Jobs');
+  await app.pressButton('Bulk actions');
+  await app.pressButton(/^Create jobs for many clients/);
+  await expect(app.getText('All individuals')).toBeVisible();
+  await capture('bulk-create');
+
+  await app.pressButton('Except');
+  await app.page.getByRole('checkbox').nth(1).click();
+  await capture('bulk-create-clients');
+
+  await app.open();
+  await app.openTab('Jobs');
+  await app.pressButton('Bulk actions');
+  await app.pressButton(/^Roll returns forward/);
+  await expect(app.getText('No duplicates')).toBeVisible();
+  await capture('bulk-roll-forward');
+
+  await app.pressButton('Back');
+  await app.pressButton('Bulk actions');
+  await app.pressButton(/^Select all/);
+  await expect(app.getButton('File extension')).toBeVisible();
+  await capture('bulk-actions');
+
+  await app.pressButton('File extension');
+  await expect(app.getText(/will be extended$/)).toBeVisible();
+  await capture('bulk-extend-count');
+});
