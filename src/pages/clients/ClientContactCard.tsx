@@ -28,6 +28,8 @@ interface ClientContactCardProps {
 function PortalRow({ client, onInvite }: ClientContactCardProps): ReactElement {
   const navigation = useNavigation();
   const { id, name, email, portalState } = client;
+  if (portalState === 'none' && client.archived)
+    return <DetailRow label="Portal">No access</DetailRow>;
   if (portalState === 'none') {
     return (
       <ScalePressable label="Invite to portal" onPress={onInvite}>

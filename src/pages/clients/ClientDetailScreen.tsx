@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { isNotFoundError } from '../../api/apiError';
 import type { Client } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
-import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
 import { PendingMark } from '../../components/PendingMark';
+import { PendingScreen } from '../../components/PendingScreen';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -109,11 +109,7 @@ export function ClientDetailScreen({
   const { client, error, refetch } = useClient(route.params.clientId);
   if (client && !isNotFoundError(error))
     return <ClientDetail client={client} onRefresh={refetch} />;
-  return (
-    <Screen title="Client">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-    </Screen>
-  );
+  return <PendingScreen title="Client" error={error} onRetry={refetch} />;
 }
 
 const styles = StyleSheet.create({

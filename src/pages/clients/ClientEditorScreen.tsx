@@ -4,13 +4,11 @@ import { type ReactElement, useState } from 'react';
 
 import type { Client } from '../../api/types';
 import { Card } from '../../components/Card';
-import { ErrorState } from '../../components/ErrorState';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
-import { FormError } from '../../components/form/FormError';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { FormFooter } from '../../components/form/FormFooter';
 import { withFormErrors } from '../../components/form/withFormErrors';
+import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
 import { pickChangedFields } from '../../domain/changedFields';
 import { useClient } from '../../offline/clients/clientHooks';
@@ -56,12 +54,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
     >
       <Screen
         title={client ? 'Edit client' : 'New client'}
-        footer={
-          <>
-            <FormError />
-            <SubmitButton label={client ? 'Save client' : 'Add client'} />
-          </>
-        }
+        footer={<FormFooter label={client ? 'Save client' : 'Add client'} />}
       >
         <Card variant="summary">
           <ClientIdentityFields autoFocus={client === undefined} />
@@ -81,9 +74,5 @@ export function ClientEditorScreen({
   const clientId = route.params?.clientId;
   const { client, error, refetch } = useClient(clientId);
   if (client || clientId === undefined) return <ClientForm client={client} />;
-  return (
-    <Screen title="Edit client">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-    </Screen>
-  );
+  return <PendingScreen title="Edit client" error={error} onRetry={refetch} />;
 }

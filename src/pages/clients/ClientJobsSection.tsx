@@ -16,7 +16,7 @@ import { isJobOverdue } from '../../domain/jobDates';
 import { useToday } from '../../redux/clock';
 import type { ClientJobs } from './useClientJobs';
 
-const MAX_SHOWN_JOB_COUNT = 4;
+const MAX_SHOWN_JOB_COUNT = 3;
 
 function ClientJobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();

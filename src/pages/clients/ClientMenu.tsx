@@ -51,7 +51,7 @@ export function ClientMenu({ client, hasJobs, onInvite }: ClientMenuProps): Reac
             icon: Edit2,
             onPress: () => navigation.navigate('ClientEditor', { clientId: client.id }),
           },
-          {
+          !client.archived && {
             label: 'Invite to portal',
             icon: UserAdd,
             disabledReason: inviteOfflineReason,

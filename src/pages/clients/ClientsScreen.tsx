@@ -111,7 +111,7 @@ export function ClientsScreen(): ReactElement {
         empty={scope.filters.archived ? EMPTY_ARCHIVE : emptyFirm}
         footer={
           isFirmEmpty && (
-            <Button label="Add a client" variant="secondary" icon={Add} onPress={openEditor} />
+            <Button label="Add a client" variant="text" icon={Add} onPress={openEditor} />
           )
         }
       />

@@ -27,11 +27,15 @@ interface ColumnsStepProps {
 }
 
 const HEADER_SWITCH_LABEL = 'The first row holds headings';
-const MAX_SAMPLE_LENGTH = 48;
+const MAX_SAMPLE_LENGTH = 32;
 
-function formatSamples(sampleValues: string[]): string {
-  const text = sampleValues.join(' · ');
-  return text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH).trimEnd()}…` : text;
+/** Joins as many of `sampleValues` as fit on one line. */
+function formatSamples([firstValue = '', ...otherValues]: string[]): string {
+  if (firstValue.length > MAX_SAMPLE_LENGTH) return `${firstValue.slice(0, MAX_SAMPLE_LENGTH)}…`;
+  return otherValues.reduce((text, value) => {
+    const longerText = `${text} · ${value}`;
+    return longerText.length > MAX_SAMPLE_LENGTH ? text : longerText;
+  }, firstValue);
 }
 
 function FileCard({ flow, draft }: ColumnsStepProps): ReactElement {

@@ -94,7 +94,7 @@ export function PreviewStep({
       subtitle="Step 3 of 3 · Nothing is added yet"
       scrollable={false}
       toolbar={
-        <ChipRow wrap>
+        <ChipRow>
           {groups.map((group) => (
             <Chip
               key={group.label}

@@ -21,7 +21,7 @@ const JOB_OFFERS: { kind: Client['kind']; noun: [string, string]; subtitle: stri
     {
       kind: 'individual',
       noun: ['individual', 'individuals'],
-      subtitle: 'A return each, due on the federal deadline',
+      subtitle: 'A return for each of them',
       icon: User,
     },
     {

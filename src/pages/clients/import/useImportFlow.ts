@@ -54,6 +54,7 @@ const MIME_TYPES = [
 function describeImportError(error: unknown): string {
   if (!isApiError(error))
     return 'This file couldn’t be opened. Save it to this phone and try again.';
+  if (error.code === 'content_too_large') return describeErrorCode('file_too_large');
   const rowNumber = /^rows\.(\d+)$/.exec(error.fieldErrors[0]?.field ?? '')?.[1];
   return (rowNumber ? `Row ${rowNumber}: ` : '') + describeError(error);
 }

@@ -1,0 +1,84 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildClient } from '../../../test/factories';
+import { createFakeServer } from '../../../test/fakeServer';
+import { renderScreen } from '../../../test/render';
+import { ClientEditorScreen } from './ClientEditorScreen';
+
+function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function renderNewClient() {
+  const server = createFakeServer();
+  server.on('POST /clients', ({ body }) => buildClient(body));
+  return renderScreen(ClientEditorScreen, { server });
+}
+
+it('saves a new client and opens it', async () => {
+  const { server, getCurrentRoute } = await renderNewClient();
+  fillField('Name', ' Elena Vasquez ');
+  fillField('Tax ID, last 4', '0042');
+
+  fireEvent.press(screen.getByText('Add client'));
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('ClientDetail'));
+  expect(server.getRequests('POST /clients')).toMatchObject([
+    { body: { name: 'Elena Vasquez', kind: 'individual', taxIdLast4: '0042', email: null } },
+  ]);
+});
+
+it.each([
+  ['Name', '', 'Enter the client’s name.'],
+  ['Tax ID, last 4', '123456789', 'Enter only the last 4 digits.'],
+  ['Email', 'elena@', 'Enter an email address like name@example.com.'],
+])('refuses %s "%s" under its field', async (label, text, message) => {
+  const { server } = await renderNewClient();
+  fillField('Name', 'Elena Vasquez');
+  fillField(label, text);
+
+  fireEvent.press(screen.getByText('Add client'));
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(server.getRequests('POST /clients')).toEqual([]);
+});
+
+it('keeps the form when the server refuses it', async () => {
+  const { server } = await renderNewClient();
+  server.fail('POST /clients', 422, 'string_too_long', 'name');
+  fillField('Name', 'Elena Vasquez');
+
+  fireEvent.press(screen.getByText('Add client'));
+
+  expect(await screen.findByText('This is too long.')).toBeVisible();
+  expect(screen.getByDisplayValue('Elena Vasquez')).toBeVisible();
+});
+
+describe('for an existing business', () => {
+  const client = buildClient({ email: 'jo@example.com', phone: '555-0142', fiscalYearEndMonth: 6 });
+
+  async function saveEdit(edit: () => void) {
+    const server = createFakeServer();
+    server.on('GET /clients/:id', () => client);
+    server.on('PATCH /clients/:id', ({ body }) => ({ ...client, ...body, version: 2 }));
+    const { getCurrentRoute } = await renderScreen(ClientEditorScreen, {
+      server,
+      params: { clientId: client.id },
+    });
+    await screen.findByDisplayValue(client.name);
+    edit();
+    fireEvent.press(screen.getByText('Save client'));
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+    return server.getRequests('PATCH /clients/:id').map(({ body }) => body);
+  }
+
+  it('sends only the changed fields', async () => {
+    expect(await saveEdit(() => fillField('Phone', ''))).toEqual([{ phone: null }]);
+  });
+
+  it('resets the fiscal year end when the type becomes Individual', async () => {
+    const bodies = await saveEdit(() => fireEvent.press(screen.getByText('Individual')));
+
+    expect(bodies).toEqual([{ kind: 'individual', fiscalYearEndMonth: 12 }]);
+  });
+});
