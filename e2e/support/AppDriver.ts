@@ -87,6 +87,14 @@ export class AppDriver {
       .click();
   }
 
+  /** Opens the dropdown of a form and chooses an option. */
+  async selectOption(fieldLabel: string, optionLabel: string): Promise<void> {
+    await this.page.getByLabel(fieldLabel, { exact: true }).last().click();
+    const menu = this.page.locator('[aria-modal="true"]');
+    await menu.getByText(optionLabel, { exact: true }).click();
+    await expect(menu).toHaveCount(0);
+  }
+
   /** Picks `date` (`YYYY-MM-DD`) in the calendar that is open. */
   async pickDate(date: string): Promise<void> {
     const calendar = this.page.getByTestId('calendar');
