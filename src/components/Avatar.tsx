@@ -22,10 +22,11 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-/** Returns the first letter of the first two words, skipping words such as "&". */
+/** Returns the first letter of the first two words, skipping "&" and "and". */
 function getInitials(name: string): string {
   return name
     .split(/\s+/)
+    .filter((word) => word !== 'and')
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 2)
     .join('')

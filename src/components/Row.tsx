@@ -62,7 +62,7 @@ export function Row({
       )}
       <View style={styles.texts}>
         <Text
-          variant={subtitle ? 'rowTitle' : 'bodyMedium'}
+          variant={subtitle || tone ? 'rowTitle' : 'bodyMedium'}
           color={destructive ? 'danger' : 'text'}
           style={isDisabled && styles.disabled}
         >

@@ -76,7 +76,7 @@ function SheetLayout({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="secondary" numberOfLines={2}>
+                <Text variant="secondary" numberOfLines={4} maxFontSizeMultiplier={1.5}>
                   {subtitle}
                 </Text>
               ) : null}

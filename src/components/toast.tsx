@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -14,6 +15,7 @@ interface ToastOptions {
   onUndo?(): void;
 }
 
+const ANIMATION_DURATION_MS = 200;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 /** Clears the tab bar and a screen's footer. */
@@ -76,8 +78,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      animationConfig={{ type: 'timing', duration }}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Keyboard, StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { makeStyles } from '../../theme/makeStyles';
@@ -20,6 +20,8 @@ interface SelectFieldProps<Value> extends FormFieldProps {
   onChange?(value: Value): void;
 }
 
+const MENU_MAX_HEIGHT = 320;
+
 export function SelectField<Value extends string | number | null>({
   name,
   options,
@@ -32,6 +34,9 @@ export function SelectField<Value extends string | number | null>({
   const { colors } = useTheme();
   const styles = useStyles();
   const inputStyles = useInputStyles();
+  const { height: windowHeight } = useWindowDimensions();
+  const anchorRef = useRef<View>(null);
+  const [menuPosition, setMenuPosition] = useState<'top' | 'bottom'>('bottom');
   const { value, error, setValue } = useFormField<Value>(name);
   // Dropdown mutates its items and treats a null value as no selection, so it gets keyed copies.
   const items = options.map((option) => ({
@@ -40,50 +45,62 @@ export function SelectField<Value extends string | number | null>({
     value: option.value,
   }));
 
+  // Dropdown opens upward on its own only when about one option would fit below the field.
+  function prepareMenu(): void {
+    Keyboard.dismiss();
+    anchorRef.current?.measureInWindow((_x, top, _width, height) => {
+      const spaceBelow = windowHeight - top - height;
+      setMenuPosition(spaceBelow < Math.min(MENU_MAX_HEIGHT, top) ? 'top' : 'bottom');
+    });
+  }
+
   return (
     <Field {...fieldProps} error={error}>
-      <Dropdown
-        accessibilityLabel={fieldProps.label}
-        data={items}
-        labelField="label"
-        valueField="key"
-        value={String(value)}
-        placeholder={placeholder}
-        disable={disabled}
-        search={searchable}
-        searchPlaceholder="Search"
-        searchPlaceholderTextColor={colors.textSecondary}
-        mode={searchable ? 'modal' : 'auto'}
-        inverted={false}
-        autoScroll={false}
-        maxHeight={320}
-        activeColor={colors.accentBackground}
-        iconColor={colors.textSecondary}
-        backgroundColor={searchable ? colors.scrim : undefined}
-        onFocus={Keyboard.dismiss}
-        onChange={(item: (typeof items)[number]) => {
-          setValue(item.value);
-          onChange?.(item.value);
-        }}
-        renderRightIcon={() => <ArrowDown2 size={16} color={colors.textSecondary} />}
-        renderItem={(item: (typeof items)[number], isSelected) => (
-          <View style={styles.option}>
-            <Text style={styles.optionLabel}>{item.label}</Text>
-            {isSelected && <Check size={16} color={colors.accentText} />}
-          </View>
-        )}
-        selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
-        style={[
-          inputStyles.frame,
-          styles.frame,
-          Boolean(error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
-        ]}
-        selectedTextStyle={styles.selectedText}
-        placeholderStyle={[styles.selectedText, styles.placeholder]}
-        containerStyle={styles.menu}
-        inputSearchStyle={styles.search}
-      />
+      <View ref={anchorRef} collapsable={false}>
+        <Dropdown
+          accessibilityLabel={fieldProps.label}
+          data={items}
+          labelField="label"
+          valueField="key"
+          value={String(value)}
+          placeholder={placeholder}
+          disable={disabled}
+          search={searchable}
+          searchPlaceholder="Search"
+          searchPlaceholderTextColor={colors.textSecondary}
+          mode={searchable ? 'modal' : 'auto'}
+          inverted={false}
+          autoScroll={false}
+          maxHeight={MENU_MAX_HEIGHT}
+          dropdownPosition={menuPosition}
+          activeColor={colors.accentBackground}
+          iconColor={colors.textSecondary}
+          backgroundColor={searchable ? colors.scrim : undefined}
+          onFocus={prepareMenu}
+          onChange={(item: (typeof items)[number]) => {
+            setValue(item.value);
+            onChange?.(item.value);
+          }}
+          renderRightIcon={() => <ArrowDown2 size={16} color={colors.textSecondary} />}
+          renderItem={(item: (typeof items)[number], isSelected) => (
+            <View style={styles.option}>
+              <Text style={styles.optionLabel}>{item.label}</Text>
+              {isSelected && <Check size={16} color={colors.accentText} />}
+            </View>
+          )}
+          selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
+          style={[
+            inputStyles.frame,
+            styles.frame,
+            Boolean(error) && inputStyles.invalid,
+            disabled && inputStyles.disabled,
+          ]}
+          selectedTextStyle={styles.selectedText}
+          placeholderStyle={[styles.selectedText, styles.placeholder]}
+          containerStyle={styles.menu}
+          inputSearchStyle={styles.search}
+        />
+      </View>
     </Field>
   );
 }
@@ -94,6 +111,8 @@ const useStyles = makeStyles(({ colors }) => ({
   selectedText: { ...typography.input, paddingVertical: spacing.card, color: colors.text },
   placeholder: { color: colors.textSecondary },
   menu: {
+    // Dropdown adds Android's status bar height, which edge-to-edge coordinates already include.
+    top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,

@@ -9,12 +9,14 @@ import {
   TODAY,
 } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { flushPromises, restartTestStore } from '../../../test/testStore';
 import { addDays } from '../../domain/calendarDate';
 import type { Dashboard } from '../../services/dashboard';
 import { DashboardScreen } from './DashboardScreen';
+import { HOLD_DURATION_MS } from './useHeldTasks';
 
 const taskJob = buildJob({ dueDate: TODAY, steps: [buildStep({ title: 'Submit payroll' })] });
 
@@ -56,7 +58,10 @@ async function chooseMyScope() {
 async function completeTask(title: string) {
   fireEvent.press(screen.getByRole('checkbox', { name: title }));
   await act(flushPromises);
+  await act(() => advanceTime(HOLD_DURATION_MS));
 }
+
+installFakeTimers();
 
 describe('counts', () => {
   it.each([
@@ -116,6 +121,17 @@ describe('tasks', () => {
     expect(await screen.findByLabelText('My open jobs, 23')).toBeVisible();
     expect(screen.getByLabelText('Due in 7 days, 7')).toBeVisible();
     expect(screen.getByText('Nothing due today')).toBeVisible();
+  });
+
+  it('does not tick the next step on a double tap', async () => {
+    const app = await renderDashboard({ tasksDueToday: [buildJob({ dueDate: TODAY })] });
+    await app.goOffline();
+    fireEvent.press(screen.getByRole('checkbox'));
+    await act(flushPromises);
+
+    await completeTask('Collect documents');
+
+    expect(screen.getByRole('checkbox', { name: 'Prepare the return' })).not.toBeChecked();
   });
 
   it('brings the task back with Undo', async () => {

@@ -14,12 +14,21 @@ import { useWriteState } from '../../offline/queueHooks';
 import { useQueuedWrite } from '../../offline/useWrite';
 import { spacing } from '../../theme/metrics';
 
-export function TaskRow({ job, step }: { job: Job; step: Step }): ReactElement {
+interface TaskRowProps {
+  job: Job;
+  step: Step;
+  isDone: boolean;
+  onComplete(): void;
+}
+
+export function TaskRow({ job, step, isDone, onComplete }: TaskRowProps): ReactElement {
   const navigation = useNavigation();
   const writeStepDone = useQueuedWrite(setStepDone);
   const writeState = useWriteState(job.id);
 
   async function completeStep(): Promise<void> {
+    if (isDone) return;
+    onComplete();
     const isQueued = await writeStepDone({ job, stepId: step.id, done: true });
     if (!isQueued) return;
     const isLastStep = job.steps.every((other) => other === step || other.doneAt !== null);
@@ -42,7 +51,7 @@ export function TaskRow({ job, step }: { job: Job; step: Step }): ReactElement {
     <View style={styles.task}>
       <Checkbox
         label={step.needsReview ? `Approve ${step.title}` : step.title}
-        checked={false}
+        checked={isDone}
         tone={step.needsReview ? 'info' : undefined}
         onChange={completeStep}
       />

@@ -7,12 +7,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { getCurrentStep } from '../../domain/jobDates';
 import type { Dashboard } from '../../services/dashboard';
 import { TaskRow } from './TaskRow';
+import { useHeldTasks } from './useHeldTasks';
 
 const COLLAPSED_TASK_COUNT = 5;
 
 export function TasksSection({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { tasksDueToday, taskCount } = dashboard;
+  const { jobs: tasksDueToday, doneJobIds, holdJobs } = useHeldTasks(dashboard.tasksDueToday);
+  const { taskCount } = dashboard;
   const jobs = isExpanded ? tasksDueToday : tasksDueToday.slice(0, COLLAPSED_TASK_COUNT);
   return (
     <>
@@ -42,7 +44,17 @@ export function TasksSection({ dashboard }: { dashboard: Dashboard }): ReactElem
         )}
         {jobs.map((job) => {
           const step = getCurrentStep(job);
-          return step && <TaskRow key={job.id} job={job} step={step} />;
+          return (
+            step && (
+              <TaskRow
+                key={step.id}
+                job={job}
+                step={step}
+                isDone={doneJobIds.includes(job.id)}
+                onComplete={() => holdJobs(job.id)}
+              />
+            )
+          );
         })}
       </RowGroup>
     </>

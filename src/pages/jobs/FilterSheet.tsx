@@ -7,7 +7,7 @@ import {
 } from '../../components/jobAppearance';
 import { MultiOptionSheet } from '../../components/MultiOptionSheet';
 import { OptionSheet } from '../../components/OptionSheet';
-import { getYear } from '../../domain/calendarDate';
+import { listTaxYears } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
 import { useStaffMembers } from '../../services/members';
 import { DueRangeSheet } from './DueRangeSheet';
@@ -22,8 +22,6 @@ interface FilterSheetProps {
   onClose(): void;
 }
 
-const MIN_TAX_YEAR = 2000;
-
 const STATUS_OPTIONS = JOB_STATUSES.map((value) => ({ value, ...JOB_STATUS_APPEARANCE[value] }));
 
 type DueOption = DuePreset | 'range' | null;
@@ -37,14 +35,6 @@ const DUE_OPTIONS: { value: DueOption; label: string }[] = [
   { value: 'range', label: 'Choose dates' },
 ];
 
-function getYearOptions(today: string): { value: number; label: string }[] {
-  const maxYear = getYear(today) + 1;
-  return Array.from({ length: maxYear - MIN_TAX_YEAR + 1 }, (_, offset) => ({
-    value: maxYear - offset,
-    label: String(maxYear - offset),
-  }));
-}
-
 export function FilterSheet({
   name,
   refinements,
@@ -56,6 +46,7 @@ export function FilterSheet({
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const { due } = refinements;
   const isRange = due !== null && typeof due === 'object';
+  const yearOptions = listTaxYears(today).map((year) => ({ value: year, label: String(year) }));
   const memberOptions = members.map((member) => ({
     value: member.uid,
     label: member.displayName,
@@ -87,7 +78,7 @@ export function FilterSheet({
         visible={name === 'year'}
         onClose={onClose}
         title="Tax year"
-        options={[{ value: null, label: 'Any year' }, ...getYearOptions(today)]}
+        options={[{ value: null, label: 'Any year' }, ...yearOptions]}
         value={refinements.taxYear}
         onSelect={(taxYear) => onChange({ taxYear })}
       />

@@ -29,8 +29,9 @@ interface JobRowProps {
   isSelected?: boolean;
 }
 
-/** With less room for a text, the badges beside it wrap onto their own line. */
-const MIN_TEXT_WIDTH = 110;
+/** Widths are at the default text size. A narrower window moves the status to the last line. */
+const MIN_WIDE_LAYOUT_WIDTH = 360;
+const MIN_STEP_WIDTH = 110;
 
 const WRITE_STATE_LABELS = { saved: undefined, pending: 'Pending', notSaved: 'Not saved' };
 
@@ -42,8 +43,8 @@ export const JobRow = memo(function JobRow({
   isSelected,
 }: JobRowProps): ReactElement {
   const cardStyles = useCardStyles();
-  const { fontScale } = useWindowDimensions();
-  const minTextWidth = { flexBasis: MIN_TEXT_WIDTH * fontScale };
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_WIDE_LAYOUT_WIDTH * fontScale;
   const today = useToday();
   const writeState = useWriteState(job.id);
 
@@ -82,12 +83,12 @@ export const JobRow = memo(function JobRow({
             <CheckMark checked={isSelected} shape="square" />
           )}
         </View>
-        <View style={styles.titles}>
+        <View style={styles.fill}>
           <View style={styles.headingLine}>
-            <Text variant="rowTitle" numberOfLines={2} style={[styles.heading, minTextWidth]}>
+            <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
               {heading}
             </Text>
-            <JobStatusBadge status={job.status} />
+            {!isNarrow && <JobStatusBadge status={job.status} />}
           </View>
           <Text variant="secondary" numberOfLines={2}>
             {subheading}
@@ -100,12 +101,13 @@ export const JobRow = memo(function JobRow({
         tone={tone}
       />
       <View style={styles.footer}>
-        <View style={[styles.step, minTextWidth]}>
+        <View style={[styles.step, { flexBasis: isNarrow ? '100%' : MIN_STEP_WIDTH * fontScale }]}>
           <Avatar name={assigneeName} size="small" tone="neutral" />
-          <Text variant="secondary" color="text" numberOfLines={1} style={styles.stepTitle}>
+          <Text variant="secondary" color="text" numberOfLines={1} style={styles.fill}>
             {stepTitle}
           </Text>
         </View>
+        {isNarrow && <JobStatusBadge status={job.status} />}
         {writeState === 'pending' && <PendingMark />}
         {writeState === 'notSaved' && <Badge label="Not saved" tone="danger" />}
         <Text variant="secondary">{dueDate}</Text>
@@ -118,14 +120,8 @@ export const JobRow = memo(function JobRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   leading: { width: sizes.tile, alignItems: 'center' },
-  titles: { flex: 1 },
-  headingLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  heading: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1 },
+  headingLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -141,5 +137,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  stepTitle: { flex: 1 },
 });

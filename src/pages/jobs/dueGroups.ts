@@ -42,8 +42,11 @@ export function groupJobsByDueDate(
   // A closed job is never overdue or due soon, so a list that can hold one is grouped by month.
   const getTitle = canMatchClosedJobs(filters) ? getMonthTitle : getUrgencyTitle;
   const groups = new Map<string, Job[]>();
+  // Many jobs share a due date, and formatting a date is the slow part.
+  const titlesByDate = new Map<string, string>();
   for (const job of jobs) {
-    const title = getTitle(job.dueDate, today);
+    const title = titlesByDate.get(job.dueDate) ?? getTitle(job.dueDate, today);
+    titlesByDate.set(job.dueDate, title);
     const groupJobs = groups.get(title) ?? [];
     groupJobs.push(job);
     groups.set(title, groupJobs);

@@ -44,9 +44,8 @@ export function useJobSelection(
 
   const selectedIds = state?.selectedIds ?? [];
   const isAllSelected = selectedIds === 'all';
-  const jobIds = new Set(
-    isAllSelected ? listedIds : selectedIds.filter((id) => listedIds.includes(id)),
-  );
+  const selectedIdSet = new Set(isAllSelected ? listedIds : selectedIds);
+  const jobIds = new Set(listedIds.filter((id) => selectedIdSet.has(id)));
 
   function select(nextIds: SelectionState['selectedIds'], actionTarget?: ActionTarget): void {
     setState({ filtersKey, selectedIds: nextIds, actionTarget });

@@ -9,7 +9,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
-import { JOB_TYPE_OPTIONS, TAX_FORM_OPTIONS } from '../../components/jobAppearance';
+import { JOB_TYPE_OPTIONS, OPTIONAL_TAX_FORM_OPTIONS } from '../../components/jobAppearance';
 import { Screen } from '../../components/Screen';
 import { StepListEditor } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
@@ -36,8 +36,6 @@ interface TemplateFormProps {
   source?: Template;
   isCopy?: boolean;
 }
-
-const OPTIONAL_TAX_FORM_OPTIONS = [{ value: null, label: 'None' }, ...TAX_FORM_OPTIONS];
 
 export function TemplateForm({ source, isCopy = false }: TemplateFormProps): ReactElement {
   const navigation = useNavigation();
