@@ -26,8 +26,13 @@ export const threadsApi = api.injectEndpoints({
       query: () => ({ url: '/threads/unread-counts' }),
       providesTags: ['Thread'],
     }),
-    createThread: build.mutation<Thread, Schemas['ThreadCreate']>({
-      query: (data) => ({ url: '/threads', method: 'POST', data }),
+    createThread: build.mutation<Thread, Required<Schemas['ThreadCreate']>>({
+      query: (data) => ({
+        url: '/threads',
+        method: 'POST',
+        data,
+        headers: { 'Idempotency-Key': data.id },
+      }),
       invalidatesTags: ['Thread'],
     }),
     getMessages: build.query<MessageHistory, string>({

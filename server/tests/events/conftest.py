@@ -30,7 +30,11 @@ async def open_socket(socket_url):
         async def open_socket(actor, url=socket_url):
             headers = {"Authorization": f"Bearer {actor.token}"}
             connection = connect(
-                url, additional_headers=headers, open_timeout=TIMEOUT_SECONDS, proxy=None
+                url,
+                additional_headers=headers,
+                open_timeout=TIMEOUT_SECONDS,
+                proxy=None,
+                compression=None,
             )
             return Socket(await stack.enter_async_context(connection))
 

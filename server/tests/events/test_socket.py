@@ -9,6 +9,7 @@ from tests.events.servers import run_api_process
 from tests.thread_helpers import post_message
 from tickbook.auth.models import AuthSession
 from tickbook.events.listener import APPLICATION_NAME
+from tickbook.events.publisher import EventType, publish_event
 from tickbook.events.router import MAX_FRAME_SIZE
 from tickbook.members.models import Member
 
@@ -177,3 +178,22 @@ async def test_lost_listener_reconnects_and_requests_a_sync(
     assert (await socket.receive_frame())["type"] == "sync"
     await post_message(admin, client_thread_id)
     assert (await socket.receive_frame())["type"] == "message.new"
+
+
+async def test_socket_that_stops_reading_is_closed_and_delays_no_other(
+    open_socket, session_factory, firm, admin, preparer, client_thread_id
+):
+    messages = [await post_message(admin, client_thread_id, "😀" * 4000) for _ in range(50)]
+    message_ids = [message["id"] for message in messages]
+    stalled, reading = await open_socket(preparer), await open_socket(admin)
+    stalled.websocket.transport.pause_reading()
+
+    # 2,000 frames of 16 KB fill the TCP buffers and then the outbound queue.
+    for _ in range(40):
+        async with session_factory.begin() as session:
+            await publish_event(session, EventType.MESSAGE_NEW, firm.id, message_ids)
+        assert [(await reading.receive_data("message.new"))["id"] for _ in messages] == message_ids
+
+    stalled.websocket.transport.resume_reading()
+    frames, _ = await stalled.receive_until_closed()
+    assert len(frames) < 2000

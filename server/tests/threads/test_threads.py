@@ -131,3 +131,19 @@ async def test_hidden_threads_are_not_found(
             await actor.put(f"{path}/read-mark", json={"lastReadSequence": 1}),
         ]
         assert [response.status_code for response in responses] == [404] * 4
+
+
+async def test_search_with_more_matches_than_the_id_limit_lists_them_all(
+    monkeypatch, admin, factory, client, job
+):
+    monkeypatch.setattr("tickbook.threads.listing._MAX_LISTED_JOB_COUNT", 1)
+    for title in ["2025 return", "2024 return", "Payroll"]:
+        await factory.create_job(client, admin, title=title)
+
+    assert len(await list_titles(admin, search="return")) == 3
+
+
+async def test_client_search_finds_no_job_thread(admin, portal_user, job_thread_id):
+    await post_message(admin, job_thread_id)
+
+    assert await list_titles(portal_user, search="return") == []

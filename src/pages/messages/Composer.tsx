@@ -12,13 +12,13 @@ import { countCodePoints, LONG_TEXT_MAX_LENGTH, longText } from '../../domain/fi
 import { createId } from '../../domain/ids';
 import { sendMessage } from '../../offline/messages/messageWrites';
 import { useQueuedWrite } from '../../offline/useWrite';
-import { definePreference, usePreference } from '../../redux/preferencesSlice';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { MentionPicker } from './MentionPicker';
 import { completeMention, findPartialMention } from './mentions';
 import type { Audience } from './threadAudience';
+import { useDraft } from './useDraft';
 
 const LENGTH_WARNING_THRESHOLD = LONG_TEXT_MAX_LENGTH - 200;
 const MAX_INPUT_HEIGHT = 132;
@@ -65,7 +65,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [draft, setDraft] = usePreference(definePreference(`draft/${threadId}`, ''));
+  const [draft, setDraft] = useDraft(threadId);
   const [selectionEnd, setSelectionEnd] = useState<number>();
   const [errorMessage, setErrorMessage] = useState<string>();
   const queueMessage = useQueuedWrite(sendMessage);

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FormikHelpers } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { object } from 'yup';
 
-import { applyFormError } from '../../api/errorWording';
 import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
+import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { OptionRow } from '../../components/OptionRow';
 import { shortText } from '../../domain/fieldRules';
@@ -33,17 +32,10 @@ export function NewThreadSheet({ onClose }: { onClose(): void }): ReactElement {
   // Kept across attempts, so that a retry after a lost response cannot create a second thread.
   const [id] = useState(createId);
 
-  async function submitThread(
-    values: ThreadValues,
-    form: FormikHelpers<ThreadValues>,
-  ): Promise<void> {
-    try {
-      const thread = await createThread({ id, ...values }).unwrap();
-      onClose();
-      navigation.navigate('Thread', { threadId: thread.id });
-    } catch (error) {
-      applyFormError(error, form);
-    }
+  async function submitThread(values: ThreadValues): Promise<void> {
+    const thread = await createThread({ id, ...values }).unwrap();
+    onClose();
+    navigation.navigate('Thread', { threadId: thread.id });
   }
 
   return (
@@ -56,7 +48,7 @@ export function NewThreadSheet({ onClose }: { onClose(): void }): ReactElement {
       disabledReason={useOfflineReason('start a thread')}
       initialValues={{ title: '', memberUids: [] }}
       validationSchema={threadSchema}
-      onSubmit={submitThread}
+      onSubmit={withFormErrors(submitThread)}
     >
       {({ values, errors, setFieldValue }) => (
         <>

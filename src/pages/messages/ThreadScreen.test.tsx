@@ -178,6 +178,16 @@ describe('writing', () => {
     expect(screen.getByLabelText(CLIENT_FIELD)).toHaveDisplayValue('Half a thought');
   });
 
+  it('stores only the last 4 digits of a tax ID in a draft', async () => {
+    const app = await renderScreen(ThreadScreen, { server: createServer(), params });
+    fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), 'It is 000-00-0042');
+    screen.unmount();
+
+    await renderScreen(ThreadScreen, { app, params });
+
+    expect(screen.getByLabelText(CLIENT_FIELD)).toHaveDisplayValue('It is •••-••-0042');
+  });
+
   it('says that a client thread is visible to the client', async () => {
     await renderScreen(ThreadScreen, { server: createServer(), params });
 

@@ -1,9 +1,8 @@
-import type { FormikHelpers } from 'formik';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
-import { applyFormError } from '../../api/errorWording';
 import { TextField } from '../../components/form/TextField';
+import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -45,20 +44,13 @@ export function AnswerSheet({ request, onClose }: AnswerSheetProps): ReactElemen
   const wording = useMember().role === 'client' ? CLIENT_WORDING : STAFF_WORDING;
   const saveAnswer = useFormWrite(closeRequest);
 
-  async function submitAnswer(
-    { answer }: AnswerValues,
-    form: FormikHelpers<AnswerValues>,
-  ): Promise<void> {
-    try {
-      const { id: requestId, question } = request;
-      const outcome = await saveAnswer({ requestId, question, answer: answer.trim() });
-      showToast(
-        outcome === 'saved' ? wording.savedMessage : 'Answer will send when you’re back online',
-      );
-      onClose();
-    } catch (error) {
-      applyFormError(error, form);
-    }
+  async function submitAnswer({ answer }: AnswerValues): Promise<void> {
+    const { id: requestId, question } = request;
+    const outcome = await saveAnswer({ requestId, question, answer: answer.trim() });
+    showToast(
+      outcome === 'saved' ? wording.savedMessage : 'Answer will send when you’re back online',
+    );
+    onClose();
   }
 
   return (
@@ -69,7 +61,7 @@ export function AnswerSheet({ request, onClose }: AnswerSheetProps): ReactElemen
       submitLabel={wording.submitLabel}
       initialValues={{ answer: '' }}
       validationSchema={answerSchema}
-      onSubmit={submitAnswer}
+      onSubmit={withFormErrors(submitAnswer)}
     >
       <Text variant="rowTitle">{request.question}</Text>
       <TextField name="answer" label={wording.label} hint={wording.hint} multiline autoFocus />

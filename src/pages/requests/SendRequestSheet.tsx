@@ -1,13 +1,12 @@
-import type { FormikHelpers } from 'formik';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 
-import { applyFormError } from '../../api/errorWording';
 import type { Job } from '../../api/types';
 import { DateField } from '../../components/form/DateField';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
+import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
@@ -57,28 +56,21 @@ function RequestForm({
   const findJob = (jobId: string | null): Job | undefined =>
     job ?? openJobs.find(({ id }) => id === jobId);
 
-  async function submitRequest(
-    values: RequestValues,
-    form: FormikHelpers<RequestValues>,
-  ): Promise<void> {
+  async function submitRequest(values: RequestValues): Promise<void> {
     const linkedJob = findJob(values.jobId);
-    try {
-      const outcome = await saveRequest({
-        request: {
-          ...recipient,
-          id: createId(),
-          question: values.question.trim(),
-          dueDate: values.dueDate || null,
-          jobId: linkedJob?.id ?? null,
-          jobTitle: linkedJob?.title ?? null,
-        },
-        setAwaitingClient: values.setAwaitingClient && canAwaitClient(linkedJob),
-      });
-      showToast(outcome === 'saved' ? 'Request sent' : 'Request will send when you’re back online');
-      onClose();
-    } catch (error) {
-      applyFormError(error, form);
-    }
+    const outcome = await saveRequest({
+      request: {
+        ...recipient,
+        id: createId(),
+        question: values.question.trim(),
+        dueDate: values.dueDate || null,
+        jobId: linkedJob?.id ?? null,
+        jobTitle: linkedJob?.title ?? null,
+      },
+      setAwaitingClient: values.setAwaitingClient && canAwaitClient(linkedJob),
+    });
+    showToast(outcome === 'saved' ? 'Request sent' : 'Request will send when you’re back online');
+    onClose();
   }
 
   return (
@@ -90,7 +82,7 @@ function RequestForm({
       submitLabel="Send request"
       initialValues={{ question: '', dueDate: null, jobId: null, setAwaitingClient }}
       validationSchema={requestSchema}
-      onSubmit={submitRequest}
+      onSubmit={withFormErrors(submitRequest)}
     >
       {({ values }) => (
         <>

@@ -62,7 +62,7 @@ async def _deliver_messages(session: AsyncSession, audience: _Audience, ids: set
         rows = await session.execute(
             select(Thread.id, Thread.client_id).where(Thread.id.in_(thread_ids))
         )
-        client_ids_by_thread = {thread_id: client_id for thread_id, client_id in rows}
+        client_ids_by_thread = dict(rows.all())
     for message in messages:
         connections = audience.get_staff_and_client(client_ids_by_thread.get(message.thread_id))
         _send_frame(connections, MessageFrame(type="message.new", data=message))

@@ -43,7 +43,7 @@ async def _authorize_connections(
             ~IS_TWO_STEP_SETUP_REQUIRED,
         )
     )
-    roles_by_session_id = {session_id: role for session_id, role in rows}
+    roles_by_session_id = dict(rows.all())
     authorized = []
     for connection in connections:
         role = roles_by_session_id.get(connection.caller.session_id)

@@ -26,6 +26,7 @@ class Thread(Base):
     __table_args__ = (
         CheckConstraint("(kind = 'client') = (client_id IS NOT NULL)", name="client_kind"),
         Index(None, "firm_id", "kind", "last_message_at", "id"),
+        Index(None, "firm_id", "last_message_at", "id", postgresql_where=text("title IS NOT NULL")),
     )
 
     id: Mapped[PrimaryKey]

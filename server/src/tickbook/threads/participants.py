@@ -19,7 +19,7 @@ async def read_active_staff_names(context: Context) -> dict[UUID, str]:
             Member.active,
         )
     )
-    return {uid: display_name for uid, display_name in rows}
+    return dict(rows.all())
 
 
 async def add_participants(context: Context, thread_id: UUID, uids: Collection[UUID]) -> None:

@@ -86,7 +86,7 @@ async def count_unread_messages(context: Context) -> UnreadCounts:
             .where(ReadMark.uid == caller.uid, ReadMark.unread_count > literal_column("0"))
             .group_by(ReadMark.thread_kind)
         )
-    counts = {kind: count for kind, count in await context.session.execute(statement)}
+    counts = dict((await context.session.execute(statement)).all())
     return UnreadCounts(
         internal=counts.get(ThreadKind.INTERNAL, 0),
         client=counts.get(ThreadKind.CLIENT, 0),

@@ -6,7 +6,7 @@ from fastapi import Query
 from tickbook.auth.context import IDEMPOTENT, MemberContext, StaffContext
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
-from tickbook.threads import messages, read_marks, service
+from tickbook.threads import listing, messages, read_marks, service
 from tickbook.threads.schemas import (
     MessageCreate,
     MessageQuery,
@@ -26,7 +26,7 @@ router = create_router("threads")
 async def list_threads(
     context: MemberContext, query: Annotated[ThreadQuery, Query()]
 ) -> Page[ThreadRead]:
-    return await service.list_threads(context, query)
+    return await listing.list_threads(context, query)
 
 
 @router.post("/threads", status_code=201, dependencies=IDEMPOTENT)

@@ -488,6 +488,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
     op.create_index(
+        "ix_jobs_open_client_id",
+        "jobs",
+        ["client_id"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.create_index(
         op.f("ix_jobs_reviewer_uid_due_date_id"),
         "jobs",
         ["reviewer_uid", "due_date", "id"],
@@ -596,6 +603,13 @@ def upgrade() -> None:
         "threads",
         ["firm_id", "kind", "last_message_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_threads_firm_id_last_message_at_id"),
+        "threads",
+        ["firm_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("title IS NOT NULL"),
     )
     op.create_table(
         "time_entries",
@@ -831,6 +845,11 @@ def downgrade() -> None:
         op.f("ix_time_entries_job_id"), table_name="time_entries", postgresql_include=["minutes"]
     )
     op.drop_table("time_entries")
+    op.drop_index(
+        op.f("ix_threads_firm_id_last_message_at_id"),
+        table_name="threads",
+        postgresql_where=sa.text("title IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_threads_firm_id_kind_last_message_at_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(op.f("ix_steps_job_id"), table_name="steps")
@@ -845,6 +864,11 @@ def downgrade() -> None:
         postgresql_ops={"title": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_jobs_reviewer_uid_due_date_id"), table_name="jobs")
+    op.drop_index(
+        "ix_jobs_open_client_id",
+        table_name="jobs",
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
     op.drop_index(
         "ix_jobs_open",
         table_name="jobs",

@@ -1,0 +1,86 @@
+import { getDateFromToday, type Schemas } from '../support/test';
+import { DEMO_LOGINS, expect, scenario } from './scenario';
+
+scenario('messages tab', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.admin);
+  await app.openTab('Messages');
+  await expect(app.getButton(/, \w+: /).first()).toBeVisible();
+  await capture('messages-internal');
+
+  await app.pressButton('New thread');
+  await expect(app.getText('Maya Chen').last()).toBeVisible();
+  await capture('messages-new-thread');
+  await app.pressButton('Close');
+
+  await app
+    .getButton(/, \w+: /)
+    .first()
+    .click();
+  await app.getField('Message the team').fill('Can you take this one, @');
+  await expect(app.getButton('@Maya Chen')).toBeVisible();
+  await capture('messages-internal-thread');
+  await app.pressButton('Back');
+
+  await app.page.getByRole('tablist', { name: 'Threads' }).getByText('Clients').click();
+  await expect(app.getButton(/^Harbor Light Bakery/).last()).toBeVisible();
+  await capture('messages-clients');
+
+  await app.pressButton(/^Open requests/);
+  await expect(app.getButton('Withdraw').first()).toBeVisible();
+  await capture('messages-open-requests');
+});
+
+scenario('client thread', async ({ app, capture, firm }) => {
+  const { id, threadId } = await firm.createClient({ name: 'Harbor Light Bakery' });
+  await firm.createJob({ clientId: id });
+  const staffApi = firm.admin.api;
+  const clientApi = (await firm.addMember('Jo Harper', id)).api;
+  const messagesPath = `/threads/${threadId}/messages`;
+  await app.signIn(firm.admin);
+  await app.open(`/thread/${threadId}`);
+  await expect(app.getText('No messages yet')).toBeVisible();
+  await capture('messages-empty-thread');
+
+  await staffApi.post(messagesPath, { body: 'Your books tie out. Two questions and we can file.' });
+  const request = await staffApi.post<Schemas['RequestRead']>('/requests', {
+    threadId,
+    question: 'When did you start using the new oven?',
+  });
+  await clientApi.post(`/requests/${request.id}/answer`, { answer: 'We bought the oven in June.' });
+  await staffApi.post('/requests', {
+    threadId,
+    question: 'Did the business pay your health insurance?',
+    dueDate: getDateFromToday(2),
+  });
+  await clientApi.post(messagesPath, { body: 'I’ll check with our bookkeeper tonight.' });
+  await expect(app.getText(/our bookkeeper/)).toBeVisible();
+  await capture('messages-client-thread');
+
+  await app.pressButton('Send a request');
+  await expect(app.getText('Not for one job')).toBeVisible();
+  await capture('messages-send-request');
+  await app.pressButton('Close');
+
+  await app.goOffline();
+  await app.getField('Message the client').fill('Perfect, thank you.');
+  await app.pressButton('Send');
+  await app.getField('Message the client').fill('Is your EIN 00-0000042?');
+  await app.pressButton('Send');
+  await expect(app.getText(/full tax ID/)).toBeVisible();
+  await capture('messages-offline-thread');
+});
+
+scenario('client home', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.client);
+  await expect(app.getButton('Answer').first()).toBeVisible();
+  await capture('messages-client-home');
+
+  await app.pressButton('Answer');
+  await expect(app.getField('Your answer')).toBeVisible();
+  await capture('messages-answer');
+  await app.pressButton('Close');
+
+  await app.pressButton(/^Okafor & Chen/);
+  await expect(app.getButton('Answer').last()).toBeVisible();
+  await capture('messages-firm-thread');
+});
