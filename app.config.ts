@@ -58,6 +58,12 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       supportsTablet: true,
       googleServicesFile: settings.hasFirebase ? IOS_FIREBASE_FILE : undefined,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: {
+          NSAllowsArbitraryLoads: usesCleartextTraffic,
+          NSAllowsLocalNetworking: true,
+        },
+      },
     },
     android: {
       package: applicationId,

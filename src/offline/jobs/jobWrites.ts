@@ -70,9 +70,15 @@ export const updateJob = defineJobWrite<{ changes: JobUpdate }>({
   storeResult: storeJob,
 });
 
-export const setStepDone = defineJobWrite<{ stepId: string } & Schemas['StepUpdate']>({
+export const setStepDone = defineJobWrite<
+  { stepId: string; stepTitle?: string } & Schemas['StepUpdate']
+>({
   kind: 'setStepDone',
-  describe: ({ done }) => (done ? 'Tick a step' : 'Untick a step'),
+  describe: ({ done, stepTitle = 'a step' }) => `${done ? 'Tick' : 'Untick'}: ${stepTitle}`,
+  preparePayload: (payload, job) => ({
+    ...payload,
+    stepTitle: job?.steps.find(({ id }) => id === payload.stepId)?.title,
+  }),
   getItemIds: ({ stepId }) => [stepId],
   toRequest: ({ job, stepId, done, completeEarlierSteps }) => ({
     url: `/jobs/${job.id}/steps/${stepId}`,

@@ -63,6 +63,17 @@ it('shows a refused write beside its item', async () => {
   expect(screen.getByText('Not saved')).toBeVisible();
 });
 
+it('folds further refused writes of an item until they are asked for', async () => {
+  const app = await createAppWithRefusedNote();
+  await app.store.dispatch(enqueueWrite(addJobNote, { job, id: 'other-id', body: 'Second note' }));
+  await renderScreen(JobScreen, { app });
+  expect(screen.queryByText('Second note')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show 1 more' }));
+
+  expect(screen.getByText('Second note')).toBeVisible();
+});
+
 it('opens the list from the banner', async () => {
   const { getCurrentRoute } = await renderScreen(JobScreen, {
     app: await createAppWithRefusedNote(),
@@ -80,7 +91,7 @@ it('shows the Offline banner with the number of pending writes', async () => {
   await settle(() => store.dispatch(enqueueWrite(addJobNote, note)));
 
   expect(screen.getByText('Offline')).toBeVisible();
-  expect(screen.getByText('1 change will send when you reconnect')).toBeVisible();
+  expect(screen.getByText('1 change waiting to send')).toBeVisible();
 });
 
 it('reports a storage failure', async () => {

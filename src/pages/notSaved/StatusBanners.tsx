@@ -14,7 +14,7 @@ function OfflineBanner(): ReactElement {
   const pendingCount = useUnsentCount() - refusedCount;
   const message =
     pendingCount > 0
-      ? `${formatCount(pendingCount, 'change')} will send when you reconnect`
+      ? `${formatCount(pendingCount, 'change')} waiting to send`
       : 'Showing the last loaded data';
   return <Banner icon={CloudCross} title="Offline" message={message} />;
 }
