@@ -115,7 +115,15 @@ def test_one_column_list_keeps_unquoted_commas():
 
 
 @pytest.mark.parametrize(
-    "name", ["Total Wine & More", "Page Turner", "Count Basie Trust", "Created by Ann", "Null"]
+    "name",
+    [
+        "Total Wine & More",
+        "Page Turner",
+        "Count Basie Trust",
+        "Created by Ann",
+        "Ana de la paz",
+        "Null",
+    ],
 )
 def test_name_that_resembles_a_footer_is_a_client(name):
     assert parse_clients(f"Name,Email\nAnn Alder,\n\n{name},\n", "name") == ["Ann Alder", name]
@@ -156,3 +164,13 @@ def test_has_header_overrides_the_guess():
     names = parse_clients("Nombre\nAnn Alder\n", "name", column_mapping=["name"], has_header=True)
 
     assert names == ["Ann Alder"]
+
+
+def test_title_as_wide_as_a_header_with_one_known_heading():
+    content = "Customer List,As of January 4\nCustomer,Balance\nAnn Alder,100.00\nTOTAL,100.00\n"
+
+    assert parse_clients(content, "name") == ["Ann Alder"]
+
+
+def test_name_that_equals_a_heading_does_not_hide_the_rows_above_it():
+    assert parse_clients("Name\nAnn Alder\nClient\nBob\n", "name") == ["Ann Alder", "Client", "Bob"]

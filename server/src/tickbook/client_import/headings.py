@@ -50,6 +50,7 @@ _HEADINGS_BY_FIELD = {
     ImportField.STATUS: "status, active status",
 }
 
+_MAX_HEADING_LENGTH = 80
 _OWNER_PREFIX_PATTERN = re.compile(r"^(?:client|customer|taxpayer|tp|primary|main|contact)+")
 _NUMBER_SUFFIX_PATTERN = re.compile(r"(?:numbers?|num|no|digits)$")
 _REMARK_PATTERN = re.compile(r"\(.*\)|['\u2019][sS]\b")
@@ -70,7 +71,7 @@ _MATCHES_BY_KEY = {
 
 
 def match_heading(heading: str) -> HeadingMatch | None:
-    if "spouse" in heading.casefold():
+    if len(heading) > _MAX_HEADING_LENGTH or "spouse" in heading.casefold():
         return None
     for text in (heading, _REMARK_PATTERN.sub("", heading)):
         key = fold_text(text.replace("#", " number")).replace(" ", "")

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from tickbook.client_import.headings import match_heading
 from tickbook.client_import.limits import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, check_row_count
 from tickbook.client_import.rows import Row
+from tickbook.client_import.schemas import ImportField
 
 _DATA_PATTERN = re.compile(r"\w@\w|\d{3}-?\d{2}")
 
@@ -15,20 +16,20 @@ _REPORT_TEXT_PATTERN = re.compile(
     rf"""
     [\W_]+
     | (?:grand\ |sub-?|report\ )? (?:totals?|sum|count|average)
-      (?: \ for\ .+ | (?:\ (?:number\ of\ |active\ )?{_COUNTED})? [\W\d]* {_COUNTED}? \W* )
+      (?: \ for\ .+ | (?:\ (?:number\ of\ |active\ )?{_COUNTED})? [\W\d]*+ (?:{_COUNTED}\W*)? )
     | (?:number\ of\ )? {_COUNTED} (?:\ (?:count|listed|printed|total))? \ ?[:=]\ ? [\d,]+
     | \W* [\d,]+ \ {_COUNTED} (?:\ (?:total|found|listed|selected|exported|affected))? \W*
     | page\ \d+ (?:\ of\ \d+)? | \W* end\ of\ (?:report|list|file|data) \W*
     | (?:report\ )? (?:printed|generated|exported|prepared|downloaded)
       (?: :|\ (?:on|by|at|from|date)\b|\ \d ) .* | (?:created|run\ date): .*
     | (?:accrual|cash)\ basis .* | (?:source|notes?|filters?): .* | \#\ .* | confidential
-    | .* \d{{4}} .* \b\d{{1,2}}:\d{{2}} .*
+    | (?=.*\d{{4}}) .* \b\d{{1,2}}:\d{{2}} .*
     | individuals | businesses
     """,
     re.IGNORECASE | re.VERBOSE,
 )
 _NUMBER_PATTERN = re.compile(r"[\W\d]+")
-_SENTENCE_PATTERN = re.compile(r".*: .*|.* [a-z]+ [a-z]+ [a-z]+\b.*|\*.*")
+_SENTENCE_PATTERN = re.compile(r"^\*|: |(?: [a-z]+){4}|(?: [a-z]+){2}\.$")
 
 
 @dataclass(frozen=True, slots=True)
@@ -47,19 +48,28 @@ def _contains_data(row: Row) -> bool:
     return any(_DATA_PATTERN.search(cell) for cell in row.cells)
 
 
+def _has_name_heading(row: Row) -> bool:
+    matches = map(match_heading, row.filled_cells)
+    return any(match and match.field is ImportField.NAME for match in matches)
+
+
 def find_header(rows: Sequence[Row]) -> Row | None:
     """Return the leading row with the most recognized headings."""
-    best_row, best_score, widest_count = None, (0, 0), 0
+    best_row, best_score = None, (0, 0)
+    previous_row, widest_count = None, 0
     for row in rows[:HEADER_SEARCH_ROW_COUNT]:
         field_count, cell_count = count_recognized_fields(row), len(row.filled_cells)
-        # One match can be a value, such as the type "Company", or a title, such as "Clients".
-        is_single_heading = field_count == 1 and cell_count >= widest_count
-        is_header = field_count > 1 or (is_single_heading and not _contains_data(row))
-        is_below_title = cell_count == 1 and best_row is not None and row.cells != best_row.cells
         score = (field_count, cell_count)
-        if is_header and (score > best_score or (score == best_score and is_below_title)):
+        if field_count == 1:
+            # A single match can also be a value, such as the type "Company" in a later row.
+            is_plausible = cell_count > widest_count or _has_name_heading(row)
+            # In a one-column list, "Name" can follow the title "Clients".
+            is_better = score > best_score or (score == best_score and previous_row is best_row)
+            if is_plausible and is_better and not _contains_data(row):
+                best_row, best_score = row, score
+        elif field_count > 1 and score > best_score:
             best_row, best_score = row, score
-        widest_count = max(widest_count, cell_count + (cell_count > 1))
+        previous_row, widest_count = row, max(widest_count, cell_count)
     return best_row
 
 
@@ -90,7 +100,7 @@ def _find_footnote_numbers(rows: Sequence[Row]) -> set[int]:
         for offset, row in enumerate(rows[start:], start=1)
         if start > 0
         and row.number > rows[start - 1].number + offset
-        and _SENTENCE_PATTERN.fullmatch(row.filled_cells[0])
+        and _SENTENCE_PATTERN.search(row.filled_cells[0])
     }
 
 

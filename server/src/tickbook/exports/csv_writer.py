@@ -2,6 +2,7 @@
 
 import csv
 import io
+from codecs import BOM_UTF8
 from collections.abc import Callable, Iterable, Sequence
 from typing import Any
 
@@ -14,20 +15,22 @@ ExportRow = Row[*tuple[Any, ...]]
 _BATCH_ROW_COUNT = 2000
 
 
+def _encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
+    output = io.StringIO()
+    csv.writer(output).writerows(rows)
+    return output.getvalue().encode()
+
+
 async def write_csv(
     session: AsyncSession,
     statement: Executable,
     headings: Sequence[str],
     format_row: Callable[[ExportRow], Iterable[object]],
 ) -> bytes:
-    output = io.BytesIO()
     # Without the byte order mark, Excel reads UTF-8 as Windows-1252.
-    with io.TextIOWrapper(output, encoding="utf-8-sig", newline="") as text_output:
-        writer = csv.writer(text_output)
-        writer.writerow(headings)
-        connection = await session.connection()
-        async with connection.stream(statement) as result:
-            async for rows in result.partitions(_BATCH_ROW_COUNT):
-                writer.writerows(map(format_row, rows))
-        text_output.flush()
-        return output.getvalue()
+    chunks = [BOM_UTF8, _encode_rows([headings])]
+    connection = await session.connection()
+    async with connection.stream(statement) as result:
+        async for rows in result.partitions(_BATCH_ROW_COUNT):
+            chunks.append(_encode_rows(map(format_row, rows)))
+    return b"".join(chunks)

@@ -60,6 +60,11 @@ async def _read_escaped_member_names(context: Context) -> dict[UUID, str]:
     return {uid: escape_text(display_name) for uid, display_name in result}
 
 
+@cache
+def _format_hours(minutes: int) -> str:
+    return f"{minutes / 60:.2f}"
+
+
 def _format_client(client: ExportRow) -> tuple[object, ...]:
     return (
         escape_text(client.name),
@@ -131,12 +136,11 @@ async def export_jobs(context: Context, filters: JobFilters) -> bytes:
 
 
 async def export_time_entries(context: Context, query: TimeExportQuery) -> bytes:
-    member_names = await _read_escaped_member_names(context)
     statement = (
         select_visible_jobs(context.caller)
         .with_only_columns(
-            TimeEntry.date,
-            TimeEntry.uid,
+            func.to_char(TimeEntry.date, "YYYY-MM-DD"),
+            Member.display_name,
             Client.name,
             Job.title,
             Job.job_type,
@@ -144,9 +148,10 @@ async def export_time_entries(context: Context, query: TimeExportQuery) -> bytes
             TimeEntry.note,
         )
         .join_from(TimeEntry, Job)
+        .join_from(TimeEntry, Member)
         .outerjoin_from(Job, Client)
-        # Naming the members lets a date range use the index on (uid, date).
-        .where(TimeEntry.uid.in_(member_names))
+        # Starting from the firm's members lets a date range use the index on (uid, date).
+        .where(Member.firm_id == context.caller.firm_id)
         .order_by(TimeEntry.date, TimeEntry.created_at)
     )
     if query.date_from:
@@ -156,15 +161,15 @@ async def export_time_entries(context: Context, query: TimeExportQuery) -> bytes
     escape_repeated_text = cache(escape_text)
 
     def format_entry(entry: ExportRow) -> tuple[object, ...]:
-        date, uid, client_name, title, job_type, minutes, note = entry
+        date, member_name, client_name, title, job_type, minutes, note = entry
         return (
             date,
-            member_names[uid],
+            escape_repeated_text(member_name),
             escape_repeated_text(client_name or ""),
             escape_repeated_text(title),
             JOB_TYPE_LABELS[job_type],
             minutes,
-            f"{minutes / 60:.2f}",
+            _format_hours(minutes),
             escape_text(note),
         )
 

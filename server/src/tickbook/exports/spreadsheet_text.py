@@ -8,7 +8,7 @@ _CONVERTIBLE_PATTERN = re.compile(
     rf"""
     \s* [=+\-@'\uff1d\uff0b\uff0d\uff20]
     | (?! \(?\d{{3}} (?:\)\ ?|[.-]) \d{{3}} [.-] \d{{4}} $ )  # A US phone number stays text.
-      [$(.]* \d [\d\s.,/:%()e+-]* (?:[ap]m)? $
+      [$(.]* \d [\d\s.,/:%()e+-]*+ (?:[ap]m)? $
     | (?: {_MONTH} [\s,/-]+ \d[\d\s,/-]* | \d+ [\s/-]+ {_MONTH} [\d\s,/-]* | true | false ) $
     """,
     re.IGNORECASE | re.VERBOSE,
