@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schedule } from '../src/services/schedules';
 import type { Template } from '../src/services/templates';
 import { buildClient, buildMember, buildPage, FIRM_ID } from './factories';
 import { createFakeServer } from './fakeServer';
+import { flushPromises } from './testStore';
 
 export const admin = buildMember();
 export const preparer = buildMember({ uid: 'preparer', role: 'staff', displayName: 'Sam Patel' });
@@ -72,16 +73,14 @@ export function createPlanningServer() {
   return server;
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function selectOption(fieldLabel: string, optionLabel: string) {
   fireEvent.press(await screen.findByLabelText(fieldLabel));
   fireEvent.press(await screen.findByText(optionLabel));
+  await act(flushPromises);
 }
 
 export async function selectDate(fieldLabel: string, date: string) {
   fireEvent.press(await screen.findByLabelText(fieldLabel));
   fireEvent.changeText(await screen.findByLabelText('Date picker'), date);
+  await act(flushPromises);
 }

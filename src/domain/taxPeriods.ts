@@ -1,7 +1,8 @@
-import type { JobType, Schemas } from '../api/types';
+import type { components } from '../api/schema';
 import { addMonths, getMonth, getYear } from './calendarDate';
 
-export type TaxForm = Schemas['TaxForm'];
+type JobType = components['schemas']['JobType'];
+export type TaxForm = components['schemas']['TaxForm'];
 
 export interface TaxPeriod {
   taxYear: number;

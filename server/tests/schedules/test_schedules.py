@@ -40,6 +40,14 @@ async def test_first_date_far_in_the_past_is_refused(admin, body, get_jobs):
     assert await get_jobs() == []
 
 
+async def test_catching_up_cannot_pass_the_tax_year_limit(admin, body):
+    changes = {"frequency": "yearly", "dueDate": "2020-03-31", "taxYear": 2027}
+
+    response = await admin.post("/schedules", json=body | changes)
+
+    assert get_error(response) == (422, "tax_year_range")
+
+
 async def test_retried_create_makes_one_schedule(admin, body, get_jobs):
     headers = {"Idempotency-Key": str(uuid4())}
 

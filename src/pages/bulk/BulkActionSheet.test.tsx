@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlanningServer, pressButton, reviewer, selectDate } from '../../../test/planning';
+import { pressButton } from '../../../test/formActions';
+import { createPlanningServer, reviewer, selectDate } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { BulkActionSheet } from './BulkActionSheet';
 

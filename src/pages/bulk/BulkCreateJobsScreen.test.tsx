@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createPlanningServer,
-  individual,
-  preparer,
-  pressButton,
-  selectOption,
-} from '../../../test/planning';
+import { pressButton } from '../../../test/formActions';
+import { createPlanningServer, individual, preparer, selectOption } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { BulkCreateJobsScreen } from './BulkCreateJobsScreen';
 

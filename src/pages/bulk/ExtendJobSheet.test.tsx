@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/factories';
-import { createPlanningServer, individual, pressButton } from '../../../test/planning';
+import { pressButton } from '../../../test/formActions';
+import { createPlanningServer, individual } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import type { Job } from '../../api/types';
 import { ExtendJobSheet } from './ExtendJobSheet';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFirm } from '../../../test/factories';
-import { createPlanningServer, pressButton } from '../../../test/planning';
+import { pressButton } from '../../../test/formActions';
+import { createPlanningServer } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { RollForwardScreen } from './RollForwardScreen';
 

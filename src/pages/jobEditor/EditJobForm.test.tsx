@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
 import {
   createPlanningServer,
   individual,
   preparer,
-  pressButton,
   reviewer,
   selectDate,
 } from '../../../test/planning';

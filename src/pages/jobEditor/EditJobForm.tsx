@@ -10,7 +10,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Repeat } from '../../components/icons';
-import { JOB_TYPE_OPTIONS, TAX_FORM_OPTIONS } from '../../components/jobAppearance';
+import { JOB_TYPE_OPTIONS, OPTIONAL_TAX_FORM_OPTIONS } from '../../components/jobAppearance';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -36,8 +36,6 @@ interface EditJobFormProps {
   job: Job;
   members: Member[];
 }
-
-const OPTIONAL_TAX_FORM_OPTIONS = [{ value: null, label: 'None' }, ...TAX_FORM_OPTIONS];
 
 export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
   const navigation = useNavigation();

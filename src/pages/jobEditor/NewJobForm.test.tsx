@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/formActions';
 import {
   admin,
   buildSchedule,
@@ -9,7 +10,6 @@ import {
   createPlanningServer,
   individual,
   preparer,
-  pressButton,
   selectDate,
   selectOption,
   STEPS,

@@ -1,11 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildSchedule,
-  createPlanningServer,
-  pressButton,
-  selectOption,
-} from '../../../test/planning';
+import { pressButton } from '../../../test/formActions';
+import { buildSchedule, createPlanningServer, selectOption } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import type { Schedule } from '../../services/schedules';
 import { ScheduleEditorScreen } from './ScheduleEditorScreen';

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 from datetime import date
-from itertools import islice
+from itertools import islice, takewhile
 from uuid import uuid4
 
 from tickbook.auth.context import Context
@@ -80,7 +80,10 @@ async def create_schedule(context: Context, body: ScheduleCreate) -> ScheduleCre
     _check_tax_form(recurrence)
     check_past_periods(recurrence, context.today, field="dueDate")
     period = recurrence.get_period(0)
-    check_tax_year(period.tax_year, context.today)
+    past_periods = takewhile(
+        lambda other: other.due_date < context.today, recurrence.iterate_periods()
+    )
+    check_tax_year(max(other.tax_year for other in [period, *past_periods]), context.today)
     session.add(schedule)
     await session.flush()
     first_job = replace(
