@@ -9,8 +9,8 @@ from passlib.context import CryptContext
 from pydantic import AfterValidator, StringConstraints
 from pydantic_core import PydanticCustomError
 
-# A hash holds 64 MiB while it runs, so the worker count bounds the memory of a process.
-_HASH_EXECUTOR = ThreadPoolExecutor(max_workers=4, thread_name_prefix="argon2")
+# A hash takes 64 MiB and four threads, so more workers would only starve other requests.
+_HASH_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 _CRYPT_CONTEXT = CryptContext(schemes=["argon2"])
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from hashlib import sha256
 
-from sqlalchemy import case, update
+from sqlalchemy import case, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from tickbook.auth.context import SecurityContext
@@ -77,6 +77,8 @@ async def commit_attempt(security: SecurityContext, buckets: Sequence[Bucket]) -
     The commit keeps the count when the request then fails, and returns the connection to the
     pool, so that none is held during a password hash that follows.
     """
+    # Attempts from one address queue on one row, so its lock must not wait for a disk flush.
+    await security.session.execute(text("SET LOCAL synchronous_commit = off"))
     await count_attempt(security, buckets)
     await security.session.commit()
 
