@@ -1,5 +1,5 @@
 import { createEmailAddress, waitForCode } from '../support/test';
-import { setUpTwoStep } from '../support/twoStep';
+import { generateTotpCode, setUpTwoStep } from '../support/twoStep';
 import { DEMO_LOGINS, expect, scenario } from './scenario';
 
 scenario('signed out', async ({ app, capture }) => {
@@ -85,4 +85,31 @@ scenario('team', async ({ app, capture }) => {
   await app.pressButton(/^Reassign open work/);
   await expect(app.getButton(/open jobs/)).toBeVisible();
   await capture('team-handover');
+});
+
+scenario('required two-step sign-in', async ({ app, firm, capture }) => {
+  const preparer = await firm.addMember('Sam Patel');
+  const { api, password } = firm.admin;
+  const { secret } = await api.post<{ secret: string }>('/two-step/setup', { password });
+  await api.post('/two-step/enable', { code: generateTotpCode(secret) });
+  await api.patch('/firm', { requireTwoStep: true });
+  await app.signIn(preparer);
+  await expect(app.getText('Your firm requires it')).toBeVisible();
+  await capture('two-step-required');
+});
+
+scenario('portal access', async ({ app, firm, capture }) => {
+  const client = await firm.createClient();
+  await firm.addMember('Elena Vasquez', client.id);
+  await firm.admin.api.post('/invites', {
+    email: createEmailAddress(),
+    role: 'client',
+    clientId: client.id,
+  });
+  await app.signIn(firm.admin);
+  await app.openTab('Clients');
+  await app.pressButton(/^Elena Vasquez/);
+  await app.pressButton(/^Portal/);
+  await expect(app.getText('Invited')).toBeVisible();
+  await capture('team-portal-access');
 });

@@ -36,7 +36,7 @@ it('finds a time zone by its region', async () => {
     ]),
   );
   await pressButton('Time zone');
-  await fillFields({ 'Search by city, country or zone': 'pacific' });
+  await fillFields({ 'Search time zones': 'pacific' });
   fireEvent.press(await screen.findByRole('radio'));
   await pressButton('Create firm');
   expect(server.getRequests('POST /firms')[0]?.body.timeZone).toBe('America/Los_Angeles');

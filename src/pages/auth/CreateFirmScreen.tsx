@@ -5,8 +5,7 @@ import type { Schemas } from '../../api/types';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { EmailField } from '../../components/form/EmailField';
-import { FormError } from '../../components/form/FormError';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { FormFooter } from '../../components/form/FormFooter';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -49,12 +48,7 @@ export function CreateFirmScreen(): ReactElement {
       <Screen
         title="Create firm"
         subtitle="You'll be its first admin"
-        footer={
-          <>
-            <FormError />
-            <SubmitButton label="Create firm" />
-          </>
-        }
+        footer={<FormFooter label="Create firm" />}
       >
         <FirmFields />
         <SectionHeader title="Your sign-in" />

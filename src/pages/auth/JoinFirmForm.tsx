@@ -48,7 +48,7 @@ export function JoinFirmForm({ invite }: { invite: CheckedInvite }): ReactElemen
         title={invite.firmName}
         message={`You're invited as ${ROLE_PHRASES[invite.role]}. Choose a password to join.`}
       >
-        <EmailField name="email" label="Email" autoComplete="username" editable={false} />
+        <EmailField name="email" label="Email" autoComplete="username" readOnly />
         <NameField name="displayName" {...focusPasswordProps} />
         <NewPasswordField ref={passwordRef} name="password" label="Password" />
         <FormError />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Formik } from 'formik';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { object } from 'yup';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -19,10 +19,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { emailAddress } from '../../domain/fieldRules';
 import { useAppSelector } from '../../redux/hooks';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import { enteredPassword } from './fieldRules';
 import { useNextField } from './useNextField';
 import { useSignIn } from './useSignIn';
+
+const MIN_HEIGHT_FOR_FULL_BRAND = 660;
 
 const signInSchema = object({ email: emailAddress(), password: enteredPassword() });
 
@@ -43,6 +45,26 @@ function LinkCard({ icon, label, onPress }: LinkCardProps): ReactElement {
   );
 }
 
+/** On a short screen it takes one line, so that the links under the form stay in view. */
+function Brand(): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_BRAND;
+  return (
+    <View style={isCompact ? styles.compactBrand : styles.brand}>
+      <Logo size={isCompact ? sizes.touchTarget : undefined} />
+      <View>
+        <Text variant="number" color="heading" role="heading" align="center">
+          Tickbook
+        </Text>
+        {!isCompact && (
+          <Text variant="bodyMedium" color="textSecondary" align="center">
+            Every return, close and payroll, on time.
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const wasExpired = useAppSelector((state) => state.session.wasExpired);
@@ -50,15 +72,7 @@ export function SignInScreen(): ReactElement {
   const { signIn, codeSheet } = useSignIn();
   return (
     <Screen variant="plain" hasInlineSubmit>
-      <View style={styles.brand}>
-        <Logo />
-        <Text variant="number" color="heading" role="heading" style={styles.name}>
-          Tickbook
-        </Text>
-        <Text variant="bodyMedium" color="textSecondary" align="center">
-          Every return, close and payroll, on time.
-        </Text>
-      </View>
+      <Brand />
       {wasExpired && <Notice message="You've been signed out. Sign in again to continue." />}
       <Formik
         initialValues={{ email: '', password: '' }}
@@ -113,8 +127,18 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.lg },
-  name: { marginTop: spacing.lg },
+  brand: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.lg,
+  },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   forgotPassword: { alignItems: 'flex-end', marginBottom: -spacing.sm },
   linkCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   linkLabel: { flex: 1 },

@@ -36,7 +36,7 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps): ReactElement {
       <SearchField
         value={search}
         onChangeText={setSearch}
-        placeholder="Search by city, country or zone"
+        placeholder="Search time zones"
         variant="filled"
       />
       <QueryContent data={data} error={error} onRetry={refetch}>

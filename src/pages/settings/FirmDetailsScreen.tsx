@@ -3,14 +3,14 @@ import { Formik } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
-import { FormError } from '../../components/form/FormError';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { FormFooter } from '../../components/form/FormFooter';
 import { SwitchField } from '../../components/form/SwitchField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/toast';
+import { pickChangedFields } from '../../domain/changedFields';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useFirm, useMember } from '../../redux/sessionHooks';
 import { useUpdateFirmMutation } from '../../services/firm';
@@ -25,13 +25,7 @@ export function FirmDetailsScreen(): ReactElement {
   const offlineReason = useOfflineReason("change the firm's details");
 
   async function saveFirm(values: typeof initialValues): Promise<void> {
-    // Only the changed fields are sent, so that another admin's edit of the others stays.
-    await updateFirm({
-      name: values.name === initialValues.name ? undefined : values.name,
-      timeZone: values.timeZone === initialValues.timeZone ? undefined : values.timeZone,
-      requireTwoStep:
-        values.requireTwoStep === initialValues.requireTwoStep ? undefined : values.requireTwoStep,
-    }).unwrap();
+    await updateFirm(pickChangedFields(values, initialValues)).unwrap();
     showToast('Firm details saved');
     navigation.goBack();
   }
@@ -45,12 +39,7 @@ export function FirmDetailsScreen(): ReactElement {
       {({ values }) => (
         <Screen
           title="Firm details"
-          footer={
-            <>
-              <FormError />
-              <SubmitButton label="Save" disabledReason={offlineReason} />
-            </>
-          }
+          footer={<FormFooter label="Save" disabledReason={offlineReason} />}
         >
           <FirmFields />
           <SectionHeader title="Security" />

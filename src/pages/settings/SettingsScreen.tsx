@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactElement {
           title={member.displayName}
           subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
           label={`Edit profile, ${member.displayName}`}
-          leading={<Avatar name={member.displayName} size="large" />}
+          leading={<Avatar name={member.displayName} size="large" tone="accent" />}
           onPress={() => setOpenSheet('profile')}
         />
       </RowGroup>

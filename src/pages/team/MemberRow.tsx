@@ -15,17 +15,20 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const isCaller = useMember().uid === member.uid;
   const title = isCaller ? `${member.displayName} (you)` : member.displayName;
   const roleLabel = ROLE_LABELS[member.role];
+  const activeTone = isCaller ? 'accent' : undefined;
   return (
     <Row
       title={title}
       subtitle={member.email ?? 'Account deleted'}
       label={`${title}, ${roleLabel}, ${member.active ? 'active' : 'disabled'}`}
-      leading={<Avatar name={member.displayName} tone={member.active ? undefined : 'neutral'} />}
+      leading={<Avatar name={member.displayName} tone={member.active ? activeTone : 'neutral'} />}
       trailing={
-        <Badge
-          label={roleLabel}
-          tone={member.active && member.role === 'admin' ? 'accent' : 'neutral'}
-        />
+        member.role === 'client' ? undefined : (
+          <Badge
+            label={roleLabel}
+            tone={member.active && member.role === 'admin' ? 'accent' : 'neutral'}
+          />
+        )
       }
       onPress={onPress}
     />
