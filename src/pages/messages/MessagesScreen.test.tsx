@@ -87,3 +87,16 @@ it('creates a thread and opens it', async () => {
   await screen.findByLabelText('Message the team');
   expect(app.getCurrentRoute()?.params).toEqual({ threadId: THREAD_ID });
 });
+
+it('shows a thread that was added while another screen was in front', async () => {
+  const server = createServer();
+  await renderScreen(MessagesScreen, { server });
+  server.on('GET /threads/:id/messages', () => buildPage([]));
+  fireEvent.press(await screen.findByText('Extension plan'));
+  await screen.findByLabelText('Message the team');
+
+  server.on('GET /threads', () => buildPage([buildThread({ title: 'New job' })]));
+  await act(async () => fireEvent.press(screen.getByLabelText('Back')));
+
+  expect(await screen.findByText('New job')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
@@ -49,6 +49,10 @@ export function MessagesScreen(): ReactElement {
   const counts = useUnreadCounts();
   const { threads, ...query } = useThreadList({ kind, search, unread: isUnreadOnly || undefined });
   const isFiltered = search !== '' || isUnreadOnly;
+
+  // The tab stays mounted while jobs and clients, and so their threads, are added or renamed.
+  const { refetch } = query;
+  useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
 
   function clearFilters(): void {
     setSearchText('');
