@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
+import { useScreenMargin } from './useContentInsets';
 
 export function ChipRow({
   wrap = false,
@@ -10,14 +11,15 @@ export function ChipRow({
   wrap?: boolean;
   children: ReactNode;
 }): ReactElement {
+  const margin = useScreenMargin();
   if (wrap) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
+      style={[styles.scroller, { marginHorizontal: -margin }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
     >
       {children}
     </ScrollView>
@@ -26,6 +28,6 @@ export function ChipRow({
 
 const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.xs },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  scroller: { flexGrow: 0, marginVertical: -spacing.xs },
+  content: { gap: spacing.sm },
 });

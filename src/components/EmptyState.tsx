@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import type { Tone } from '../theme/theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import type { Icon } from './icons';
-import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { IconSummary } from './IconSummary';
 
 export interface EmptyStateProps {
   icon: Icon;
@@ -20,15 +19,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
     <Card variant="summary" style={styles.card}>
-      <View style={styles.summary}>
-        <IconTile icon={icon} tone={tone} size="large" />
-        <Text variant="title" role="heading" align="center" style={styles.title}>
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
+      <IconSummary icon={icon} tone={tone} title={title} message={message} />
       {action && <Button {...action} />}
     </Card>
   );
@@ -36,6 +27,4 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xl, padding: spacing.xl, paddingVertical: spacing.xxl },
-  summary: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.md },
 });

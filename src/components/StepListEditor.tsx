@@ -20,7 +20,7 @@ interface StepListEditorProps {
   onChange(steps: EditableStep[]): void;
   /** Indexed like `steps`. */
   errors?: (string | undefined)[];
-  maxStepCount?: number;
+  maxStepCount: number;
 }
 
 export function createEditableStep(fields: Partial<EditableStep> = {}): EditableStep {
@@ -31,7 +31,7 @@ export function StepListEditor({
   steps,
   onChange,
   errors = [],
-  maxStepCount = 100,
+  maxStepCount,
 }: StepListEditorProps): ReactElement {
   const scrollViewRef = use(ScrollViewContext);
   const [menuStepId, setMenuStepId] = useState<string | null>(null);

@@ -68,6 +68,6 @@ export const JOB_TYPE_OPTIONS = JOB_TYPES.map((value) => ({
   ...JOB_TYPE_APPEARANCE[value],
 }));
 
-export const TAX_FORM_OPTIONS = TAX_FORMS.map((value) => ({ value, label: `Form ${value}` }));
+const TAX_FORM_OPTIONS = TAX_FORMS.map((value) => ({ value, label: `Form ${value}` }));
 
 export const OPTIONAL_TAX_FORM_OPTIONS = [{ value: null, label: 'None' }, ...TAX_FORM_OPTIONS];

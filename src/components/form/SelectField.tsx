@@ -16,7 +16,6 @@ interface SelectFieldProps<Value> extends FormFieldProps {
   options: readonly { value: Value; label: string }[];
   placeholder?: string;
   disabled?: boolean;
-  searchable?: boolean;
   onChange?(value: Value): void;
 }
 
@@ -27,7 +26,6 @@ export function SelectField<Value extends string | number | null>({
   options,
   placeholder = 'Choose',
   disabled = false,
-  searchable = false,
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
@@ -65,17 +63,12 @@ export function SelectField<Value extends string | number | null>({
           value={String(value)}
           placeholder={placeholder}
           disable={disabled}
-          search={searchable}
-          searchPlaceholder="Search"
-          searchPlaceholderTextColor={colors.textSecondary}
-          mode={searchable ? 'modal' : 'auto'}
+          mode="auto"
           inverted={false}
           autoScroll={false}
           maxHeight={MENU_MAX_HEIGHT}
           dropdownPosition={menuPosition}
           activeColor={colors.accentBackground}
-          iconColor={colors.textSecondary}
-          backgroundColor={searchable ? colors.scrim : undefined}
           onFocus={prepareMenu}
           onChange={(item: (typeof items)[number]) => {
             setValue(item.value);
@@ -98,7 +91,6 @@ export function SelectField<Value extends string | number | null>({
           selectedTextStyle={styles.selectedText}
           placeholderStyle={[styles.selectedText, styles.placeholder]}
           containerStyle={styles.menu}
-          inputSearchStyle={styles.search}
         />
       </View>
     </Field>
@@ -119,12 +111,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: colors.floatingShadow,
-  },
-  search: {
-    ...typography.input,
-    borderColor: colors.border,
-    borderRadius: radii.tile,
-    color: colors.text,
   },
   option: {
     minHeight: sizes.touchTarget,

@@ -4,7 +4,7 @@ import { isJobOpen } from '../../domain/jobDates';
 
 export const DUE_SOON_DAY_COUNT = 7;
 
-export type JobListItem =
+type JobListItem =
   { type: 'header'; key: string; title: string } | { type: 'job'; key: string; job: Job };
 
 interface GroupingOptions {

@@ -7,7 +7,7 @@ import { describeDue, type Refinements } from './refinements';
 
 export type FilterName = 'status' | 'type' | 'year' | 'due' | 'assignee';
 
-export interface FilterMenu {
+interface FilterMenu {
   name: FilterName;
   title: string;
   icon: Icon;
