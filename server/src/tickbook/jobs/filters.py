@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, any_, func, literal_column, not_, or_, select
 
+from tickbook.clients.filters import match_client_name
 from tickbook.clients.models import Client
 from tickbook.jobs.enums import CLOSED_STATUSES, RETURN_JOB_TYPES, JobStatus
 from tickbook.jobs.models import Job
@@ -47,14 +48,13 @@ def build_job_conditions(
     if filters.waiting_for_reviewer_uid:
         conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
     if filters.search:
-        conditions += [_build_word_condition(word, firm_id) for word in filters.search.split()]
+        words = dict.fromkeys(filters.search.split())
+        conditions += [_build_word_condition(word, firm_id) for word in words]
     return conditions
 
 
 def _build_word_condition(word: str, firm_id: UUID) -> ColumnElement[bool]:
-    client_ids = select(Client.id).where(
-        Client.firm_id == firm_id, Client.name.icontains(word, autoescape=True)
-    )
+    client_ids = select(Client.id).where(Client.firm_id == firm_id, match_client_name(word))
     # `= ANY (ARRAY(...))` lets both sides of the OR use an index; `IN (...)` does not.
     return or_(
         Job.client_id == any_(func.array(client_ids.correlate(None).scalar_subquery())),

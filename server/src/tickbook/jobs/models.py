@@ -17,6 +17,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tickbook.core.database import Base, PrimaryKey
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
+_IS_OPEN = text("status NOT IN ('complete', 'cancelled')")
+
 
 class Job(Base):
     __tablename__ = "jobs"
@@ -26,7 +28,7 @@ class Job(Base):
         CheckConstraint("quarter BETWEEN 1 AND 4", name="quarter"),
         CheckConstraint("budget_minutes > 0", name="budget_minutes"),
         UniqueConstraint("schedule_id", "period"),
-        # Every index ends in the lists' sort key. The partial one holds no closed job, so daily
+        # The lists' sort key is (due_date, id). The partial indexes hold no closed job, so daily
         # lists and counts do not slow down as a firm's history grows.
         Index(
             "ix_jobs_open",
@@ -34,8 +36,9 @@ class Job(Base):
             "due_date",
             "id",
             postgresql_include=["status", "assignee_uid", "reviewer_uid"],
-            postgresql_where=text("status NOT IN ('complete', 'cancelled')"),
+            postgresql_where=_IS_OPEN,
         ),
+        Index("ix_jobs_open_client_id", "client_id", postgresql_where=_IS_OPEN),
         Index(None, "firm_id", "due_date", "id"),
         Index(None, "firm_id", "status", "due_date", "id"),
         Index(None, "firm_id", "tax_year", "due_date", "id"),

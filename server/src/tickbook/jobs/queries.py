@@ -1,7 +1,8 @@
 """Reading and locking jobs, always within what the caller may see."""
 
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from sqlalchemy import (
     ColumnElement,
     Row,
     Select,
+    SQLColumnExpression,
     and_,
     bindparam,
     func,
@@ -45,7 +47,9 @@ _STAFF_FILTER_NAMES = (
 )
 
 
-def _build_subquery(name: str, value: Any, condition: ColumnElement[bool]) -> ColumnElement[Any]:  # noqa: ANN401 - any column expression
+def _build_subquery(
+    name: str, value: SQLColumnExpression[Any], condition: ColumnElement[bool]
+) -> ColumnElement[Any]:
     return select(value).where(condition).correlate(Job).scalar_subquery().label(name)
 
 
@@ -128,11 +132,18 @@ async def read_client_jobs(
     return [ClientJobRead.model_validate(row._asdict()) for row in rows]
 
 
+@lru_cache(maxsize=1024)
+def _select_job_read(caller: Caller) -> Select[*tuple[Any, ...]]:
+    """Cached, because SQLAlchemy traverses every new statement to compute its cache key."""
+    return _SELECT_JOB_READS.where(build_visibility_condition(caller), Job.id == bindparam("id"))
+
+
 async def read_job(context: Context, job_id: UUID) -> JobRead:
-    jobs = await read_jobs(context, Job.id == job_id)
-    if not jobs:
+    parameters = {"id": job_id, "today": context.today}
+    row = (await context.session.execute(_select_job_read(context.caller), parameters)).first()
+    if row is None:
         raise NotFoundError("Job", job_id)
-    return jobs[0]
+    return JobRead.model_validate(row._asdict())
 
 
 async def read_client_job(context: Context, job_id: UUID) -> ClientJobRead:
@@ -148,25 +159,27 @@ async def count_jobs(context: Context, *conditions: ColumnElement[bool]) -> int:
 
 
 async def list_jobs(context: Context, query: JobListQuery) -> JobPage | ClientJobPage:
+    if context.caller.role is Role.CLIENT:
+        _check_client_filters(query)
+        return ClientJobPage(**await _read_page(context, query, read_client_jobs))
+    return JobPage(**await _read_page(context, query, read_jobs))
+
+
+async def _read_page(
+    context: Context,
+    query: JobListQuery,
+    read_items: Callable[..., Awaitable[Sequence[JobRead | ClientJobRead]]],
+) -> dict[str, Any]:
     conditions = build_job_conditions(query, context.caller.firm_id, context.today)
     page_conditions = list(conditions)
     if query.cursor:
-        page_conditions.append(
-            tuple_(Job.due_date, Job.id) > decode_cursor(query.cursor, _SORT_KEY)
-        )
-    total_count = await count_jobs(context, *conditions)
-    if context.caller.role is Role.CLIENT:
-        _check_client_filters(query)
-        client_jobs = await read_client_jobs(context, *page_conditions, limit=query.limit + 1)
-        client_items, cursor = split_page(client_jobs, query.limit, _get_sort_key)
-        return ClientJobPage(items=list(client_items), next_cursor=cursor, total_count=total_count)
-    jobs = await read_jobs(context, *page_conditions, limit=query.limit + 1)
-    items, cursor = split_page(jobs, query.limit, _get_sort_key)
-    return JobPage(items=list(items), next_cursor=cursor, total_count=total_count)
-
-
-def _get_sort_key(job: JobRead | ClientJobRead) -> tuple[date, UUID]:
-    return job.due_date, job.id
+        sort_key = decode_cursor(query.cursor, _SORT_KEY)
+        page_conditions.append(tuple_(Job.due_date, Job.id) > sort_key)
+    jobs = await read_items(context, *page_conditions, limit=query.limit + 1)
+    items, next_cursor = split_page(jobs, query.limit, lambda job: (job.due_date, job.id))
+    is_only_page = not query.cursor and next_cursor is None
+    total_count = len(items) if is_only_page else await count_jobs(context, *conditions)
+    return {"items": items, "next_cursor": next_cursor, "total_count": total_count}
 
 
 def _check_client_filters(query: JobListQuery) -> None:
