@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { createId } from '../domain/ids';
+import { MAX_STEP_COUNT } from '../domain/jobRules';
 import { spacing } from '../theme/metrics';
 import { ActionSheet, type SheetAction } from './ActionSheet';
 import { Button } from './Button';
@@ -20,7 +21,7 @@ interface StepListEditorProps {
   onChange(steps: EditableStep[]): void;
   /** Indexed like `steps`. */
   errors?: (string | undefined)[];
-  maxStepCount: number;
+  maxStepCount?: number;
 }
 
 export function createEditableStep(fields: Partial<EditableStep> = {}): EditableStep {
@@ -31,7 +32,7 @@ export function StepListEditor({
   steps,
   onChange,
   errors = [],
-  maxStepCount,
+  maxStepCount = MAX_STEP_COUNT,
 }: StepListEditorProps): ReactElement {
   const scrollViewRef = use(ScrollViewContext);
   const [menuStepId, setMenuStepId] = useState<string | null>(null);

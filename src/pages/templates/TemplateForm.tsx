@@ -15,7 +15,6 @@ import { StepListEditor } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { pickChangedFields } from '../../domain/changedFields';
-import { MAX_STEP_COUNT } from '../../domain/jobRules';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import {
   type Template,
@@ -96,7 +95,6 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
           </Card>
           <StepListEditor
             steps={values.steps}
-            maxStepCount={MAX_STEP_COUNT}
             errors={
               submitCount > 0
                 ? values.steps.map((_, index) => getIn(errors, `steps.${index}.title`))
