@@ -8,6 +8,15 @@ const STOP_TIMEOUT_MS = 10_000;
 /** An expected failure, which the launcher prints as one line with no stack trace. */
 export class LaunchError extends Error {}
 
+export class ProcessExitError extends LaunchError {
+  constructor(
+    name: string,
+    readonly exitStatus: number | NodeJS.Signals | null,
+  ) {
+    super(`${name} exited with status ${exitStatus}`);
+  }
+}
+
 export interface Command {
   name: string;
   executable: string;
@@ -28,20 +37,20 @@ export class ProcessGroup {
   private readonly children = new Set<ChildProcess>();
   private readonly exitController = new AbortController();
 
-  /** Aborted, with a LaunchError as the reason, when a started process exits. */
+  /** Aborted, with a ProcessExitError as the reason, when a started process exits. */
   readonly exitSignal = this.exitController.signal;
 
   /** Starts a process that is expected to run until `stop`. */
   start(command: Command): void {
     this.spawnChild(command).once('exit', (code, signal) => {
-      this.exitController.abort(new LaunchError(`${command.name} exited (${signal ?? code})`));
+      this.exitController.abort(new ProcessExitError(command.name, signal ?? code));
     });
   }
 
   /** Runs a process to its end, and rejects unless its exit code is 0. */
   async run(command: Command): Promise<void> {
     const [code, signal] = await once(this.spawnChild(command), 'exit');
-    if (code !== 0) throw new LaunchError(`${command.name} failed (${signal ?? code})`);
+    if (code !== 0) throw new ProcessExitError(command.name, signal ?? code);
   }
 
   async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {

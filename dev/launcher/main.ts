@@ -12,7 +12,7 @@ import {
 import { createExpoCommand } from './expo';
 import { STATE_DIRECTORY } from './paths';
 import { checkPortIsFree, checkPrerequisites } from './prerequisites';
-import { LaunchError, ProcessGroup } from './ProcessGroup';
+import { LaunchError, type ProcessExitError, ProcessGroup } from './ProcessGroup';
 import { startProxy } from './proxy';
 
 const { env } = process;
@@ -38,7 +38,7 @@ async function checkPorts(): Promise<void> {
   if (hasExpo) await checkPortIsFree(options.apiHost, expoPort, 'EXPO_PORT');
 }
 
-async function runUntilExit(group: ProcessGroup): Promise<never> {
+async function runUntilExit(group: ProcessGroup): Promise<void> {
   checkPrerequisites(getBackendEnv(options));
   await checkPorts();
   await group.run(createPythonCommand(options, ['tickbook_dev.database', 'prepare']));
@@ -58,7 +58,9 @@ async function runUntilExit(group: ProcessGroup): Promise<never> {
   }
 
   await once(group.exitSignal, 'abort');
-  throw group.exitSignal.reason;
+  // Expo reads Ctrl+C as a key press and exits with status 0, which is a normal stop.
+  const exit: ProcessExitError = group.exitSignal.reason;
+  if (exit.exitStatus !== 0) throw exit;
 }
 
 function waitForStopSignal(): Promise<unknown> {

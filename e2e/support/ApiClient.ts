@@ -1,8 +1,14 @@
+import { randomInt } from 'node:crypto';
+
 import { getVariable } from './environment';
 
 /** Calls the API, as a member when it has a token. A status other than 2xx throws. */
 export class ApiClient {
-  private readonly headers: Record<string, string> = { 'Content-Type': 'application/json' };
+  private readonly headers: Record<string, string> = {
+    'Content-Type': 'application/json',
+    // Each client stands for its own device. The API limits the firms created from one address.
+    'X-Forwarded-For': `192.0.2.${randomInt(1, 255)}`,
+  };
 
   constructor(readonly token?: string) {
     if (token) this.headers.Authorization = `Bearer ${token}`;
