@@ -122,3 +122,15 @@ async def test_new_reviewer_of_a_job_in_review_is_emailed(
     await reviewer.patch(f"/jobs/{job.id}", json={"reviewerUid": admin.uid})
 
     assert await list_email_recipients(session_factory, firm) == [admin.member.email]
+
+
+async def test_step_removed_and_added_again_advances_the_version(create_job, admin):
+    job = await create_job("notStarted oo")
+    step = {"stepId": str(job.steps[1].id)}
+    addition = {"title": "Step 2", "needsReview": False, "afterStepId": None}
+
+    edited = await send_edits(
+        admin, job, {"type": "remove"} | step, {"type": "add"} | step | addition
+    )
+
+    assert (edited["steps"][0]["title"], edited["version"]) == ("Step 2", 2)

@@ -27,7 +27,6 @@ from tickbook.jobs.schemas import (
     ChangeRequestCreate,
     JobRead,
     JobUpdate,
-    MoveStepEdit,
     StepEditBatch,
     StepUpdate,
 )
@@ -106,7 +105,8 @@ async def request_changes(context: Context, job_id: UUID, body: ChangeRequestCre
 async def edit_steps(context: Context, job_id: UUID, body: StepEditBatch) -> JobRead:
     job = await lock_job(context, job_id)
     state = rules.edit_steps(get_job_state(job), get_actor(context), body.edits)
-    moved_step_ids = {edit.step_id for edit in body.edits if isinstance(edit, MoveStepEdit)}
+    # An existing step that is removed and added again in one batch has moved too.
+    moved_step_ids = {edit.step_id for edit in body.edits if edit.type in ("move", "add")}
     return await save_job(context, job, apply_job_state(context, job, state, moved_step_ids))
 
 
