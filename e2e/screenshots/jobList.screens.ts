@@ -18,7 +18,10 @@ scenario('jobs list', async ({ app, capture }) => {
   await app.pressButton('Bulk actions');
   await capture('jobs-menu');
   await app.pressButton(/^Select jobs/);
-  await app.page.getByRole('checkbox').first().click();
+  await app.page
+    .getByRole('checkbox', { name: /^Redwood Fitness/ })
+    .first()
+    .click();
   await capture('jobs-selection');
   await app.pressButton('Stop selecting');
 
