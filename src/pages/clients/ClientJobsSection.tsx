@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Client, Job } from '../../api/types';
 import { Badge } from '../../components/Badge';
@@ -17,26 +18,29 @@ import { useToday } from '../../redux/clock';
 import type { ClientJobs } from './useClientJobs';
 
 const MAX_SHOWN_JOB_COUNT = 3;
+// In a narrower window, or with larger text, a status badge leaves the title one word a line.
+const MIN_WIDTH_FOR_BADGE = 360;
 
 function ClientJobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
   const status = JOB_STATUS_APPEARANCE[job.status];
   const isOverdue = isJobOverdue(job, today);
   const dateText = job.completedAt
     ? `Done ${formatDate(getLocalDate(job.completedAt), today)}`
     : `Due ${formatDate(job.dueDate, today)}`;
-  const subtitle = isOverdue ? `${dateText} · ${status.label}` : dateText;
+  const hasStatusBadge = !isOverdue && width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const statusText = `${dateText} · ${status.label}`;
+  const statusBadge = hasStatusBadge ? <JobStatusBadge status={job.status} /> : undefined;
   return (
     <Row
       title={job.title}
-      subtitle={subtitle}
-      label={[job.title, subtitle, isOverdue ? 'Overdue' : status.label].join(', ')}
+      subtitle={hasStatusBadge ? dateText : statusText}
+      label={`${job.title}, ${statusText}${isOverdue ? ', overdue' : ''}`}
       icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
       tone={status.tone}
-      trailing={
-        isOverdue ? <Badge label="Overdue" tone="danger" /> : <JobStatusBadge status={job.status} />
-      }
+      trailing={isOverdue ? <Badge label="Overdue" tone="danger" /> : statusBadge}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     />
   );

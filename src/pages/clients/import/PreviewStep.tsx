@@ -29,7 +29,7 @@ function PreviewNotice({
       <Notice
         tone="danger"
         title={title}
-        message="Fix them in your file and import it again, now or later. No client is added twice."
+        message="Correct the file and import it again, now or later. No client is added twice."
       />
     );
   }
