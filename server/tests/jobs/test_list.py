@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime
+from random import Random
 
 import pytest
 from sqlalchemy import event
@@ -62,6 +63,20 @@ async def test_filters_on_people_and_client(season, admin, reviewer):
     assert await list_titles(admin, reviewerUid=reviewer.uid, open=True) == ["Today", "Extended"]
     assert await list_titles(admin, waitingForReviewerUid=reviewer.uid) == ["Today"]
     assert await list_titles(admin, clientId=str(season.id)) == ["Today"]
+
+
+async def test_title_search_ignores_accents_and_apostrophes(create_job, preparer):
+    await create_job(title="Amend Zoë\u2019s return")
+
+    assert await list_titles(preparer, search="zoe's") == ["Amend Zoë\u2019s return"]
+
+
+async def test_title_whose_search_key_exceeds_an_index_row_is_stored(create_job, preparer):
+    # NFKD expands each of these characters to up to six.
+    title = "".join(Random(1).choices("㌀㌁㌂㌇㌖㌙㌚㌠㌫㌭㌮㌲㌴㍇㍊㍖", k=200))
+    await create_job(title=title)
+
+    assert await list_titles(preparer, search=title[:3]) == [title]
 
 
 async def test_pages_hold_each_job_once_when_due_dates_are_equal(create_job, preparer):

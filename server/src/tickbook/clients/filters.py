@@ -2,10 +2,10 @@
 
 import re
 
-from sqlalchemy import ColumnElement, func, literal, or_, select
+from sqlalchemy import ColumnElement, func, or_
 
 from tickbook.clients.models import Client
-from tickbook.clients.name_keys import build_name_key
+from tickbook.clients.name_keys import match_name_key
 from tickbook.clients.schemas import ClientFilters
 
 _MAX_SEARCH_WORD_COUNT = 8
@@ -14,9 +14,7 @@ _NUMBER_PATTERN = re.compile(r"[()+.-]*[0-9][0-9()+.-]*")
 
 def match_client_name(word: str) -> ColumnElement[bool]:
     """Return the condition that the name contains `word`, ignoring case and accents."""
-    # As a subquery, the word's key is computed once and not for every row.
-    word_key = select(build_name_key(literal(word))).scalar_subquery()
-    return func.strpos(Client.name_key, word_key) > 0
+    return match_name_key(Client.name_key, word)
 
 
 def _match_search_word(word: str) -> ColumnElement[bool]:

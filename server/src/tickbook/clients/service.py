@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import ColumnElement, Select, case, exists, func, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, case, func, select, tuple_, update
 
 from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
@@ -48,13 +48,22 @@ async def get_client(context: Context, client_id: UUID, *, for_update: bool = Fa
 
 
 def _build_portal_state(now: datetime) -> ColumnElement[str]:
+    # Aggregates, because the planner answers EXISTS for a page by hashing every firm's members.
     # A member without an email has deleted their account.
-    has_login = exists().where(Member.client_id == Client.id, Member.email.is_not(None))
-    has_pending_invite = exists().where(Invite.client_id == Client.id, build_pending_condition(now))
+    is_login_active = (
+        select(func.bool_or(Member.active))
+        .where(Member.client_id == Client.id, Member.email.is_not(None))
+        .scalar_subquery()
+    )
+    pending_invite_count = (
+        select(func.count())
+        .where(Invite.client_id == Client.id, build_pending_condition(now))
+        .scalar_subquery()
+    )
     return case(
-        (has_login.where(Member.active), PortalState.ACTIVE.value),
-        (has_pending_invite, PortalState.INVITED.value),
-        (has_login, PortalState.DISABLED.value),
+        (is_login_active, PortalState.ACTIVE.value),
+        (pending_invite_count > 0, PortalState.INVITED.value),
+        (is_login_active.is_not(None), PortalState.DISABLED.value),
         else_=PortalState.NONE.value,
     )
 
@@ -98,7 +107,7 @@ async def list_clients(context: Context, query: ClientQuery) -> ClientPage:
         matches = select_visible_clients(context.caller).where(*conditions)
         count_result = await context.session.execute(matches.with_only_columns(func.count()))
         total_count = count_result.scalar_one()
-    items = [ClientRead.model_validate(row) for row in rows]
+    items = [ClientRead.model_validate(row._asdict()) for row in rows]
     return ClientPage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 

@@ -3,10 +3,11 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, literal_column, not_, or_, select
+from sqlalchemy import ColumnElement, and_, literal_column, not_, or_, select
 
 from tickbook.clients.filters import match_client_name
 from tickbook.clients.models import Client
+from tickbook.clients.name_keys import match_name_key
 from tickbook.jobs.enums import CLOSED_STATUSES, RETURN_JOB_TYPES, JobStatus
 from tickbook.jobs.models import Job
 from tickbook.jobs.schemas import JobFilters
@@ -49,14 +50,12 @@ def build_job_conditions(
         conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
     if filters.search:
         words = dict.fromkeys(filters.search.split())
-        conditions += [_build_word_condition(word, firm_id) for word in words]
+        conditions += [match_job_word(word, firm_id) for word in words]
     return conditions
 
 
-def _build_word_condition(word: str, firm_id: UUID) -> ColumnElement[bool]:
+def match_job_word(word: str, firm_id: UUID) -> ColumnElement[bool]:
+    """Return the condition that the job's title or its client's name contains `word`."""
     client_ids = select(Client.id).where(Client.firm_id == firm_id, match_client_name(word))
-    # `= ANY (ARRAY(...))` lets both sides of the OR use an index; `IN (...)` does not.
-    return or_(
-        Job.client_id == any_(func.array(client_ids.correlate(None).scalar_subquery())),
-        Job.title.icontains(word, autoescape=True),
-    )
+    # PostgreSQL hashes the subquery once, so a short word that matches most clients costs no more.
+    return or_(Job.client_id.in_(client_ids.correlate(None)), match_name_key(Job.title_key, word))

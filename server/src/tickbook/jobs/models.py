@@ -5,19 +5,23 @@ from uuid import UUID
 from sqlalchemy import (
     BigInteger,
     CheckConstraint,
+    Computed,
     ForeignKey,
     Identity,
     Index,
     UniqueConstraint,
+    column,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tickbook.clients.name_keys import build_name_key
 from tickbook.core.database import Base, PrimaryKey
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
 _IS_OPEN = text("status NOT IN ('complete', 'cancelled')")
+_SEARCH_COLUMNS = ["client_id", "title_key"]
 
 
 class Job(Base):
@@ -35,23 +39,29 @@ class Job(Base):
             "firm_id",
             "due_date",
             "id",
-            postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+            postgresql_include=[*_SEARCH_COLUMNS, "status", "job_type", "original_due_date"],
             postgresql_where=_IS_OPEN,
         ),
-        Index("ix_jobs_open_client_id", "client_id", postgresql_where=_IS_OPEN),
-        Index(None, "firm_id", "due_date", "id"),
-        Index(None, "firm_id", "status", "due_date", "id"),
-        Index(None, "firm_id", "tax_year", "due_date", "id"),
+        Index("ix_jobs_open_assignee", "assignee_uid", "due_date", "id", postgresql_where=_IS_OPEN),
+        Index("ix_jobs_open_reviewer", "reviewer_uid", "status", postgresql_where=_IS_OPEN),
+        Index("ix_jobs_open_client", "client_id", postgresql_where=_IS_OPEN),
+        Index(None, "firm_id", "due_date", "id", postgresql_include=_SEARCH_COLUMNS),
+        # Without a unique suffix its entries are deduplicated, so it is the smallest to count.
+        Index(None, "firm_id", "status", "job_type"),
+        Index(None, "firm_id", "tax_year", "due_date", "id", postgresql_include=["job_type"]),
         Index(None, "client_id", "due_date", "id"),
         Index(None, "assignee_uid", "due_date", "id"),
         Index(None, "reviewer_uid", "due_date", "id"),
-        Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )
 
     id: Mapped[PrimaryKey]
     firm_id: Mapped[UUID] = mapped_column(ForeignKey("firms.id", ondelete="CASCADE"))
     client_id: Mapped[UUID | None] = mapped_column(ForeignKey("clients.id"))
     title: Mapped[str]
+    title_key: Mapped[str] = mapped_column(
+        Computed(build_name_key(column("title")), persisted=True), deferred=True
+    )
+    """`title` as it is searched."""
     job_type: Mapped[JobType]
     tax_year: Mapped[int]
     tax_form: Mapped[TaxForm | None]
@@ -80,7 +90,13 @@ class Job(Base):
 
 class Step(Base):
     __tablename__ = "steps"
-    __table_args__ = (CheckConstraint("(done_by IS NULL) = (done_at IS NULL)", name="done"),)
+    __table_args__ = (
+        CheckConstraint("(done_by IS NULL) = (done_at IS NULL)", name="done"),
+        Index(None, "done_by", postgresql_where=text("done_by IS NOT NULL")),
+        Index(
+            None, "change_requested_by", postgresql_where=text("change_requested_by IS NOT NULL")
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id", ondelete="CASCADE"), index=True)
@@ -102,7 +118,7 @@ class JobNote(Base):
 
     id: Mapped[PrimaryKey]
     job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id", ondelete="CASCADE"))
-    author_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"))
+    author_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"), index=True)
     body: Mapped[str]
     created_at: Mapped[datetime]
 
@@ -116,7 +132,7 @@ class JobActivity(Base):
         ForeignKey("jobs.id", ondelete="CASCADE"), primary_key=True
     )
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    actor_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
+    actor_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"), index=True)
     """Null for a change made by a periodic task."""
     details: Mapped[dict[str, Any]] = mapped_column(JSONB)
     created_at: Mapped[datetime]

@@ -6,7 +6,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import NonNegativeInt, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     Row,
@@ -20,7 +20,6 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from tickbook.auth.context import Context
@@ -35,15 +34,13 @@ from tickbook.members.models import Role
 from tickbook.threads.models import Thread
 from tickbook.time_entries.models import TimeEntry
 
-_SORT_KEY = TypeAdapter(tuple[date, UUID])
+# The sort key and the first page's total, which later pages repeat instead of counting again.
+_CURSOR_ADAPTER = TypeAdapter(tuple[date, UUID, NonNegativeInt])
+_CACHED_FIRM_COUNT = 256
 
-# Filtering on these would reveal what `ClientJobRead` leaves out.
-_STAFF_FILTER_NAMES = (
-    "assignee_uid",
-    "reviewer_uid",
-    "waiting_for_reviewer_uid",
-    "schedule_id",
-    "unextended_returns",
+# Filtering on any other field would reveal what `ClientJobRead` leaves out.
+_CLIENT_QUERY_FIELDS = frozenset(
+    {"search", "status", "open", "client_id", "due_from", "due_to", "overdue", "cursor", "limit"}
 )
 
 
@@ -55,7 +52,7 @@ def _build_subquery(
 
 # Subqueries in the select list run only for the rows that remain after the LIMIT.
 _SELECT_JOB_READS = select(
-    Job.__table__,
+    *(column for column in Job.__table__.columns if column.name in JobRead.model_fields),
     and_(IS_OPEN, Job.due_date < bindparam("today")).label("overdue"),
     _build_subquery("client_name", Client.name, Client.id == Job.client_id),
     _build_subquery("thread_id", Thread.id, Thread.job_id == Job.id),
@@ -72,10 +69,14 @@ _SELECT_JOB_READS = select(
 _SELECT_CLIENT_JOB_READS = select(Job.id, Job.title, Job.status, Job.due_date)
 
 
+def _match_owner(firm_id: UUID, client_id: UUID | None) -> ColumnElement[bool]:
+    if client_id is None:
+        return Job.firm_id == firm_id
+    return and_(Job.firm_id == firm_id, Job.client_id == client_id)
+
+
 def build_visibility_condition(caller: Caller) -> ColumnElement[bool]:
-    if caller.role is Role.CLIENT:
-        return and_(Job.firm_id == caller.firm_id, Job.client_id == caller.client_id)
-    return Job.firm_id == caller.firm_id
+    return _match_owner(caller.firm_id, caller.client_id)
 
 
 def select_visible_jobs(caller: Caller) -> Select[Job]:
@@ -88,27 +89,42 @@ async def check_job_visible(context: Context, job_id: UUID) -> None:
         raise NotFoundError("Job", job_id)
 
 
-async def lock_jobs(context: Context, *conditions: ColumnElement[bool]) -> Sequence[Job]:
-    """Lock the matching jobs until the transaction ends, and load them with their steps.
-
-    The steps are read by a second statement, whose snapshot is taken after the lock is granted.
-    """
-    statement = (
-        select_visible_jobs(context.caller)
+def _select_locked_jobs(*conditions: ColumnElement[bool]) -> Select[Job]:
+    """The steps are read by a second statement, whose snapshot follows the lock's grant."""
+    return (
+        select(Job)
         .where(*conditions)
         .order_by(Job.id)
         .with_for_update(key_share=True)
         .options(selectinload(Job.steps))
         .execution_options(populate_existing=True)
     )
+
+
+# The statements on one job are cached, because SQLAlchemy traverses every new statement to
+# compute its cache key, which takes longer than PostgreSQL takes to run these.
+@lru_cache(_CACHED_FIRM_COUNT)
+def _select_locked_job(firm_id: UUID, client_id: UUID | None) -> Select[Job]:
+    return _select_locked_jobs(_match_owner(firm_id, client_id), Job.id == bindparam("id"))
+
+
+@lru_cache(_CACHED_FIRM_COUNT)
+def _select_job_read(firm_id: UUID, client_id: UUID | None) -> Select[*tuple[Any, ...]]:
+    return _SELECT_JOB_READS.where(_match_owner(firm_id, client_id), Job.id == bindparam("id"))
+
+
+async def lock_jobs(context: Context, *conditions: ColumnElement[bool]) -> Sequence[Job]:
+    """Lock the matching jobs until the transaction ends, and load them with their steps."""
+    statement = _select_locked_jobs(build_visibility_condition(context.caller), *conditions)
     return (await context.session.scalars(statement)).all()
 
 
 async def lock_job(context: Context, job_id: UUID) -> Job:
-    jobs = await lock_jobs(context, Job.id == job_id)
-    if not jobs:
+    statement = _select_locked_job(context.caller.firm_id, context.caller.client_id)
+    job = (await context.session.scalars(statement, {"id": job_id})).one_or_none()
+    if job is None:
         raise NotFoundError("Job", job_id)
-    return jobs[0]
+    return job
 
 
 async def read_jobs(
@@ -119,12 +135,6 @@ async def read_jobs(
     return [JobRead.model_validate(row._asdict()) for row in rows]
 
 
-async def load_jobs(session: AsyncSession, job_ids: Sequence[UUID], today: date) -> list[JobRead]:
-    """Read jobs without a caller. Whoever passes them on must apply the visibility rules."""
-    result = await session.execute(_SELECT_JOB_READS.where(Job.id.in_(job_ids)), {"today": today})
-    return [JobRead.model_validate(row._asdict()) for row in result]
-
-
 async def read_client_jobs(
     context: Context, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[ClientJobRead]:
@@ -132,15 +142,10 @@ async def read_client_jobs(
     return [ClientJobRead.model_validate(row._asdict()) for row in rows]
 
 
-@lru_cache(maxsize=1024)
-def _select_job_read(caller: Caller) -> Select[*tuple[Any, ...]]:
-    """Cached, because SQLAlchemy traverses every new statement to compute its cache key."""
-    return _SELECT_JOB_READS.where(build_visibility_condition(caller), Job.id == bindparam("id"))
-
-
 async def read_job(context: Context, job_id: UUID) -> JobRead:
+    statement = _select_job_read(context.caller.firm_id, context.caller.client_id)
     parameters = {"id": job_id, "today": context.today}
-    row = (await context.session.execute(_select_job_read(context.caller), parameters)).first()
+    row = (await context.session.execute(statement, parameters)).first()
     if row is None:
         raise NotFoundError("Job", job_id)
     return JobRead.model_validate(row._asdict())
@@ -171,20 +176,23 @@ async def _read_page(
     read_items: Callable[..., Awaitable[Sequence[JobRead | ClientJobRead]]],
 ) -> dict[str, Any]:
     conditions = build_job_conditions(query, context.caller.firm_id, context.today)
-    page_conditions = list(conditions)
     if query.cursor:
-        sort_key = decode_cursor(query.cursor, _SORT_KEY)
-        page_conditions.append(tuple_(Job.due_date, Job.id) > sort_key)
-    jobs = await read_items(context, *page_conditions, limit=query.limit + 1)
-    items, next_cursor = split_page(jobs, query.limit, lambda job: (job.due_date, job.id))
-    is_only_page = not query.cursor and next_cursor is None
-    total_count = len(items) if is_only_page else await count_jobs(context, *conditions)
+        due_date, job_id, total_count = decode_cursor(query.cursor, _CURSOR_ADAPTER)
+        is_after_cursor = tuple_(Job.due_date, Job.id) > (due_date, job_id)
+        jobs = await read_items(context, *conditions, is_after_cursor, limit=query.limit + 1)
+    else:
+        jobs = await read_items(context, *conditions, limit=query.limit + 1)
+        is_only_page = len(jobs) <= query.limit
+        total_count = len(jobs) if is_only_page else await count_jobs(context, *conditions)
+    items, next_cursor = split_page(
+        jobs, query.limit, lambda job: (job.due_date, job.id, total_count)
+    )
     return {"items": items, "next_cursor": next_cursor, "total_count": total_count}
 
 
 def _check_client_filters(query: JobListQuery) -> None:
-    for name in _STAFF_FILTER_NAMES:
-        if getattr(query, name):
+    for name, value in query:
+        if value and name not in _CLIENT_QUERY_FIELDS:
             alias = JobListQuery.model_fields[name].alias
             raise InvalidInputError("staff_filter", f"{alias} is a filter for staff", field=alias)
 

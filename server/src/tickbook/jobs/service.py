@@ -150,7 +150,7 @@ async def _notify_reviewer(context: Context, job: Job, details: Sequence[Activit
     """Notify the reviewer of a job that entered review, or that changed reviewer in review."""
     is_new_to_reviewer = any(item.type in ("statusChanged", "reviewerChanged") for item in details)
     if job.status is JobStatus.IN_REVIEW and is_new_to_reviewer:
-        await notify_review_ready(context, job.reviewer_uid, job.client_id)
+        await notify_review_ready(context, job.reviewer_uid, job.client_id, job.id)
 
 
 async def _has_open_request(context: Context, job: Job) -> bool:

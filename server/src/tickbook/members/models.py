@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickbook.core.database import Base, PrimaryKey
@@ -19,6 +19,7 @@ class Member(Base):
     __table_args__ = (
         CheckConstraint("(role = 'client') = (client_id IS NOT NULL)", name="client_role"),
         Index(None, "firm_id", "role"),
+        Index("ix_members_staff", "firm_id", postgresql_where=text("client_id IS NULL")),
     )
 
     uid: Mapped[PrimaryKey]

@@ -14,7 +14,7 @@ from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import build_visibility_condition
 from tickbook.jobs.schemas import JobFilters
-from tickbook.members.models import Member, Role
+from tickbook.members.models import Member
 from tickbook.reports.schemas import (
     AssigneeCountRead,
     HoursReportRead,
@@ -133,5 +133,5 @@ async def read_workload_report(context: Context) -> WorkloadReportRead:
 
 def _select_staff(caller: Caller) -> Select[UUID, str, bool]:
     return select(Member.uid, Member.display_name, Member.active).where(
-        Member.firm_id == caller.firm_id, Member.role != Role.CLIENT
+        Member.firm_id == caller.firm_id, Member.client_id.is_(None)
     )

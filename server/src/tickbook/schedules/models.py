@@ -45,8 +45,8 @@ class Schedule(Base):
     tax_form: Mapped[TaxForm | None]
     steps: Mapped[list[StepDefinition]] = mapped_column(JSONB)
     budget_minutes: Mapped[int | None]
-    assignee_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"))
-    reviewer_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
+    assignee_uid: Mapped[UUID] = mapped_column(ForeignKey("members.uid"), index=True)
+    reviewer_uid: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"), index=True)
     frequency: Mapped[Frequency]
     lead_days: Mapped[int]
     anchor_date: Mapped[date]

@@ -30,7 +30,7 @@ from tickbook.clients.filters import match_client_name
 from tickbook.clients.models import Client
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page
-from tickbook.jobs.filters import IS_OPEN
+from tickbook.jobs.filters import IS_OPEN, match_job_word
 from tickbook.jobs.models import Job
 from tickbook.members.models import Role
 from tickbook.threads.access import select_visible_threads
@@ -50,14 +50,6 @@ _ACTIVE_ORDER = (Thread.last_message_at.desc(), Thread.id.desc())
 _EMPTY_ORDER = (NAME_KEY, Thread.id)
 
 
-def _match_job(firm_id: UUID, word: str) -> ColumnElement[bool]:
-    client_ids = select(Client.id).where(Client.firm_id == firm_id, match_client_name(word))
-    is_client_match = Job.client_id == any_(
-        func.array(client_ids.correlate(None).scalar_subquery())
-    )
-    return is_client_match | Job.title.icontains(word, autoescape=True)
-
-
 def _split_search(query: ThreadQuery) -> list[str]:
     return query.search.split()[:_MAX_SEARCH_WORD_COUNT]
 
@@ -70,7 +62,7 @@ async def _build_job_conditions(context: Context, query: ThreadQuery) -> list[Co
         conditions.append(Job.client_id == query.job_client_id)
     if not query.search or query.kind is ThreadKind.CLIENT:
         return conditions
-    conditions += [_match_job(firm_id, word) for word in _split_search(query)]
+    conditions += [match_job_word(word, firm_id) for word in _split_search(query)]
     result = await context.session.scalars(
         select(Job.id).where(*conditions).limit(_MAX_LISTED_JOB_COUNT + 1)
     )

@@ -9,7 +9,6 @@ down_revision: str | None = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "attempt_counters",
         sa.Column("key", sa.Text(), nullable=False),
@@ -38,7 +37,7 @@ def upgrade() -> None:
             "name_key",
             sa.Text(),
             sa.Computed(
-                "lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f.,''\\u2018\\u2019]', '', 'g'))",
+                "left(lower(regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f.,''\\u2018\\u2019]', '', 'g')), 600)",
                 persisted=True,
             ),
             nullable=False,
@@ -200,6 +199,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_client_id"), "members", ["client_id"], unique=False)
     op.create_index(op.f("ix_members_firm_id_role"), "members", ["firm_id", "role"], unique=False)
+    op.create_index(
+        "ix_members_staff",
+        "members",
+        ["firm_id"],
+        unique=False,
+        postgresql_where=sa.text("client_id IS NULL"),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -345,8 +351,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
     )
+    op.create_index(op.f("ix_schedules_assignee_uid"), "schedules", ["assignee_uid"], unique=False)
     op.create_index(op.f("ix_schedules_client_id"), "schedules", ["client_id"], unique=False)
     op.create_index(op.f("ix_schedules_firm_id"), "schedules", ["firm_id"], unique=False)
+    op.create_index(op.f("ix_schedules_reviewer_uid"), "schedules", ["reviewer_uid"], unique=False)
     op.create_table(
         "two_step_credentials",
         sa.Column("member_uid", sa.Uuid(), nullable=False),
@@ -369,6 +377,15 @@ def upgrade() -> None:
         sa.Column("firm_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "title_key",
+            sa.Text(),
+            sa.Computed(
+                "left(lower(regexp_replace(normalize(title, NFKD), '[\\u0300-\\u036f.,''\\u2018\\u2019]', '', 'g')), 600)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "job_type",
             sa.Enum(
@@ -465,12 +482,16 @@ def upgrade() -> None:
         op.f("ix_jobs_client_id_due_date_id"), "jobs", ["client_id", "due_date", "id"], unique=False
     )
     op.create_index(
-        op.f("ix_jobs_firm_id_due_date_id"), "jobs", ["firm_id", "due_date", "id"], unique=False
+        op.f("ix_jobs_firm_id_due_date_id"),
+        "jobs",
+        ["firm_id", "due_date", "id"],
+        unique=False,
+        postgresql_include=["client_id", "title_key"],
     )
     op.create_index(
-        op.f("ix_jobs_firm_id_status_due_date_id"),
+        op.f("ix_jobs_firm_id_status_job_type"),
         "jobs",
-        ["firm_id", "status", "due_date", "id"],
+        ["firm_id", "status", "job_type"],
         unique=False,
     )
     op.create_index(
@@ -478,19 +499,34 @@ def upgrade() -> None:
         "jobs",
         ["firm_id", "tax_year", "due_date", "id"],
         unique=False,
+        postgresql_include=["job_type"],
     )
     op.create_index(
         "ix_jobs_open",
         "jobs",
         ["firm_id", "due_date", "id"],
         unique=False,
-        postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+        postgresql_include=["client_id", "title_key", "status", "job_type", "original_due_date"],
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
     op.create_index(
-        "ix_jobs_open_client_id",
+        "ix_jobs_open_assignee",
+        "jobs",
+        ["assignee_uid", "due_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_jobs_open_client",
         "jobs",
         ["client_id"],
+        unique=False,
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.create_index(
+        "ix_jobs_open_reviewer",
+        "jobs",
+        ["reviewer_uid", "status"],
         unique=False,
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
@@ -499,14 +535,6 @@ def upgrade() -> None:
         "jobs",
         ["reviewer_uid", "due_date", "id"],
         unique=False,
-    )
-    op.create_index(
-        op.f("ix_jobs_title"),
-        "jobs",
-        ["title"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"title": "gin_trgm_ops"},
     )
     op.create_table(
         "job_activity",
@@ -523,6 +551,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("job_id", "sequence_number", name=op.f("pk_job_activity")),
     )
+    op.create_index(op.f("ix_job_activity_actor_uid"), "job_activity", ["actor_uid"], unique=False)
     op.create_table(
         "job_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -538,6 +567,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_job_notes")),
     )
+    op.create_index(op.f("ix_job_notes_author_uid"), "job_notes", ["author_uid"], unique=False)
     op.create_index(
         op.f("ix_job_notes_job_id_created_at_id"),
         "job_notes",
@@ -566,6 +596,20 @@ def upgrade() -> None:
             ["job_id"], ["jobs.id"], name=op.f("fk_steps_job_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_steps")),
+    )
+    op.create_index(
+        op.f("ix_steps_change_requested_by"),
+        "steps",
+        ["change_requested_by"],
+        unique=False,
+        postgresql_where=sa.text("change_requested_by IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_steps_done_by"),
+        "steps",
+        ["done_by"],
+        unique=False,
+        postgresql_where=sa.text("done_by IS NOT NULL"),
     )
     op.create_index(op.f("ix_steps_job_id"), "steps", ["job_id"], unique=False)
     op.create_table(
@@ -853,37 +897,63 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_threads_firm_id_kind_last_message_at_id"), table_name="threads")
     op.drop_table("threads")
     op.drop_index(op.f("ix_steps_job_id"), table_name="steps")
+    op.drop_index(
+        op.f("ix_steps_done_by"),
+        table_name="steps",
+        postgresql_where=sa.text("done_by IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_steps_change_requested_by"),
+        table_name="steps",
+        postgresql_where=sa.text("change_requested_by IS NOT NULL"),
+    )
     op.drop_table("steps")
     op.drop_index(op.f("ix_job_notes_job_id_created_at_id"), table_name="job_notes")
+    op.drop_index(op.f("ix_job_notes_author_uid"), table_name="job_notes")
     op.drop_table("job_notes")
+    op.drop_index(op.f("ix_job_activity_actor_uid"), table_name="job_activity")
     op.drop_table("job_activity")
-    op.drop_index(
-        op.f("ix_jobs_title"),
-        table_name="jobs",
-        postgresql_using="gin",
-        postgresql_ops={"title": "gin_trgm_ops"},
-    )
     op.drop_index(op.f("ix_jobs_reviewer_uid_due_date_id"), table_name="jobs")
     op.drop_index(
-        "ix_jobs_open_client_id",
+        "ix_jobs_open_reviewer",
+        table_name="jobs",
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.drop_index(
+        "ix_jobs_open_client",
+        table_name="jobs",
+        postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
+    )
+    op.drop_index(
+        "ix_jobs_open_assignee",
         table_name="jobs",
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
     op.drop_index(
         "ix_jobs_open",
         table_name="jobs",
-        postgresql_include=["status", "assignee_uid", "reviewer_uid"],
+        postgresql_include=["client_id", "title_key", "status", "job_type", "original_due_date"],
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
-    op.drop_index(op.f("ix_jobs_firm_id_tax_year_due_date_id"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_firm_id_status_due_date_id"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_firm_id_due_date_id"), table_name="jobs")
+    op.drop_index(
+        op.f("ix_jobs_firm_id_tax_year_due_date_id"),
+        table_name="jobs",
+        postgresql_include=["job_type"],
+    )
+    op.drop_index(op.f("ix_jobs_firm_id_status_job_type"), table_name="jobs")
+    op.drop_index(
+        op.f("ix_jobs_firm_id_due_date_id"),
+        table_name="jobs",
+        postgresql_include=["client_id", "title_key"],
+    )
     op.drop_index(op.f("ix_jobs_client_id_due_date_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_assignee_uid_due_date_id"), table_name="jobs")
     op.drop_table("jobs")
     op.drop_table("two_step_credentials")
+    op.drop_index(op.f("ix_schedules_reviewer_uid"), table_name="schedules")
     op.drop_index(op.f("ix_schedules_firm_id"), table_name="schedules")
     op.drop_index(op.f("ix_schedules_client_id"), table_name="schedules")
+    op.drop_index(op.f("ix_schedules_assignee_uid"), table_name="schedules")
     op.drop_table("schedules")
     op.drop_table("password_resets")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
@@ -891,6 +961,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_member_uid"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(
+        "ix_members_staff", table_name="members", postgresql_where=sa.text("client_id IS NULL")
+    )
     op.drop_index(op.f("ix_members_firm_id_role"), table_name="members")
     op.drop_index(op.f("ix_members_client_id"), table_name="members")
     op.drop_table("members")
