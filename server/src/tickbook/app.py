@@ -12,6 +12,7 @@ from tickbook.auth.sessions import load_signing_key
 from tickbook.core.clock import Clock, get_system_time
 from tickbook.core.database import create_engine, create_session_factory
 from tickbook.core.error_handlers import register_error_handlers
+from tickbook.core.logs import hide_query_strings
 from tickbook.core.settings import ApiSettings
 from tickbook.events.dispatcher import EventDispatcher
 from tickbook.events.frames import build_frame_schemas
@@ -53,6 +54,7 @@ def create_api() -> FastAPI:
 
 def create_app(settings: ApiSettings | None = None, clock: Clock = get_system_time) -> FastAPI:
     settings = settings or ApiSettings()
+    hide_query_strings()
     app = create_api()
     app.state.settings = settings
     app.state.clock = clock

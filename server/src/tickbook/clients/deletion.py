@@ -2,15 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from pydantic_core import to_json
+from sqlalchemy import delete, exists, func, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context
 from tickbook.clients.models import Client
 from tickbook.clients.schemas import ClientDeletionImpact
 from tickbook.clients.service import get_client
 from tickbook.core.errors import ConflictError
+from tickbook.core.idempotency import IdempotencyRecord
 from tickbook.events.publisher import EventType, publish_event
+from tickbook.invites.models import Invite
 from tickbook.jobs.models import Job
+from tickbook.members.erasure import delete_unsent_emails, erase_stored_responses
 from tickbook.members.models import Member
 from tickbook.requests.models import ClientRequest
 from tickbook.schedules.models import Schedule
@@ -35,14 +40,36 @@ async def read_deletion_impact(context: Context, client_id: UUID) -> ClientDelet
     return ClientDeletionImpact.model_validate(result.one())
 
 
+async def _erase_copies(session: AsyncSession, client: Client) -> None:
+    """Erase what the outbox and the stored responses of writes hold of `client`."""
+    portal_emails = await session.scalars(
+        union(
+            select(Member.email).where(Member.client_id == client.id),
+            select(Invite.email).where(Invite.client_id == client.id),
+        )
+    )
+    await delete_unsent_emails(session, client.firm_id, list(filter(None, portal_emails)))
+    thread_id = await session.scalar(select(Thread.id).where(Thread.client_id == client.id))
+    is_later = IdempotencyRecord.created_at >= client.created_at
+    await erase_stored_responses(
+        session, client.firm_id, [str(client.id), str(thread_id)], is_later
+    )
+    # These results list clients by name alone.
+    is_batch_write = IdempotencyRecord.operation.regexp_match("/(bulk|import)")
+    await erase_stored_responses(
+        session, client.firm_id, [to_json(client.name).decode()], is_batch_write
+    )
+
+
 async def delete_client(context: Context, client_id: UUID) -> None:
     session = context.session
     # The row lock makes a concurrent job insert wait on its foreign key.
-    await get_client(context, client_id, for_update=True)
+    client = await get_client(context, client_id, for_update=True)
     if await session.scalar(select(exists().where(Job.client_id == client_id))):
         raise ConflictError(
             "client_has_jobs", f"Client {client_id} has jobs and can only be archived"
         )
+    await _erase_copies(session, client)
     # Requests and messages reference members, so the thread is deleted before the portal members.
     await session.execute(delete(Thread).where(Thread.client_id == client_id))
     portal_uids = await session.scalars(

@@ -17,7 +17,7 @@ from tickbook.core.schemas import (
     create_optional_field,
 )
 
-TaxIdLast4 = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]
+TaxIdLast4 = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$", max_length=4)]
 Month = Annotated[int, Field(ge=1, le=12)]
 
 

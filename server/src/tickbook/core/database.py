@@ -5,16 +5,26 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from sqlalchemy.ext.asyncio import create_async_engine as create_sqlalchemy_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
+from tickbook.core.logs import redact_database_error
 from tickbook.core.settings import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+CONNECTION_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 10,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+"""libpq options that detect a server which has vanished, as in a failover, within 30 seconds."""
 
 
 class Base(DeclarativeBase):
@@ -40,14 +50,19 @@ class Base(DeclarativeBase):
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_sqlalchemy_engine(
+    engine = create_sqlalchemy_engine(
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # Below the app's timeout of 15 seconds, so that no request waits for a caller who left.
+        pool_timeout=10,
         # Parameters hold password hashes and users' text, which must not reach a log.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        # JIT compilation of a list or a report takes longer than running it.
+        connect_args={"options": "-c timezone=UTC -c jit=off", **CONNECTION_TIMEOUTS},
     )
+    event.listen(engine.sync_engine, "handle_error", redact_database_error)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -11,6 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tickbook.core.errors import (
@@ -96,11 +97,15 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+    async def handle_database_error(connection: HTTPConnection, error: Exception) -> JSONResponse:
         """Answer a lost connection, a deadlock or a full pool with a status the app retries."""
-        logger.warning(
-            "Database unavailable for %s %s: %s", request.method, request.url.path, error
-        )
-        return await handle_api_error(
-            request, UnavailableError("unavailable", "The database is unavailable; retry")
-        )
+        logger.warning("Database unavailable for %s: %s", connection.url.path, error)
+        api_error = UnavailableError("unavailable", "The database is unavailable; retry")
+        return _render_error(api_error.status_code, api_error.to_schema())
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Starlette then raises the error again, and the ASGI server logs it."""
+        body = ErrorResponse(code="internal_error", message="The request failed unexpectedly")
+        # uvicorn closes the connection after an exception, so the client must not reuse it.
+        return _render_error(500, body, {"Connection": "close"})

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickbook.core.database import Base
-from tickbook.core.errors import InvalidInputError
+from tickbook.core.errors import ErrorResponse, InvalidInputError, NotFoundError
 
 
 class IdempotencyRecord(Base):
@@ -35,6 +35,14 @@ class IdempotentWrite:
     """The method and path, such as `PATCH /jobs/<id>`."""
     created_at: datetime
 
+
+_ERASED_ERROR = ErrorResponse(code="not_found", message="The subject of this write is deleted")
+
+ERASED_RESPONSE = {
+    "status_code": NotFoundError.status_code,
+    "body": _ERASED_ERROR.model_dump_json().encode(),
+}
+"""The column values that replace a stored response about a deleted client or account."""
 
 _INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 

@@ -40,7 +40,13 @@ class TransactionalRoute(APIRoute):
                         return response
                     raise
 
-        return handle_in_transaction
+        async def handle_without_caching(request: Request) -> Response:
+            response = await handle_in_transaction(request)
+            # A phone's HTTP cache would otherwise keep the response on disk after sign-out.
+            response.headers["Cache-Control"] = "no-store"
+            return response
+
+        return handle_without_caching
 
 
 async def _run_and_commit(
@@ -65,6 +71,6 @@ def create_router(tag: str, max_body_size: int = DEFAULT_MAX_BODY_SIZE) -> APIRo
         max_body_size=max_body_size,
         tags=[tag],
         route_class=TransactionalRoute,
-        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -27,7 +27,9 @@ _CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]")
 class RequestSchema(BaseModel):
     """A request body or query: camelCase on the wire, unknown fields refused."""
 
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, extra="forbid", hide_input_in_errors=True
+    )
 
     def get_changes(self) -> dict[str, Any]:
         """Return the fields that the request carried, for a PATCH."""
@@ -42,6 +44,7 @@ class ResponseSchema(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 
@@ -100,7 +103,11 @@ SearchText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=
 """Text that is compared and never stored."""
 
 EmailAddress = Annotated[
-    EmailStr, BeforeValidator(_strip_string), AfterValidator(str.lower), _NO_TAX_ID
+    EmailStr,
+    Field(max_length=254),
+    BeforeValidator(_strip_string),
+    AfterValidator(str.lower),
+    _NO_TAX_ID,
 ]
 
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 12, 31))]

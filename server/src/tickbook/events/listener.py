@@ -5,6 +5,7 @@ import logging
 
 import psycopg
 
+from tickbook.core.database import CONNECTION_TIMEOUTS
 from tickbook.core.settings import DatabaseSettings
 from tickbook.events.dispatcher import EventDispatcher
 from tickbook.events.publisher import CHANNEL, Event
@@ -22,11 +23,7 @@ async def connect_listener(settings: DatabaseSettings) -> psycopg.AsyncConnectio
         url.render_as_string(hide_password=False),
         autocommit=True,
         application_name=APPLICATION_NAME,
-        connect_timeout=10,
-        # The connection sends nothing, so only keepalives detect a peer that has vanished.
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
+        **CONNECTION_TIMEOUTS,
     )
     await connection.execute(f"LISTEN {CHANNEL}")
     return connection

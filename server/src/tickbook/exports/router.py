@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Query, Response
 
@@ -10,34 +10,31 @@ from tickbook.jobs.schemas import JobFilters
 
 router = create_router("exports")
 
-
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-
-def _create_download(content: bytes, file_name: str) -> CsvResponse:
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
-    return CsvResponse(content, headers=headers)
+# A response class with this media type would also declare the JSON errors as CSV.
+_CSV_ROUTE_OPTIONS: dict[str, Any] = {
+    "response_class": Response,
+    "responses": {200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
+}
 
 
-@router.get("/exports/clients", response_class=CsvResponse)
-async def export_clients(context: AdminContext) -> CsvResponse:
+def _create_download(content: bytes, file_name: str) -> Response:
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return Response(content, headers=headers, media_type="text/csv")
+
+
+@router.get("/exports/clients", **_CSV_ROUTE_OPTIONS)
+async def export_clients(context: AdminContext) -> Response:
     """Every client, archived ones included, in columns that `POST /clients/import` reads."""
     return _create_download(await service.export_clients(context), "clients.csv")
 
 
-@router.get("/exports/jobs", response_class=CsvResponse)
-async def export_jobs(
-    context: AdminContext, filters: Annotated[JobFilters, Query()]
-) -> CsvResponse:
+@router.get("/exports/jobs", **_CSV_ROUTE_OPTIONS)
+async def export_jobs(context: AdminContext, filters: Annotated[JobFilters, Query()]) -> Response:
     return _create_download(await service.export_jobs(context, filters), "jobs.csv")
 
 
-@router.get("/exports/time-entries", response_class=CsvResponse)
+@router.get("/exports/time-entries", **_CSV_ROUTE_OPTIONS)
 async def export_time_entries(
     context: AdminContext, query: Annotated[TimeExportQuery, Query()]
-) -> CsvResponse:
+) -> Response:
     return _create_download(await service.export_time_entries(context, query), "time.csv")

@@ -13,10 +13,10 @@ from tickbook.core.errors import ConflictError, NotFoundError
 from tickbook.core.idempotency import IdempotencyRecord
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page, SearchText
-from tickbook.emails.models import OutboxEmail
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.firms.models import Firm
 from tickbook.invites.models import Invite
+from tickbook.members.erasure import delete_unsent_emails, erase_stored_responses
 from tickbook.members.models import Member, Role
 from tickbook.members.schemas import MemberQuery, MemberRead, MemberUpdate, ProfileUpdate
 from tickbook.two_step.credentials import delete_credential
@@ -112,7 +112,7 @@ async def delete_account(security: SecurityContext, caller: Caller, password: st
     """Erase the sign-in and personal details. The row stays, for the firm's records."""
     session = security.session
     member = await confirm_password(security, caller, password)
-    email = member.email
+    email = str(member.email)
     member.active = False
     member.display_name = DELETED_DISPLAY_NAME
     member.email = None
@@ -124,8 +124,8 @@ async def delete_account(security: SecurityContext, caller: Caller, password: st
         delete(PasswordReset).where(PasswordReset.member_uid == member.uid),
         delete(IdempotencyRecord).where(IdempotencyRecord.member_uid == member.uid),
         delete(Invite).where(Invite.firm_id == member.firm_id, Invite.email == email),
-        delete(OutboxEmail).where(
-            OutboxEmail.firm_id == member.firm_id, OutboxEmail.recipient == email
-        ),
     ):
         await session.execute(statement)
+    await delete_unsent_emails(session, member.firm_id, [email])
+    is_team_write = IdempotencyRecord.operation.regexp_match(" /(members|invites)")
+    await erase_stored_responses(session, member.firm_id, [f'"{email}"'], is_team_write)

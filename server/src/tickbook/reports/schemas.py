@@ -6,7 +6,9 @@ from pydantic import Field, StringConstraints
 from tickbook.core.schemas import ResponseSchema
 from tickbook.jobs.enums import JobStatus
 
-CalendarMonth = Annotated[str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$")]
+CalendarMonth = Annotated[
+    str, StringConstraints(pattern=r"^20[0-9]{2}-(0[1-9]|1[0-2])$", max_length=7)
+]
 
 
 class MemberHoursRead(ResponseSchema):

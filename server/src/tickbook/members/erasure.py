@@ -1,0 +1,43 @@
+"""Removal of the copies of a deleted client's or account's details."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tickbook.core.idempotency import ERASED_RESPONSE, IdempotencyRecord
+from tickbook.emails.models import OutboxEmail
+from tickbook.members.models import Member
+
+
+async def erase_stored_responses(
+    session: AsyncSession, firm_id: UUID, texts: Collection[str], condition: ColumnElement[bool]
+) -> None:
+    """Erase the firm's stored responses that meet `condition` and contain one of `texts`.
+
+    The records stay, so that a repeated write is still not applied again.
+    """
+    matches = [
+        func.pg_catalog.position(IdempotencyRecord.body, text.encode()) > 0 for text in texts
+    ]
+    await session.execute(
+        update(IdempotencyRecord)
+        .where(
+            IdempotencyRecord.member_uid.in_(select(Member.uid).where(Member.firm_id == firm_id)),
+            condition,
+            or_(*matches),
+        )
+        .values(ERASED_RESPONSE)
+        .execution_options(synchronize_session=False)
+    )
+
+
+async def delete_unsent_emails(
+    session: AsyncSession, firm_id: UUID, recipients: Collection[str]
+) -> None:
+    await session.execute(
+        delete(OutboxEmail).where(
+            OutboxEmail.firm_id == firm_id, OutboxEmail.recipient.in_(recipients)
+        )
+    )
