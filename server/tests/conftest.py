@@ -1,40 +1,19 @@
-import os
-from uuid import uuid4
-
-import psycopg
 import pytest
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import make_url
 
+from tests.database import create_database
 from tests.factories import Factory
 from tests.fake_clock import FakeClock
 from tickbook.app import create_app
-from tickbook.cli import migrate_database
-from tickbook.core.settings import ApiSettings
 
 pytest_plugins = ["tests.accounts", "tests.mail_sink"]
-
-SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://127.0.0.1:5432/tickbook"))
-
-
-def run_maintenance_statement(statement):
-    url = SERVER_URL.set(drivername="postgresql", database="postgres")
-    with psycopg.connect(url.render_as_string(hide_password=False), autocommit=True) as connection:
-        connection.execute(statement)
 
 
 @pytest.fixture(scope="session")
 def settings():
     """Settings for a new, migrated database. Tests share it, and each creates its own firm."""
-    database_name = f"tickbook_test_{uuid4().hex[:12]}"
-    run_maintenance_statement(f"CREATE DATABASE {database_name}")
-    database_url = SERVER_URL.set(database=database_name).render_as_string(hide_password=False)
-    try:
-        settings = ApiSettings(database_url=database_url, jwt_secret=uuid4().hex)
-        migrate_database(settings)
+    with create_database() as settings:
         yield settings
-    finally:
-        run_maintenance_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
 
 
 @pytest.fixture(scope="session")

@@ -4,8 +4,20 @@ from uuid import uuid4
 
 import pytest
 
+from tests.access.openapi import walk_schema
 from tests.thread_helpers import mark_read, post_message, send_request
 from tickbook.events.publisher import EventType, publish_event
+
+BROADCAST_TYPES = {
+    "message.new",
+    "request.updated",
+    "thread.read",
+    "job.updated",
+    "job.deleted",
+    "jobs.changed",
+}
+"""The recipients of each are tested below."""
+UNICAST_TYPES = {"pong", "message.ack", "message.error", "sync"}
 
 
 @pytest.fixture
@@ -43,6 +55,17 @@ async def collect_frames(
         }
 
     return collect_frames
+
+
+def test_every_frame_type_has_an_expectation():
+    frame_types = {
+        frame_type
+        for path, schema in walk_schema({"$ref": "#/components/schemas/ServerFrame"})
+        if path == ("type",)
+        for frame_type in schema.get("enum") or [schema["const"]]
+    }
+
+    assert frame_types == BROADCAST_TYPES | UNICAST_TYPES
 
 
 async def test_internal_message_reaches_staff_only(collect_frames, admin, job_thread_id):
@@ -86,6 +109,17 @@ async def test_job_update_reaches_staff_whole_and_its_client_reduced(collect_fra
         "staff": [response.json()],
         "client": [reduced],
     }
+
+
+async def test_firms_own_job_reaches_staff_only(collect_frames, factory, firm, admin):
+    template = await factory.create_template(firm)
+    body = {"templateId": str(template.id), "assigneeUid": admin.uid, "reviewerUid": admin.uid}
+
+    await admin.post(
+        "/jobs", json={"jobType": "other", "taxYear": 2026, "dueDate": "2027-04-15", **body}
+    )
+
+    assert set(await collect_frames("job.updated")) == {"admin", "staff"}
 
 
 async def test_job_deletion_reaches_staff_and_its_client(collect_frames, admin, job):

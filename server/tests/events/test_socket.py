@@ -5,7 +5,6 @@ import pytest
 from sqlalchemy import text, update
 from websockets import InvalidStatus
 
-from tests.events.servers import run_api_process
 from tests.thread_helpers import post_message
 from tickbook.auth.models import AuthSession
 from tickbook.events.listener import APPLICATION_NAME
@@ -22,6 +21,13 @@ async def list_bodies(actor, thread_id):
 async def test_handshake_with_an_invalid_token_is_401(open_socket):
     with pytest.raises(InvalidStatus) as error:
         await open_socket(SimpleNamespace(token="invalid"))
+
+    assert error.value.response.status_code == 401
+
+
+async def test_handshake_of_a_disabled_member_is_401(open_socket, factory, firm):
+    with pytest.raises(InvalidStatus) as error:
+        await open_socket(await factory.create_actor(firm, active=False))
 
     assert error.value.response.status_code == 401
 
@@ -81,6 +87,29 @@ async def test_client_cannot_send_to_an_internal_thread(open_socket, portal_user
     assert (await socket.receive_data("message.error"))["code"] == "not_found"
 
 
+async def test_outsider_cannot_send_to_a_client_thread(
+    open_socket, admin, other_portal_user, other_admin, client_thread_id
+):
+    for outsider in (other_portal_user, other_admin):
+        socket = await open_socket(outsider)
+
+        await socket.send_message(client_thread_id)
+
+        assert (await socket.receive_data("message.error"))["code"] == "not_found"
+    assert await list_bodies(admin, client_thread_id) == []
+
+
+async def test_id_of_a_hidden_message_is_refused_and_not_acknowledged(
+    open_socket, admin, portal_user, client_thread_id, job_thread_id
+):
+    hidden_message = await post_message(admin, job_thread_id)
+    socket = await open_socket(portal_user)
+
+    await socket.send_message(client_thread_id, message_id=hidden_message["id"])
+
+    assert (await socket.receive_frame())["data"]["code"] == "duplicate_id"
+
+
 @pytest.mark.parametrize("frame", ["{", "[]", '{"type": "other"}', b"\xff"])
 async def test_malformed_frame_leaves_the_socket_open(open_socket, admin, frame):
     socket = await open_socket(admin)
@@ -106,18 +135,6 @@ async def test_idle_sockets_hold_no_pooled_connection(open_socket, admin, client
     await sockets[0].send_message(client_thread_id)
 
     assert (await sockets[-1].receive_data("message.new"))["body"] == "Hello"
-
-
-async def test_message_reaches_a_socket_on_another_process(
-    open_socket, settings, admin, portal_user, client_thread_id
-):
-    with run_api_process(settings) as other_url:
-        sender, receiver = await open_socket(admin), await open_socket(portal_user, other_url)
-
-        message_id = await sender.send_message(client_thread_id)
-
-        assert (await receiver.receive_data("message.new"))["id"] == message_id
-        await receiver.websocket.close()
 
 
 async def test_sign_out_closes_only_that_sessions_socket(open_socket, factory, admin):

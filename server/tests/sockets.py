@@ -1,35 +1,25 @@
-"""API servers in their own processes, and sockets connected to them."""
+"""Sockets connected to an API process."""
 
 import asyncio
 import json
-import os
-import socket
-import subprocess
-import sys
-from contextlib import contextmanager, suppress
+from contextlib import asynccontextmanager, suppress
 from uuid import uuid4
 
-from websockets import ConnectionClosed
+from websockets import ConnectionClosed, connect
 
-TIMEOUT_SECONDS = 30
+from tests.processes import TIMEOUT_SECONDS
 
 
-@contextmanager
-def run_api_process(settings):
-    """Yield the socket URL of a new uvicorn process. Connections queue until it has started."""
-    environment = os.environ | {
-        "DATABASE_URL": str(settings.database_url),
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "DATABASE_POOL_SIZE": "2",
-    }
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        command = [sys.executable, "-m", "uvicorn", "--factory", "tickbook.app:create_app"]
-        command += ["--fd", str(listener.fileno()), "--log-level", "warning"]
-        with subprocess.Popen(command, env=environment, pass_fds=[listener.fileno()]) as process:
-            try:
-                yield f"ws://127.0.0.1:{listener.getsockname()[1]}/ws"
-            finally:
-                process.terminate()
+@asynccontextmanager
+async def connect_socket(api, token):
+    async with connect(
+        api.socket_url,
+        additional_headers={"Authorization": f"Bearer {token}"},
+        open_timeout=TIMEOUT_SECONDS,
+        proxy=None,
+        compression=None,
+    ) as websocket:
+        yield Socket(websocket)
 
 
 class Socket:
