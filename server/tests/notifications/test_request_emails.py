@@ -8,7 +8,7 @@ from tests.mail_sink import get_body
 from tests.thread_helpers import send_request
 from tickbook.notifications.requests import notify_due_requests
 
-START_OF_MARCH_12_IN_CHICAGO = datetime(2027, 3, 12, 6, tzinfo=UTC)
+MARCH_12_8_AM_IN_CHICAGO = datetime(2027, 3, 12, 14, tzinfo=UTC)
 
 
 @pytest.fixture
@@ -32,7 +32,7 @@ def receive_reminders(mailbox, portal_user):
 @pytest.fixture
 async def due_request(admin, client_thread_id, clock):
     request = await send_request(admin, client_thread_id, dueDate="2027-03-12")
-    clock.now = START_OF_MARCH_12_IN_CHICAGO
+    clock.now = MARCH_12_8_AM_IN_CHICAGO
     return request
 
 
@@ -46,6 +46,15 @@ async def test_new_request_email_has_the_due_date_and_no_question(
     assert email["Subject"] == "New request from Okafor & Chen CPAs"
     assert "Friday, March 12" in get_body(email)
     assert "oven" not in get_body(email) + get_body(email, "html")
+
+
+async def test_new_request_email_links_to_the_thread(mailbox, admin, portal_user, client_thread_id):
+    await send_request(admin, client_thread_id)
+
+    [email] = await mailbox.receive(portal_user.member.email)
+
+    assert f"tickbook://thread/{client_thread_id}" in get_body(email)
+    assert f'href="tickbook://thread/{client_thread_id}"' in get_body(email, "html")
 
 
 async def test_new_request_skips_other_clients_and_members_who_opted_out(
@@ -72,7 +81,7 @@ async def test_email_goes_out_after_an_smtp_outage(
     assert len(await mailbox.receive(portal_user.member.email)) == 1
 
 
-async def test_reminder_waits_for_the_due_date_in_the_firms_time_zone(
+async def test_reminder_waits_for_8_am_on_the_due_date_in_the_firms_time_zone(
     receive_reminders, run_task, clock, due_request
 ):
     clock.advance(minutes=-1)
@@ -80,6 +89,20 @@ async def test_reminder_waits_for_the_due_date_in_the_firms_time_zone(
     assert await receive_reminders() == []
 
     clock.advance(minutes=1)
+    await run_task()
+    assert len(await receive_reminders()) == 1
+
+
+async def test_reminder_waits_4_hours_after_a_request_due_the_same_day(
+    receive_reminders, run_task, clock, admin, client_thread_id
+):
+    clock.now = MARCH_12_8_AM_IN_CHICAGO
+    await send_request(admin, client_thread_id, dueDate="2027-03-12")
+
+    await run_task()
+    assert await receive_reminders() == []
+
+    clock.advance(hours=4)
     await run_task()
     assert len(await receive_reminders()) == 1
 
@@ -92,9 +115,11 @@ async def test_reminder_is_sent_once(receive_reminders, run_task, due_request):
 
 
 async def test_requests_due_together_share_a_reminder(
-    receive_reminders, run_task, admin, due_request
+    receive_reminders, run_task, clock, admin, client_thread_id
 ):
-    await send_request(admin, due_request["threadId"], dueDate="2027-03-12")
+    for _ in range(2):
+        await send_request(admin, client_thread_id, dueDate="2027-03-12")
+    clock.now = MARCH_12_8_AM_IN_CHICAGO
 
     await run_task()
 

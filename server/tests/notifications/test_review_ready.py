@@ -15,6 +15,14 @@ async def test_reviewer_is_emailed_without_the_jobs_title(mailbox, preparer, rev
     assert job.title not in get_body(email) + get_body(email, "html")
 
 
+async def test_email_links_to_the_job(mailbox, preparer, reviewer, job):
+    await complete_preparation(preparer, job)
+
+    [email] = await mailbox.receive(reviewer.member.email)
+
+    assert f"tickbook://job/{job.id}" in get_body(email)
+
+
 async def test_reviewer_is_not_emailed_about_their_own_change(mailbox, reviewer, job):
     await complete_preparation(reviewer, job)
 

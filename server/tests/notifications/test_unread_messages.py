@@ -47,6 +47,18 @@ async def test_email_names_the_client_and_omits_the_text(mailbox, run_task, prep
     assert "oven" not in get_body(email) + get_body(email, "html")
 
 
+async def test_new_assignee_gets_the_email_with_a_link_to_the_thread(
+    mailbox, count_emails, run_task, admin, preparer, job, message
+):
+    await admin.patch(f"/jobs/{job.id}", json={"assigneeUid": str(admin.uid)})
+
+    await run_task(after_minutes=30)
+
+    [email] = await mailbox.receive(admin.member.email)
+    assert f"tickbook://thread/{message['threadId']}" in get_body(email)
+    assert await count_emails(preparer) == 0
+
+
 async def test_only_assignees_are_emailed(count_emails, run_task, admin, reviewer, message):
     await run_task(after_minutes=30)
 

@@ -11,6 +11,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from tickbook.emails.outbox import enqueue_email
 from tickbook.members.models import Member
 
+_APP_LINK_BASE = "tickbook://"
+
 
 async def find_portal_recipients(
     session: AsyncSession, client_id: UUID, toggle: InstrumentedAttribute[bool]
@@ -25,9 +27,11 @@ def notify_member(
     *,
     subject: str,
     template_name: str,
+    link_path: str,
     variables: Mapping[str, object],
     now: datetime,
 ) -> None:
+    """Enqueue an email whose link opens `link_path`, a path of src/routes/linking.ts."""
     if member.email is not None:
         enqueue_email(
             session,
@@ -35,6 +39,10 @@ def notify_member(
             recipient=member.email,
             subject=subject,
             template_name=template_name,
-            variables={"recipient_name": member.display_name, **variables},
+            variables={
+                "recipient_name": member.display_name,
+                "link": _APP_LINK_BASE + link_path,
+                **variables,
+            },
             now=now,
         )

@@ -9,7 +9,7 @@ from tickbook.notifications.recipients import notify_member
 
 
 async def notify_review_ready(
-    context: Context, reviewer_uid: UUID | None, client_id: UUID | None
+    context: Context, reviewer_uid: UUID | None, client_id: UUID | None, job_id: UUID
 ) -> None:
     """Email the reviewer of a job that has entered `inReview`, unless they moved it there."""
     if reviewer_uid is None or reviewer_uid == context.caller.uid:
@@ -26,6 +26,7 @@ async def notify_review_ready(
             reviewer,
             subject="A job is ready for your review",
             template_name="review_ready",
+            link_path=f"job/{job_id}",
             variables={"client_name": name},
             now=context.now,
         )

@@ -74,6 +74,7 @@ async def _notify_for_thread(session: AsyncSession, thread_id: UUID, now: dateti
                 member,
                 subject=f"Unread message from {client.name}",
                 template_name="unread_message",
+                link_path=f"thread/{thread_id}",
                 variables={"client_name": client.name},
                 now=now,
             )

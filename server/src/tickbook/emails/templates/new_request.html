@@ -3,6 +3,6 @@
 {% block content %}
 <p>Hello {{ recipient_name }},</p>
 <p>{{ author_name }} at {{ firm_name }} has sent you a request.{{ " Please answer by %s." % due_date if due_date }}</p>
-<p>Open the Tickbook app to read and answer it.</p>
-{{ render_button("Open Tickbook", "tickbook://") }}
+{{ render_button("Read and answer", link) }}
+<p>You’ll also find it when you open the Tickbook app.</p>
 {% endblock %}

@@ -3,6 +3,6 @@
 {% block content %}
 <p>Hello {{ recipient_name }},</p>
 <p>{{ "A request" if request_count == 1 else "%d requests" % request_count }} from {{ firm_name }} {{ "is" if request_count == 1 else "are" }} now due.</p>
-<p>Open the Tickbook app to answer.</p>
-{{ render_button("Open Tickbook", "tickbook://") }}
+{{ render_button("Answer now", link) }}
+<p>You’ll also find your requests when you open the Tickbook app.</p>
 {% endblock %}

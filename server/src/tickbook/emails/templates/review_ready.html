@@ -3,6 +3,6 @@
 {% block content %}
 <p>Hello {{ recipient_name }},</p>
 <p>A job for {{ client_name or "the firm" }} is ready for your review.</p>
-<p>You'll find it on your Dashboard in the Tickbook app.</p>
-{{ render_button("Open Tickbook", "tickbook://") }}
+{{ render_button("Open the job", link) }}
+<p>You’ll also find it on your Dashboard in the Tickbook app.</p>
 {% endblock %}

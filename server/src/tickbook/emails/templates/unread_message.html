@@ -3,6 +3,6 @@
 {% block content %}
 <p>Hello {{ recipient_name }},</p>
 <p>{{ client_name }} sent a message that you haven't read yet.</p>
-<p>Open Messages in the Tickbook app to reply.</p>
-{{ render_button("Open Tickbook", "tickbook://") }}
+{{ render_button("Read the message", link) }}
+<p>You’ll also find it in the Tickbook app, under Messages.</p>
 {% endblock %}
