@@ -2,6 +2,8 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import func, select
+
 from tickbook.auth.context import Context
 from tickbook.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tickbook.events.publisher import EventType, publish_event
@@ -9,13 +11,15 @@ from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.queries import lock_job
 from tickbook.jobs.schemas import JobUpdate
 from tickbook.jobs.service import resume_awaiting_jobs, update_job
+from tickbook.members.models import Role
 from tickbook.notifications.requests import notify_new_request
 from tickbook.requests.models import ClientRequest, RequestState
 from tickbook.requests.queries import read_request, select_visible_requests
 from tickbook.requests.schemas import RequestAnswer, RequestCreate, RequestRead
 from tickbook.threads.access import lock_thread
 from tickbook.threads.messages import append_message
-from tickbook.threads.models import MessageKind, Thread
+from tickbook.threads.models import Message, MessageKind, Thread
+from tickbook.threads.read_marks import advance_read_mark, list_read_marks
 
 
 async def _publish_request(context: Context, request: ClientRequest) -> RequestRead:
@@ -82,13 +86,35 @@ async def _close_request(
     return await _publish_request(context, request)
 
 
+async def _mark_answered_requests_read(context: Context, thread: Thread) -> None:
+    """Advance the caller's read mark up to the first unread message that they have not answered."""
+    uid = context.caller.uid
+    [read_mark] = await list_read_marks(context, [thread.id])
+    first_unread_sequence = await context.session.scalar(
+        select(func.min(Message.sequence))
+        .outerjoin(ClientRequest, ClientRequest.id == Message.request_id)
+        .where(
+            Message.thread_id == thread.id,
+            Message.sequence > read_mark.last_read_sequence,
+            Message.author_uid != uid,
+            ClientRequest.answered_by.is_distinct_from(uid),
+        )
+    )
+    sequence = thread.last_sequence if first_unread_sequence is None else first_unread_sequence - 1
+    await advance_read_mark(context, thread.id, sequence)
+
+
 async def answer_request(context: Context, request_id: UUID, body: RequestAnswer) -> RequestRead:
     thread, request = await _lock_open_request(context, request_id)
     await append_message(context, thread, uuid4(), body.answer, MessageKind.ANSWER, request.id)
     request.answer = body.answer
     request.answered_at = context.now
     request.answered_by = context.caller.uid
-    return await _close_request(context, request, RequestState.ANSWERED)
+    answered_request = await _close_request(context, request, RequestState.ANSWERED)
+    if context.caller.role is Role.CLIENT:
+        # A client can answer from their home screen, without opening the thread.
+        await _mark_answered_requests_read(context, thread)
+    return answered_request
 
 
 async def withdraw_request(context: Context, request_id: UUID) -> RequestRead:
