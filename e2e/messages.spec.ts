@@ -109,3 +109,51 @@ test('scrolling up loads a long thread to its first message', async ({ app, firm
     await expect(app.getText('Message 1')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50] });
 });
+
+test('a request and its answer, both made offline, start and end the wait', async ({
+  app,
+  secondApp: clientApp,
+  firm,
+}) => {
+  const client = await firm.createClient();
+  const job = await firm.createJob({ clientId: client.id, title: 'Your return' });
+  await clientApp.signIn(await firm.addMember('Jo Harper', client.id));
+  await app.signIn(firm.admin);
+  await openThread(app, client.threadId);
+  await expect(app.getText('No messages yet')).toBeVisible();
+  await app.waitForRequests();
+
+  await app.goOffline();
+  await app.pressButton('Send a request');
+  await app.getField('Question').fill(QUESTION);
+  await app.selectOption('Job', job.title);
+  await app.pressButton('Send request');
+  await expect(app.getText('Pending')).toBeVisible();
+  await app.goOnline();
+  await expect(clientApp.getText('Waiting for you')).toBeVisible();
+
+  await clientApp.goOffline();
+  await clientApp.pressButton('Answer');
+  await clientApp.getField('Your answer').fill('In June.');
+  await clientApp.pressButton('Send answer');
+  await expect(clientApp.getText('Pending')).toBeVisible();
+  await clientApp.goOnline();
+
+  await expect(app.getText('In June.')).toHaveCount(1);
+  await expect(clientApp.getText('We’re working on it.')).toBeVisible();
+  await expect(clientApp.getButton(/Answered: In June/)).not.toHaveAccessibleName(/unread/);
+});
+
+test('reading on one device clears the count on another', async ({ app, secondApp, firm }) => {
+  const client = await firm.createClient();
+  const portalMember = await firm.addMember('Jo Harper', client.id);
+  await app.signIn(firm.admin);
+  await secondApp.signIn(firm.admin);
+  await secondApp.openTab('Messages');
+  await portalMember.api.post(`/threads/${client.threadId}/messages`, { body: 'Any news?' });
+  await expect(secondApp.getText('1 unread')).toBeVisible();
+
+  await openThread(app, client.threadId);
+
+  await expect(secondApp.getText('Nothing unread')).toBeVisible();
+});

@@ -1,6 +1,9 @@
 import { getDateFromToday, type Schemas } from '../support/test';
 import { DEMO_LOGINS, expect, scenario } from './scenario';
 
+const LONG_CLIENT_NAME = 'Greater Lakeshore Veterinary Hospital and Boarding Group LLC';
+const LONG_MEMBER_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
+
 scenario('messages tab', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.admin);
   await app.openTab('Messages');
@@ -83,4 +86,60 @@ scenario('client home', async ({ app, capture }) => {
   await app.pressButton(/^Okafor & Chen/);
   await expect(app.getButton('Answer').last()).toBeVisible();
   await capture('messages-firm-thread');
+});
+
+scenario('long names and a long thread', async ({ app, capture, firm }) => {
+  const { id, threadId } = await firm.createClient({ name: LONG_CLIENT_NAME });
+  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_CLIENT_NAME}` });
+  const portalMember = await firm.addMember(LONG_MEMBER_NAME, id);
+  const messagesPath = `/threads/${threadId}/messages`;
+  const link = `https://files.example.com/${'0123456789abcdef'.repeat(4)}`;
+  for (let index = 1; index <= 20; index++) {
+    await portalMember.api.post(messagesPath, { body: `Receipt ${index} is in the mail.` });
+  }
+  await portalMember.api.post(messagesPath, { body: link });
+  await firm.admin.api.post('/requests', {
+    threadId,
+    jobId: job.id,
+    question: `Is ${link} the final ledger?`,
+    dueDate: getDateFromToday(0),
+    setAwaitingClient: true,
+  });
+
+  await app.signIn(firm.admin);
+  await app.open(`/thread/${threadId}`);
+  await app.getField('Message the client').fill('Thank you for the receipts. '.repeat(137));
+  await expect(app.getButton('Withdraw')).toBeVisible();
+  await capture('messages-long-thread');
+
+  await app.getField('Message the client').fill('');
+  await app.getButton('Withdraw').hover();
+  await app.page.mouse.wheel(0, -600);
+  await expect(app.getButton('Go to the newest message')).toBeVisible();
+  await portalMember.api.post(messagesPath, { body: 'Yes, that is the one.' });
+  await expect(app.getButton('Go to the newest message')).toHaveText('1');
+  await capture('messages-scrolled-thread');
+
+  await app.pressButton('Go to the newest message');
+  await app.pressButton('Withdraw');
+  await expect(app.getButton('Withdraw request')).toBeVisible();
+  await capture('messages-withdraw');
+});
+
+scenario('a client with long names', async ({ app, capture, firm }) => {
+  const { id, threadId } = await firm.createClient({ name: LONG_CLIENT_NAME });
+  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_CLIENT_NAME}` });
+  await app.signIn(await firm.addMember(LONG_MEMBER_NAME, id));
+  await firm.admin.api.post('/requests', {
+    threadId,
+    jobId: job.id,
+    question: 'Is the ledger final?',
+    setAwaitingClient: true,
+  });
+  await expect(app.getText('Waiting for you')).toBeVisible();
+  await capture('messages-long-client-home');
+
+  await app.open(`/thread/${job.threadId}`);
+  await expect(app.getText('Not found.')).toBeVisible();
+  await capture('messages-not-found');
 });

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { ValidationError } from 'yup';
 
 import { describeErrorCode } from '../../api/errorWording';
@@ -21,7 +21,8 @@ import type { Audience } from './threadAudience';
 import { useDraft } from './useDraft';
 
 const LENGTH_WARNING_THRESHOLD = LONG_TEXT_MAX_LENGTH - 200;
-const MAX_INPUT_HEIGHT = 132;
+// Leaves room for the header and the keyboard on the shortest phones.
+const MAX_INPUT_HEIGHT_RATIO = 1 / 6;
 
 const bodySchema = longText('Write a message first.');
 
@@ -64,6 +65,7 @@ export function Composer({
   onSendRequest,
 }: ComposerProps): ReactElement {
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_INPUT_HEIGHT_RATIO;
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useDraft(threadId);
   const [selectionEnd, setSelectionEnd] = useState<number>();
@@ -136,7 +138,7 @@ export function Composer({
           onChangeText={changeDraft}
           onSelectionChange={(event) => setSelectionEnd(event.nativeEvent.selection.end)}
           multiline
-          style={[styles.input, audience.type === 'team' && styles.teamInput]}
+          style={[styles.input, { maxHeight }, audience.type === 'team' && styles.teamInput]}
         />
         <RoundButton icon={Send2} label="Send" variant="primary" onPress={() => void sendDraft()} />
       </View>
@@ -160,7 +162,6 @@ const useStyles = makeStyles(({ colors }) => ({
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
     minHeight: sizes.touchTarget,
-    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingTop: 11,
     paddingBottom: 11,

@@ -1,22 +1,26 @@
-import { useMemo, type ReactElement, type Ref } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Refresh } from '../../components/icons';
+import { ArrowDown2, Refresh } from '../../components/icons';
+import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
 import { useScreenMargin } from '../../components/useContentInsets';
 import { formatRelativeDate, toCalendarDate } from '../../domain/calendarDate';
 import type { ThreadMessages } from '../../offline/messages/messageHooks';
 import { useServerClock } from '../../redux/clock';
-import { spacing } from '../../theme/metrics';
+import { makeStyles } from '../../theme/makeStyles';
+import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { RequestCard } from '../requests/RequestCard';
 import type { RequestActions } from '../requests/useRequestSheets';
 import { MessageBubble } from './MessageBubble';
 import { buildTimeline, type TimelineItem } from './timeline';
+import { NEWEST_MESSAGE_OFFSET, type MessageScroll } from './useMessageScroll';
 
-// A new message scrolls into view only for a reader who is within this distance of the end.
-const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+// Keeps older messages still when a new one arrives. It is off at the newest message: the rows of
+// a short thread move in each frame of the keyboard's animation, and it would scroll for each move.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: NEWEST_MESSAGE_OFFSET };
 
 function OlderMessagesStatus({ history }: { history: ThreadMessages }): ReactElement | null {
   const { colors } = useTheme();
@@ -33,18 +37,21 @@ function OlderMessagesStatus({ history }: { history: ThreadMessages }): ReactEle
 }
 
 interface MessageListProps {
-  ref: Ref<FlatList<TimelineItem>>;
+  scroll: MessageScroll;
   history: ThreadMessages;
+  unreadCount: number;
   isInternal: boolean;
   requestActions: RequestActions;
 }
 
 export function MessageList({
-  ref,
+  scroll: { listRef, isAtNewest, onScroll, scrollToNewest },
   history,
+  unreadCount,
   isInternal,
   requestActions,
 }: MessageListProps): ReactElement {
+  const styles = useStyles();
   const paddingHorizontal = useScreenMargin();
   const getNowMs = useServerClock();
   const items = useMemo(() => buildTimeline(history.messages), [history.messages]);
@@ -68,29 +75,52 @@ export function MessageList({
   }
 
   return (
-    <FlatList
-      ref={ref}
-      testID="message-list"
-      inverted
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={({ message }) => message.id}
-      initialNumToRender={15}
-      onEndReached={history.loadOlder}
-      onEndReachedThreshold={1}
-      ListFooterComponent={<OlderMessagesStatus history={history} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingHorizontal }]}
-    />
+    <>
+      <FlatList
+        ref={listRef}
+        testID="message-list"
+        inverted
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={({ message }) => message.id}
+        initialNumToRender={15}
+        // After a failure, the footer's change of height would report the end again and again.
+        onEndReached={history.hasOlderFailed ? undefined : history.loadOlder}
+        onEndReachedThreshold={1}
+        ListFooterComponent={<OlderMessagesStatus history={history} />}
+        onScroll={onScroll}
+        maintainVisibleContentPosition={isAtNewest ? undefined : SCROLL_ANCHORING}
+        // On Android, text in a clipped row cannot be selected.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, { paddingHorizontal }]}
+      />
+      {!isAtNewest && (
+        <View style={[styles.newestButton, { right: paddingHorizontal }]}>
+          <RoundButton
+            icon={ArrowDown2}
+            label="Go to the newest message"
+            tone="accent"
+            badgeCount={unreadCount}
+            onPress={scrollToNewest}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   // The list is inverted, so its end is the top of the screen.
   content: { flexGrow: 1, justifyContent: 'flex-end' },
   groupEnd: { paddingBottom: spacing.md },
   groupedItem: { paddingBottom: spacing.xs },
   separator: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-});
+  newestButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    borderRadius: radii.pill,
+    boxShadow: colors.floatingShadow,
+  },
+}));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { buildPage, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
@@ -51,6 +51,31 @@ it('says when a search has no match', async () => {
   fireEvent.changeText(screen.getByLabelText('Search threads'), 'payroll');
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
+});
+
+it('searches the loaded threads offline', async () => {
+  const server = createServer();
+  server.on('GET /threads', () => buildPage([unreadThread, buildThread({ id: 'other' })]));
+  const app = await renderScreen(MessagesScreen, { server });
+  await screen.findByText('Harbor Light Bakery');
+  await app.goOffline();
+
+  fireEvent.changeText(screen.getByLabelText('Search threads'), 'exten');
+
+  await waitForElementToBeRemoved(() => screen.queryByText('Harbor Light Bakery'));
+  expect(screen.getByText('Extension plan')).toBeOnTheScreen();
+});
+
+it('previews an unsent draft', async () => {
+  const server = createServer();
+  server.on('GET /threads', () => buildPage([{ ...unreadThread, unreadCount: 0 }]));
+  await renderScreen(MessagesScreen, { server });
+  fireEvent.press(await screen.findByText('Extension plan'));
+
+  fireEvent.changeText(await screen.findByLabelText('Message the team'), 'Half a thought');
+  await act(async () => fireEvent.press(screen.getByLabelText('Back')));
+
+  expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
 });
 
 it('clears the counts while the read mark is still queued', async () => {

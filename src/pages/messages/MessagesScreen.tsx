@@ -14,12 +14,13 @@ import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
-import { useThreadList, useUnreadCounts } from '../../offline/messages/threadHooks';
+import { useUnreadCounts } from '../../offline/messages/threadHooks';
 import { definePreference, usePreference } from '../../redux/preferencesSlice';
 import type { ThreadKind } from '../../services/threads';
 import { spacing } from '../../theme/metrics';
 import { NewThreadSheet } from './NewThreadSheet';
 import { ThreadRow } from './ThreadRow';
+import { useThreadSearch } from './useThreadSearch';
 
 const kindPreference = definePreference<ThreadKind>('threadKind', 'internal');
 
@@ -47,7 +48,7 @@ export function MessagesScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const counts = useUnreadCounts();
-  const { threads, ...query } = useThreadList({ kind, search, unread: isUnreadOnly || undefined });
+  const { threads, ...query } = useThreadSearch(kind, search, isUnreadOnly);
   const isFiltered = search !== '' || isUnreadOnly;
 
   // The tab stays mounted while jobs and clients, and so their threads, are added or renamed.

@@ -9,10 +9,13 @@ import { Briefcase, Messages2, People } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { formatShortTimestamp } from '../../domain/calendarDate';
+import { getFirstName } from '../../domain/names';
 import { useServerClock } from '../../redux/clock';
+import { usePreference } from '../../redux/preferencesSlice';
 import { useMember } from '../../redux/sessionHooks';
 import type { Thread } from '../../services/threads';
 import { spacing } from '../../theme/metrics';
+import { getDraftPreference } from './useDraft';
 
 function describeLastMessage({ lastMessage }: Thread, memberUid: string): string {
   if (lastMessage === null) return 'No messages yet';
@@ -20,9 +23,17 @@ function describeLastMessage({ lastMessage }: Thread, memberUid: string): string
   const prefixes = {
     request: 'Request',
     answer: 'Answered',
-    text: authorUid === memberUid ? 'You' : authorName.split(' ')[0],
+    text: authorUid === memberUid ? 'You' : getFirstName(authorName),
   };
-  return `${prefixes[kind]}: ${body.replace(/\s+/g, ' ')}`;
+  return `${prefixes[kind]}: ${body}`;
+}
+
+/** Returns one line: the member's draft or, with none or with unread messages, the last message. */
+function usePreview(thread: Thread): string {
+  const { uid } = useMember();
+  const [draft] = usePreference(getDraftPreference(thread.id));
+  const showsDraft = draft.trim() !== '' && thread.unreadCount === 0;
+  return (showsDraft ? `Draft: ${draft}` : describeLastMessage(thread, uid)).replace(/\s+/g, ' ');
 }
 
 interface ThreadRowProps {
@@ -42,7 +53,7 @@ export function ThreadRow({ thread, title }: ThreadRowProps): ReactElement {
   const navigation = useNavigation();
   const getNowMs = useServerClock();
   const { unreadCount, lastMessageAt } = thread;
-  const preview = describeLastMessage(thread, useMember().uid);
+  const preview = usePreview(thread);
   const clientName = thread.jobId && !title ? thread.clientName : null;
   const timeText = lastMessageAt && formatShortTimestamp(lastMessageAt, getNowMs());
   const unreadText = unreadCount > 0 && `${unreadCount} unread`;

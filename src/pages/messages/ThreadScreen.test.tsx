@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildPage, MEMBER_UID } from '../../../test/factories';
@@ -11,6 +12,7 @@ import {
   THREAD_ID,
 } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
+import { settle } from '../../../test/renderStoreHook';
 import { restartTestStore } from '../../../test/testStore';
 import type { Message } from '../../services/messageHistory';
 import { ThreadScreen } from './ThreadScreen';
@@ -37,6 +39,13 @@ function getShownBodies() {
 async function sendText(text: string) {
   fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), text);
   await act(async () => fireEvent.press(screen.getByLabelText('Send')));
+}
+
+function scrollTo(y: number) {
+  const size = { width: 390, height: 600 };
+  fireEvent.scroll(screen.getByTestId('message-list'), {
+    nativeEvent: { contentOffset: { y }, contentSize: size, layoutMeasurement: size },
+  });
 }
 
 describe('reading', () => {
@@ -71,6 +80,36 @@ describe('reading', () => {
 
     await screen.findByText('Message 1');
     expect(getShownBodies()).toEqual(['Message 1', 'Message 2']);
+  });
+
+  it('requests older messages after a failure only when asked', async () => {
+    const server = createServer([buildMessage(60)]);
+    await renderScreen(ThreadScreen, { server, params });
+    const list = await screen.findByTestId('message-list');
+    server.fail('GET /threads/:id/messages', 500, 'internal_error');
+    fireEvent(list, 'endReached');
+    await screen.findByText('Load earlier messages');
+
+    await act(async () => fireEvent(list, 'endReached'));
+
+    const requests = server.getRequests('GET /threads/:id/messages');
+    expect(requests.filter(({ query }) => query.beforeSequence)).toHaveLength(1);
+  });
+
+  it('leaves a new message unread until the list returns to it', async () => {
+    const server = createServer([buildMessage(1, { authorUid: MEMBER_UID })]);
+    const { socket } = await renderScreen(ThreadScreen, { server, params });
+    await screen.findByText('Message 1');
+    scrollTo(900);
+
+    act(() => socket.emit('message.new', buildMessage(2)));
+    await screen.findByText('Message 2');
+    await settle(() => undefined);
+    expect(screen.getByLabelText('Go to the newest message')).toBeOnTheScreen();
+    expect(server.getRequests('PUT /threads/:id/read-mark')).toEqual([]);
+
+    scrollTo(0);
+    await waitFor(() => expect(server.getRequests('PUT /threads/:id/read-mark')).toHaveLength(1));
   });
 
   it('marks the last message from someone else as read', async () => {
@@ -178,14 +217,25 @@ describe('writing', () => {
     expect(screen.getByLabelText(CLIENT_FIELD)).toHaveDisplayValue('Half a thought');
   });
 
+  it('clears a draft that was sent from a second screen of the thread', async () => {
+    const { navigation } = await renderScreen(ThreadScreen, { server: createServer(), params });
+    fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), 'Half a thought');
+    await settle(() => navigation.dispatch(StackActions.push('Thread', params)));
+
+    await sendText('A whole thought');
+    await settle(() => navigation.goBack());
+
+    expect(screen.getByLabelText(CLIENT_FIELD).props.value).toBe('');
+  });
+
   it('stores only the last 4 digits of a tax ID in a draft', async () => {
     const app = await renderScreen(ThreadScreen, { server: createServer(), params });
-    fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), 'It is 000-00-0042');
+    fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), '000-00-0042 owes $12500');
     screen.unmount();
 
     await renderScreen(ThreadScreen, { app, params });
 
-    expect(screen.getByLabelText(CLIENT_FIELD)).toHaveDisplayValue('It is •••-••-0042');
+    expect(screen.getByLabelText(CLIENT_FIELD)).toHaveDisplayValue('•••-••-0042 owes $12500');
   });
 
   it('says that a client thread is visible to the client', async () => {

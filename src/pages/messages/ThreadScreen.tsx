@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, type FlatList } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { isNotFoundError } from '../../api/apiError';
 import { Avatar } from '../../components/Avatar';
@@ -22,7 +22,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import type { MessageRouteParams } from './routeParams';
 import { getAudience, type Audience } from './threadAudience';
-import type { TimelineItem } from './timeline';
+import { useMessageScroll } from './useMessageScroll';
 import { useReadMark } from './useReadMark';
 
 /** Opens the job or the client that the thread belongs to. */
@@ -72,8 +72,8 @@ function LoadedThread({ thread }: { thread: Thread }): ReactElement {
   const history = useThreadMessages(thread.id);
   const { actions, sheets } = useRequestSheets();
   const [isSendingRequest, setIsSendingRequest] = useState(false);
-  const listRef = useRef<FlatList<TimelineItem>>(null);
-  useReadMark(thread, history.savedMessages);
+  const scroll = useMessageScroll();
+  useReadMark(thread, history.savedMessages ?? [], scroll.isAtNewest);
 
   return (
     <Screen
@@ -85,7 +85,7 @@ function LoadedThread({ thread }: { thread: Thread }): ReactElement {
         <Composer
           threadId={thread.id}
           audience={audience}
-          onSend={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+          onSend={scroll.scrollToNewest}
           onSendRequest={() => setIsSendingRequest(true)}
         />
       }
@@ -94,8 +94,9 @@ function LoadedThread({ thread }: { thread: Thread }): ReactElement {
         <EmptyThread history={history} audience={audience} />
       ) : (
         <MessageList
-          ref={listRef}
+          scroll={scroll}
           history={history}
+          unreadCount={thread.unreadCount}
           isInternal={audience.type === 'team'}
           requestActions={actions}
         />

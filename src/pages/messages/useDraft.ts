@@ -1,19 +1,30 @@
 import { useState } from 'react';
 
 import { containsFullTaxId } from '../../domain/taxId';
-import { definePreference, usePreference } from '../../redux/preferencesSlice';
+import { definePreference, usePreference, type Preference } from '../../redux/preferencesSlice';
 
-// A digit that at least four more digits of the same number follow.
-const LEADING_DIGIT_PATTERN = /\d(?=(?:[ .\u2010-\u2015\u2212-]?\d){4})/g;
+// Nine or more digits, with at most one separator between any two.
+const LONG_NUMBER_PATTERN = /\d(?:[ .\u2010-\u2015\u2212-]?\d){8,}/g;
+const LEADING_DIGIT_PATTERN = /\d(?=(?:\D?\d){4})/g;
+
+function maskTaxIds(text: string): string {
+  if (!containsFullTaxId(text)) return text;
+  return text.replace(LONG_NUMBER_PATTERN, (digits) => digits.replace(LEADING_DIGIT_PATTERN, '•'));
+}
+
+export function getDraftPreference(threadId: string): Preference<string> {
+  return definePreference(`draft/${threadId}`, '');
+}
 
 /** The composer's text. It is stored on the device, where a full tax ID keeps only 4 digits. */
 export function useDraft(threadId: string): [string, (text: string) => void] {
-  const [storedDraft, storeDraft] = usePreference(definePreference(`draft/${threadId}`, ''));
-  const [draft, setDraft] = useState(storedDraft);
+  const [storedDraft, storeDraft] = usePreference(getDraftPreference(threadId));
+  const [typedDraft, setTypedDraft] = useState('');
 
   function changeDraft(text: string): void {
-    setDraft(text);
-    storeDraft(containsFullTaxId(text) ? text.replace(LEADING_DIGIT_PATTERN, '•') : text);
+    setTypedDraft(text);
+    storeDraft(maskTaxIds(text));
   }
-  return [draft, changeDraft];
+  // The stack can hold two screens of one thread. `storedDraft` has the latest edit of either.
+  return [maskTaxIds(typedDraft) === storedDraft ? typedDraft : storedDraft, changeDraft];
 }

@@ -8,8 +8,8 @@ import { useMember } from '../../redux/sessionHooks';
 import { hasGap, type Message } from '../../services/messageHistory';
 import type { Thread } from '../../services/threads';
 
-/** Marks the loaded `messages` as read while the screen is in front. */
-export function useReadMark(thread: Thread, messages: Message[] = []): void {
+/** Marks the loaded `messages` as read while the screen is in front and shows the newest one. */
+export function useReadMark(thread: Thread, messages: Message[], isAtNewest: boolean): void {
   const { uid } = useMember();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector((state) => state.connectivity.isForeground);
@@ -21,6 +21,7 @@ export function useReadMark(thread: Thread, messages: Message[] = []): void {
   const isDue =
     isFocused &&
     isForeground &&
+    isAtNewest &&
     lastReadSequence > thread.lastReadSequence &&
     !hasGap({ items: messages });
 

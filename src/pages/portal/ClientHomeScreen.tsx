@@ -14,6 +14,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { addDays } from '../../domain/calendarDate';
+import { getFirstName } from '../../domain/names';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useThreadList } from '../../offline/messages/threadHooks';
 import { useToday } from '../../redux/clock';
@@ -51,7 +52,10 @@ function RequestSection({
           <View style={styles.badge}>
             <RequestBadge request={request} />
           </View>
-          <Text variant="heading">{request.question}</Text>
+          <View style={styles.question}>
+            <Text variant="heading">{request.question}</Text>
+            {request.jobTitle !== null && <Text variant="secondary">For {request.jobTitle}</Text>}
+          </View>
           <RequestButtons request={request} actions={actions} />
         </Card>
       ))}
@@ -82,7 +86,7 @@ function OpenEngagements({ engagements }: { engagements: Engagement[] }): ReactE
 
 export function ClientHomeScreen(): ReactElement {
   const navigation = useNavigation();
-  const [firstName] = useMember().displayName.split(' ');
+  const firstName = getFirstName(useMember().displayName);
   const requestQuery = useOpenRequests();
   const threadQuery = useThreadList({ kind: 'client' });
   const openQuery = useGetEngagementsQuery({ open: true });
@@ -133,4 +137,4 @@ export function ClientHomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ badge: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ badge: { alignItems: 'flex-start' }, question: { gap: 2 } });
