@@ -15,8 +15,15 @@ export interface BulkResult {
   skipped: SkippedItem[];
 }
 
-/** The server's limit for a list of ids. A selection by filters is not bound by it. */
-export const MAX_ID_COUNT = 2000;
+/** The server's limit for the rows of one action. */
+export const MAX_ROW_COUNT = 5000;
+
+interface ConfirmedRequest {
+  request: BulkRequest;
+  /** The count of the dry run. The server refuses any other with `count_changed`. */
+  expectedCount: number | undefined;
+  idempotencyKey: string;
+}
 
 function toBulkResult(
   response: Schemas['BulkCreateResult'] | Schemas['BulkUpdateResult'],
@@ -33,9 +40,10 @@ const bulkApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
       extraOptions: { isSaved: false },
     }),
-    runBulkAction: build.mutation<BulkResult, { request: BulkRequest; idempotencyKey: string }>({
-      query: ({ request, idempotencyKey }) => ({
-        ...request,
+    runBulkAction: build.mutation<BulkResult, ConfirmedRequest>({
+      query: ({ request, expectedCount, idempotencyKey }) => ({
+        url: request.url,
+        data: { ...request.data, expectedCount },
         method: 'POST',
         headers: { 'Idempotency-Key': idempotencyKey },
       }),

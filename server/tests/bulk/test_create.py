@@ -1,5 +1,6 @@
 import asyncio
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
@@ -66,6 +67,19 @@ async def test_filters_choose_the_clients(factory, firm, admin, body, get_jobs):
 async def test_dry_run_counts_and_creates_nothing(admin, body, get_jobs):
     assert await create_jobs(admin, body, dryRun=True) == {"createdCount": 1, "skipped": []}
     assert await get_jobs() == []
+
+
+async def test_count_other_than_the_expected_one_creates_nothing(admin, body, get_jobs):
+    response = await admin.post("/jobs/bulk", json=body | {"expectedCount": 2})
+
+    assert (response.status_code, response.json()["code"]) == (409, "count_changed")
+    assert await get_jobs() == []
+
+
+async def test_request_may_list_5000_clients(admin, body):
+    client_ids = body["clientIds"] + [str(uuid4()) for _ in range(4999)]
+
+    assert (await create_jobs(admin, body, clientIds=client_ids))["createdCount"] == 1
 
 
 async def test_concurrent_repeats_create_each_job_once(admin, body, get_jobs):

@@ -72,7 +72,32 @@ async def test_second_run_skips_clients_who_have_the_return(admin, client, creat
     }
 
 
-async def test_client_with_two_returns_gets_one(admin, create_return):
+async def test_client_with_a_1040_and_a_1041_gets_both(admin, create_return, get_jobs):
+    await create_return()
+    await create_return(tax_form=TaxForm.FORM_1041)
+
+    await roll_forward(admin)
+
+    forms = {job.tax_form for job in await get_jobs(tax_year=2026)}
+    assert forms == {TaxForm.FORM_1040, TaxForm.FORM_1041}
+
+
+async def test_corporation_that_elected_s_status_gets_no_1120(admin, create_return):
+    await create_return(tax_form=TaxForm.FORM_1120)
+    await create_return(tax_form=TaxForm.FORM_1120_S, tax_year=2026)
+
+    assert (await roll_forward(admin))["createdCount"] == 0
+
+
+async def test_both_years_of_a_fiscal_title_advance(admin, create_return, get_jobs):
+    await create_return(title="FY2025-2026 return, unit 12025")
+
+    await roll_forward(admin)
+
+    assert (await get_jobs(tax_year=2026))[0].title == "FY2026-2027 return, unit 12025"
+
+
+async def test_amended_return_is_not_rolled_with_the_original(admin, create_return):
     await create_return()
     await create_return(title="2025 Amended return")
 

@@ -1,5 +1,6 @@
 import asyncio
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
@@ -48,6 +49,15 @@ async def test_filters_choose_the_jobs(admin, preparer, reviewer, create_job, ge
     assert [job.id for job in await get_jobs(assignee_uid=admin.member.uid)] == [matching_job.id]
 
 
+async def test_excluded_job_is_left_out(admin, create_job, get_jobs):
+    included_job, excluded_job = await create_job(), await create_job()
+    selection = {"jobIds": None, "filters": {}, "excludedJobIds": [str(excluded_job.id)]}
+
+    await update_jobs(admin, [], reassign_to(admin), **selection)
+
+    assert [job.id for job in await get_jobs(assignee_uid=admin.member.uid)] == [included_job.id]
+
+
 async def test_update_raises_the_version_and_records_what_a_single_edit_does(admin, create_job):
     bulk_job, single_job = await create_job(), await create_job()
 
@@ -67,6 +77,25 @@ async def test_dry_run_counts_and_changes_nothing(admin, create_job, get_jobs):
 
     assert result == {"updatedCount": 1, "skipped": []}
     assert await get_jobs(assignee_uid=admin.member.uid) == []
+
+
+async def test_count_other_than_the_expected_one_changes_nothing(admin, create_job, get_jobs):
+    jobs = [await create_job(), await create_job()]
+
+    response = await send_update(admin, jobs, reassign_to(admin), expectedCount=1)
+
+    assert (response.status_code, response.json()["code"]) == (409, "count_changed")
+    assert await get_jobs(assignee_uid=admin.member.uid) == []
+
+
+async def test_retry_with_an_expected_count_returns_the_first_result(admin, create_job):
+    body = {"jobIds": [str((await create_job()).id)], "change": EXTEND, "expectedCount": 1}
+    headers = {"Idempotency-Key": str(uuid4())}
+    await admin.post("/jobs/bulk/update", json=body, headers=headers)
+
+    response = await admin.post("/jobs/bulk/update", json=body, headers=headers)
+
+    assert response.json() == {"updatedCount": 1, "skipped": []}
 
 
 async def test_due_date_changes(admin, create_job, get_jobs):

@@ -3,6 +3,7 @@ export const planningWording: Record<string, string> = {
   quarter_required: 'Choose the quarter.',
   due_date_required: 'There is no federal deadline for this, so choose a due date.',
   too_many_matches: 'That is more than 5,000 at once. Narrow it down and do it in parts.',
+  count_changed: 'The count changed in the meantime, so nothing was done. Check it and try again.',
 
   frequency_mismatch: 'This tax form is not filed that often.',
   tax_year_too_early: 'A return can repeat from tax year 2016 on.',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { FakeServerError } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/formActions';
 import { createPlanningServer, reviewer, selectDate } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
@@ -71,7 +72,9 @@ it.each([
   await pressButton(/ 2 jobs$/);
 
   await screen.findByRole('button', { name: 'Done' });
-  expect(getWrites().map(({ body }) => body)).toEqual([{ filters: { taxYear: 2026 }, change }]);
+  expect(getWrites().map(({ body }) => body)).toEqual([
+    { filters: { taxYear: 2026 }, change, expectedCount: 2 },
+  ]);
 });
 
 it('sends the chosen due date', async () => {
@@ -101,6 +104,21 @@ it('retries with the same idempotency key', async () => {
   const [firstKey, secondKey] = getWrites().map(({ headers }) => headers['Idempotency-Key']);
   expect(secondKey).toEqual(expect.any(String));
   expect(secondKey).toBe(firstKey);
+});
+
+it('shows the new count when it changed after the dry run', async () => {
+  const { server } = await openSheet();
+  await pressButton('File extension');
+  await screen.findByText('2 jobs will be extended');
+  server.on(ROUTE, ({ body }) => {
+    if (!body.dryRun) throw new FakeServerError(409, 'count_changed');
+    return { updatedCount: 5, skipped: [] };
+  });
+
+  await pressButton('Extend 2 jobs');
+
+  expect(await screen.findByRole('button', { name: 'Extend 5 jobs' })).toBeOnTheScreen();
+  expect(screen.getByText(/The count changed/)).toBeOnTheScreen();
 });
 
 it('cannot be confirmed when every job would be skipped', async () => {

@@ -22,7 +22,7 @@ type BulkAction = JobChange['action'];
 
 interface BulkActionSheetProps {
   visible: boolean;
-  selection: { jobIds: string[] } | { filters: JobFilters };
+  selection: { jobIds: string[] } | { filters: JobFilters; excludedJobIds?: string[] };
   jobCount: number;
   /** Skips the menu of actions. */
   initialAction?: BulkAction;

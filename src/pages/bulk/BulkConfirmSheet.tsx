@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { isApiError } from '../../api/apiError';
 import { describeError } from '../../api/errorWording';
 import { Button } from '../../components/Button';
 import { playSuccessHaptic } from '../../components/haptics';
@@ -17,7 +18,7 @@ import {
 } from '../../services/bulk';
 import { BulkSummary } from './BulkSummary';
 
-export interface BulkWording {
+interface BulkWording {
   title: string;
   subtitle: string;
   /** Starts the label of the button, such as "Create". */
@@ -32,6 +33,10 @@ interface BulkConfirmSheetProps extends BulkWording {
   onCancel(): void;
   /** Called when the result is dismissed. */
   onDone(): void;
+}
+
+function isCountChangedError(error: unknown): boolean {
+  return isApiError(error) && error.code === 'count_changed';
 }
 
 /** Shows the count of a dry run, runs the action, then shows its result. Mount it per request. */
@@ -52,8 +57,9 @@ export function BulkConfirmSheet({
   const jobCount = preview.currentData?.jobCount;
 
   async function confirm(): Promise<void> {
-    const { data } = await runAction({ request, idempotencyKey });
-    if (data) playSuccessHaptic();
+    const response = await runAction({ request, expectedCount: jobCount, idempotencyKey });
+    if (response.data) playSuccessHaptic();
+    else if (isCountChangedError(response.error)) await preview.refetch();
   }
 
   function close(): void {
@@ -62,7 +68,7 @@ export function BulkConfirmSheet({
   }
 
   // After a failed attempt the action may have run, so a new count of zero must not block a retry.
-  const canConfirm = Boolean(jobCount) || Boolean(error);
+  const canConfirm = Boolean(jobCount) || (Boolean(error) && !isCountChangedError(error));
   const footer = result ? (
     <Button label="Done" onPress={onDone} />
   ) : (

@@ -45,6 +45,22 @@ it('takes preselected clients', async () => {
   expect((await create()).clientIds).toEqual([individual.id]);
 });
 
+it('sends exactly the preselected clients when there are thousands', async () => {
+  const clientIds = Array.from({ length: 5000 }, (_, index) => `client-${index}`);
+  const { create } = await openScreen({ clientIds, clientKind: 'individual' });
+
+  expect((await create()).clientIds).toEqual(clientIds);
+});
+
+it('refuses more than 5,000 preselected clients', async () => {
+  const clientIds = Array.from({ length: 5001 }, (_, index) => `client-${index}`);
+  await openScreen({ clientIds, clientKind: 'individual' });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose at most 5,000 clients at once.')).toBeOnTheScreen();
+});
+
 it('asks for clients and a date for a template without a form', async () => {
   await openScreen();
   await selectOption('Template', 'Monthly close');

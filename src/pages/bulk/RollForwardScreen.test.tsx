@@ -20,5 +20,9 @@ it.each([
   await pressButton('Create 40 jobs');
 
   await screen.findByText('40 jobs created');
-  expect(server.getRequests(ROUTE).at(-1)?.body).toEqual({ taxYear, jobType: null });
+  expect(server.getRequests(ROUTE).at(-1)?.body).toEqual({
+    taxYear,
+    jobType: null,
+    expectedCount: 40,
+  });
 });

@@ -2,7 +2,7 @@ import { array, object, type Schema, string } from 'yup';
 
 import type { Client, ClientFilters, JobType } from '../../api/types';
 import { optionalText, SHORT_TEXT_MAX_LENGTH } from '../../domain/fieldRules';
-import { type BulkRequest, MAX_ID_COUNT } from '../../services/bulk';
+import { type BulkRequest, MAX_ROW_COUNT } from '../../services/bulk';
 import type { Template } from '../../services/templates';
 import { createReviewerSchema, type PeopleValues } from '../jobEditor/peopleValues';
 import {
@@ -51,13 +51,11 @@ export function createInitialValues(
   const template =
     templates.find(({ id }) => id === templateId) ?? findOnlyTemplate(templates, returnType);
   const jobType = template?.jobType ?? returnType;
-  const canListIds = clientIds.length <= MAX_ID_COUNT;
-  const scopeOfIds = canListIds ? 'chosen' : clientKind;
   return {
     ...buildWorkValues(jobType, template, today),
     ...people,
-    clientScope: clientIds.length > 0 ? scopeOfIds : getDefaultScope(jobType),
-    markedClientIds: canListIds ? clientIds : [],
+    clientScope: clientIds.length > 0 ? 'chosen' : getDefaultScope(jobType),
+    markedClientIds: clientIds,
     dueDate: null,
     title: '',
   };
@@ -66,10 +64,12 @@ export function createInitialValues(
 export function createBulkCreateSchema(isAdmin: boolean): Schema {
   return object({
     templateId: string().required('Choose a template.'),
-    markedClientIds: array().when('clientScope', {
-      is: 'chosen',
-      then: (schema) => schema.min(1, 'Choose at least one client.'),
-    }),
+    markedClientIds: array()
+      .max(MAX_ROW_COUNT, 'Choose at most 5,000 clients at once.')
+      .when('clientScope', {
+        is: 'chosen',
+        then: (schema) => schema.min(1, 'Choose at least one client.'),
+      }),
     reviewerUid: createReviewerSchema(isAdmin),
     dueDate: string()
       .nullable()

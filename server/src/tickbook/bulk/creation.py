@@ -33,7 +33,7 @@ async def create_jobs(context: Context, body: BulkJobCreate) -> BulkCreateResult
     )
     clients = await _load_clients(context, body)
     candidates = [(client, _build_job(body, template, client)) for client in clients]
-    result = await insert_missing_jobs(context, candidates, dry_run=body.dry_run)
+    result = await insert_missing_jobs(context, candidates, body)
     known_ids = {client.id for client in clients}.union(body.excluded_client_ids)
     result.skipped += [
         SkippedClient(client_id=client_id, client_name=None, code="not_found")

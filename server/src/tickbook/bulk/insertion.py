@@ -7,22 +7,26 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from tickbook.auth.context import Context
-from tickbook.bulk.schemas import BulkCreateResult, SkippedClient
+from tickbook.bulk.limits import check_expected_count
+from tickbook.bulk.schemas import BulkCreateResult, BulkRequest, SkippedClient
 from tickbook.clients.models import Client
 from tickbook.jobs.creation import NewJob, insert_jobs
-from tickbook.jobs.enums import RETURN_JOB_TYPES, JobStatus
+from tickbook.jobs.enums import RETURN_JOB_TYPES, JobStatus, TaxForm
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import select_visible_jobs
 from tickbook.schedules.models import Schedule, ScheduleState
 from tickbook.schedules.periods import Recurrence
 
+# A business files one of these for a year, also in the year of an election such as S status.
+_ENTITY_FORMS = {TaxForm.FORM_1065, TaxForm.FORM_1120, TaxForm.FORM_1120_S, TaxForm.FORM_990}
+
 
 async def insert_missing_jobs(
-    context: Context, candidates: Sequence[tuple[Client, NewJob]], *, dry_run: bool
+    context: Context, candidates: Sequence[tuple[Client, NewJob]], request: BulkRequest
 ) -> BulkCreateResult:
     """Insert the job of each candidate whose client is active and has no equivalent job."""
     session, caller = context.session, context.caller
-    if not dry_run:
+    if not request.dry_run:
         # Serializes a firm's bulk creations, so that each sees the jobs of the one before.
         lock_key = func.hashtextextended(f"bulk_create/{caller.firm_id}", 0)
         await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
@@ -41,7 +45,8 @@ async def insert_missing_jobs(
             jobs_by_client[client.id].append(job)
             continue
         skipped.append(SkippedClient(client_id=client.id, client_name=client.name, code=code))
-    if not dry_run:
+    check_expected_count(len(new_jobs), request.expected_count)
+    if not request.dry_run:
         await insert_jobs(session, caller.firm_id, new_jobs, caller.uid, context.now)
     return BulkCreateResult(created_count=len(new_jobs), skipped=skipped)
 
@@ -75,17 +80,24 @@ def _is_equivalent(job: NewJob, other: Job | NewJob) -> bool:
     if job.job_type is not other.job_type:
         return False
     if job.job_type in RETURN_JOB_TYPES:
-        return True
+        return _is_same_return(job.tax_form, other.tax_form)
     if job.tax_form is not None:
         return (job.tax_form, job.quarter) == (other.tax_form, other.quarter)
     return (job.title, job.due_date) == (other.title, other.due_date)
 
 
+def _is_same_return(tax_form: TaxForm | None, other_form: TaxForm | None) -> bool:
+    """A return without a form may be any return, but a 1040 and a 1041 are separate filings."""
+    forms = {tax_form, other_form}
+    return len(forms) == 1 or None in forms or forms <= _ENTITY_FORMS
+
+
 def _will_create(schedule: Schedule, job: NewJob) -> bool:
     """Return whether a later period of `schedule` is the same filing as `job`."""
     is_same_filing = schedule.job_type is job.job_type and (
-        job.job_type in RETURN_JOB_TYPES
-        or (job.tax_form is not None and job.tax_form is schedule.tax_form)
+        _is_same_return(job.tax_form, schedule.tax_form)
+        if job.job_type in RETURN_JOB_TYPES
+        else job.tax_form is not None and job.tax_form is schedule.tax_form
     )
     if not is_same_filing:
         return False

@@ -1,5 +1,6 @@
 """Creating a tax year's returns from those of the year before."""
 
+import re
 from collections import defaultdict
 from uuid import UUID
 
@@ -59,7 +60,7 @@ async def roll_returns_forward(context: Context, body: RollForwardRequest) -> Bu
             )
         else:
             candidates.append((client, _build_next_return(source, steps, client, people)))
-    result = await insert_missing_jobs(context, candidates, dry_run=body.dry_run)
+    result = await insert_missing_jobs(context, candidates, body)
     result.skipped += refused
     return result
 
@@ -86,7 +87,7 @@ def _build_next_return(
     unextended_date = source.original_due_date or source.due_date
     return NewJob(
         client_id=client.id,
-        title=source.title.replace(str(source.tax_year), str(tax_year)),
+        title=_advance_title_years(source.title, source.tax_year),
         job_type=source.job_type,
         tax_year=tax_year,
         tax_form=source.tax_form,
@@ -97,3 +98,9 @@ def _build_next_return(
         budget_minutes=source.budget_minutes,
         steps=steps,
     )
+
+
+def _advance_title_years(title: str, tax_year: int) -> str:
+    """Add one to `tax_year` and to the following year, in which a fiscal year ends."""
+    pattern = rf"(?<!\d)({tax_year}|{tax_year + 1})(?!\d)"
+    return re.sub(pattern, lambda match: str(int(match[0]) + 1), title)

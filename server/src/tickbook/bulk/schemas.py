@@ -3,16 +3,23 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
+from tickbook.bulk.limits import MAX_MATCH_COUNT
 from tickbook.clients.schemas import ClientFilters
 from tickbook.core.schemas import CalendarDate, RequestSchema, ResponseSchema, ShortText
 from tickbook.jobs.enums import JobType
 from tickbook.jobs.schemas import JobFilters, Quarter, TaxYear
 
-IdList = Annotated[list[UUID], Field(max_length=2000)]
+IdList = Annotated[list[UUID], Field(max_length=MAX_MATCH_COUNT)]
 
 
 class BulkRequest(RequestSchema):
     dry_run: bool = Field(default=False, description="Report the result and change nothing.")
+    expected_count: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_MATCH_COUNT,
+        description="The job count of the dry run. Any other count is refused with count_changed.",
+    )
 
 
 class BulkJobCreate(BulkRequest):
@@ -84,6 +91,7 @@ class BulkJobUpdate(BulkRequest):
 
     job_ids: IdList | None = None
     filters: JobFilters | None = None
+    excluded_job_ids: IdList = Field(default_factory=list)
     change: JobChange = Field(discriminator="action")
 
     @model_validator(mode="after")

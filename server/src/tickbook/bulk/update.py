@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from tickbook.auth.context import Context
-from tickbook.bulk.limits import MAX_MATCH_COUNT, check_match_count
+from tickbook.bulk.limits import MAX_MATCH_COUNT, check_expected_count, check_match_count
 from tickbook.bulk.schemas import (
     AssigneeChange,
     BulkJobUpdate,
@@ -53,12 +53,13 @@ async def update_jobs(context: Context, body: BulkJobUpdate) -> BulkUpdateResult
             skipped.append(
                 SkippedJob(job_id=job.id, title=job.title, client_name=name, code=error.code)
             )
-    found_ids = {job.id for job, _ in rows}
+    known_ids = {job.id for job, _ in rows}.union(body.excluded_job_ids)
     skipped += [
         SkippedJob(job_id=job_id, title=None, client_name=None, code="not_found")
         for job_id in dict.fromkeys(body.job_ids or ())
-        if job_id not in found_ids
+        if job_id not in known_ids
     ]
+    check_expected_count(len(entries), body.expected_count)
     if entries and not body.dry_run:
         await _apply_changes(context, change, entries)
         if isinstance(change, ReviewerChange):
@@ -82,7 +83,7 @@ async def _load_jobs(context: Context, body: BulkJobUpdate) -> list[tuple[Job, C
         select_visible_jobs(context.caller)
         .add_columns(Client)
         .outerjoin(Client, Client.id == Job.client_id)
-        .where(*conditions)
+        .where(*conditions, Job.id.not_in(body.excluded_job_ids))
         .order_by(Job.id)
         .limit(MAX_MATCH_COUNT + 1)
     )
@@ -146,7 +147,7 @@ def _build_values(change: JobChange, value: UUID | date | None) -> dict[str, obj
 
 
 async def _notify_new_reviewer(context: Context, reviewer_uid: UUID, jobs: Sequence[Job]) -> None:
-    """Send one email, however many of `jobs` wait for review. It points to the Dashboard."""
+    """Send one email, however many of `jobs` wait for review. It links to one of them."""
     waiting_job = next((job for job in jobs if job.status is JobStatus.IN_REVIEW), None)
     if waiting_job is not None:
-        await notify_review_ready(context, reviewer_uid, waiting_job.client_id)
+        await notify_review_ready(context, reviewer_uid, waiting_job.client_id, waiting_job.id)
