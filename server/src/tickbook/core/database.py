@@ -17,6 +17,12 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 
+CONNECTION_OPTIONS = (
+    "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1"
+)
+"""JIT compilation and starting parallel workers take longer than these statements run, and the
+default page cost assumes spinning disks."""
+
 CONNECTION_TIMEOUTS: dict[str, Any] = {
     "connect_timeout": 10,
     "keepalives_idle": 15,
@@ -58,8 +64,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=10,
         # Parameters hold password hashes and users' text, which must not reach a log.
         hide_parameters=True,
-        # JIT compilation of a list or a report takes longer than running it.
-        connect_args={"options": "-c timezone=UTC -c jit=off", **CONNECTION_TIMEOUTS},
+        connect_args={"options": CONNECTION_OPTIONS, **CONNECTION_TIMEOUTS},
     )
     event.listen(engine.sync_engine, "handle_error", redact_database_error)
     return engine

@@ -8,7 +8,7 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.models import AuthSession
@@ -27,22 +27,25 @@ logger = logging.getLogger(__name__)
 SESSION_CHECK_INTERVAL_SECONDS = 30
 _SYNC_FRAME_JSON = SignalFrame(type="sync").model_dump_json()
 
+_SELECT_VALID_SESSIONS = (
+    select(AuthSession.id, Member.role)
+    .join_from(AuthSession, Member)
+    .join(Firm)
+    .where(
+        AuthSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
+        AuthSession.expires_at > bindparam("now"),
+        Member.active,
+        ~IS_TWO_STEP_SETUP_REQUIRED,
+    )
+)
+
 
 async def _authorize_connections(
     session: AsyncSession, connections: Sequence[Connection], now: datetime
 ) -> list[Connection]:
     """Close the connections that `authenticate_token` would now refuse, and return the others."""
-    rows = await session.execute(
-        select(AuthSession.id, Member.role)
-        .join_from(AuthSession, Member)
-        .join(Firm)
-        .where(
-            AuthSession.id.in_({connection.caller.session_id for connection in connections}),
-            AuthSession.expires_at > now,
-            Member.active,
-            ~IS_TWO_STEP_SETUP_REQUIRED,
-        )
-    )
+    session_ids = [connection.caller.session_id for connection in connections]
+    rows = await session.execute(_SELECT_VALID_SESSIONS, {"session_ids": session_ids, "now": now})
     roles_by_session_id = dict(rows.all())
     authorized = []
     for connection in connections:

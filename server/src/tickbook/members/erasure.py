@@ -14,20 +14,17 @@ from tickbook.members.models import Member
 async def erase_stored_responses(
     session: AsyncSession, firm_id: UUID, texts: Collection[str], condition: ColumnElement[bool]
 ) -> None:
-    """Erase the firm's stored responses that meet `condition` and contain one of `texts`.
+    """Erase the staff's stored responses that meet `condition` and contain one of `texts`.
 
     The records stay, so that a repeated write is still not applied again.
     """
+    staff_uids = select(Member.uid).where(Member.firm_id == firm_id, Member.client_id.is_(None))
     matches = [
         func.pg_catalog.position(IdempotencyRecord.body, text.encode()) > 0 for text in texts
     ]
     await session.execute(
         update(IdempotencyRecord)
-        .where(
-            IdempotencyRecord.member_uid.in_(select(Member.uid).where(Member.firm_id == firm_id)),
-            condition,
-            or_(*matches),
-        )
+        .where(IdempotencyRecord.member_uid.in_(staff_uids), condition, or_(*matches))
         .values(ERASED_RESPONSE)
         .execution_options(synchronize_session=False)
     )
