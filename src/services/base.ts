@@ -26,6 +26,8 @@ export const TAG_TYPES = [
 
 export type TagType = (typeof TAG_TYPES)[number];
 
+export type Tag = TagType | { type: TagType; id: string };
+
 export const JOB_DEPENDENT_TAGS: TagType[] = [
   'Job',
   'JobNote',

@@ -1,5 +1,6 @@
 import type { Client, ClientFilters, CountedPage, Schemas } from '../api/types';
 import { api, cursorPaging, type Cursor } from './base';
+import { getListTag } from './listTags';
 
 // The largest page, so that most firms have all their clients in the cache for offline search.
 const PAGE_SIZE = 200;
@@ -12,11 +13,11 @@ export const clientsApi = api.injectEndpoints({
         url: '/clients',
         params: { ...queryArg, limit: PAGE_SIZE, cursor: pageParam },
       }),
-      providesTags: ['Client'],
+      providesTags: (data) => [getListTag('clients', data)],
     }),
     getClient: build.query<Client, string>({
       query: (clientId) => ({ url: `/clients/${clientId}` }),
-      providesTags: ['Client'],
+      providesTags: (_data, _error, id) => [{ type: 'Client', id }],
     }),
     getClientDeletionImpact: build.query<Schemas['ClientDeletionImpact'], string>({
       query: (clientId) => ({ url: `/clients/${clientId}/deletion-impact` }),

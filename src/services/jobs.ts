@@ -1,5 +1,6 @@
 import type { CountedPage, Job, JobFilters, JobNote, Page, Schemas } from '../api/types';
 import { api, cursorPaging, JOB_DEPENDENT_TAGS, type Cursor } from './base';
+import { getListTag } from './listTags';
 
 export const jobsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -9,11 +10,11 @@ export const jobsApi = api.injectEndpoints({
         url: '/jobs',
         params: { ...queryArg, cursor: pageParam },
       }),
-      providesTags: ['Job'],
+      providesTags: (data) => [getListTag('jobs', data)],
     }),
     getJob: build.query<Job, string>({
       query: (jobId) => ({ url: `/jobs/${jobId}` }),
-      providesTags: ['Job'],
+      providesTags: (_data, _error, id) => [{ type: 'Job', id }],
     }),
     getJobNotes: build.infiniteQuery<Page<JobNote>, string, Cursor>({
       infiniteQueryOptions: cursorPaging,
@@ -21,7 +22,7 @@ export const jobsApi = api.injectEndpoints({
         url: `/jobs/${queryArg}/notes`,
         params: { cursor: pageParam },
       }),
-      providesTags: ['JobNote'],
+      providesTags: (_data, _error, id) => [{ type: 'JobNote', id }],
     }),
     getJobActivity: build.infiniteQuery<Page<Schemas['ActivityRead']>, string, Cursor>({
       infiniteQueryOptions: cursorPaging,
@@ -29,7 +30,7 @@ export const jobsApi = api.injectEndpoints({
         url: `/jobs/${queryArg}/activity`,
         params: { cursor: pageParam },
       }),
-      providesTags: ['JobActivity'],
+      providesTags: (_data, _error, id) => [{ type: 'JobActivity', id }],
     }),
     deleteJob: build.mutation<void, string>({
       query: (jobId) => ({ url: `/jobs/${jobId}`, method: 'DELETE' }),

@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import type { CountedPage, Job, JobFilters, Member, Schemas } from '../api/types';
 import { api } from './base';
 import { fetchAllPages } from './fetchAllPages';
+import { SHORT_LIST_TAGS } from './listTags';
 
 /** With `clientId`, a client's portal members or invites; without, the staff's. */
 export interface MemberScope {
@@ -31,7 +32,7 @@ export const {
     countJobs: build.query<number, JobFilters>({
       query: (filters) => ({ url: '/jobs', params: { ...filters, limit: 1 } }),
       transformResponse: (page: CountedPage<Job>) => page.totalCount,
-      providesTags: ['Job'],
+      providesTags: [SHORT_LIST_TAGS.jobs],
       keepUnusedDataFor: 0,
       extraOptions: { isSaved: false },
     }),

@@ -1,11 +1,11 @@
 import type { HttpRequest } from '../../api/httpClient';
 import type { Job, Member } from '../../api/types';
 import type { AppThunk } from '../../redux/hooks';
-import { JOB_DEPENDENT_TAGS } from '../../services/base';
-import { refetchAfterWrite } from '../refetch';
+import { longListsOutdated, refetchAfterWrite } from '../refetch';
 import { saveResponse } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
 import type { QueueEntry } from '../writeQueueSlice';
+import { getJobChangeTags } from './jobTags';
 
 /** What a queue entry keeps of its job. */
 export type JobReference = Pick<Job, 'id' | 'title' | 'clientName'>;
@@ -30,7 +30,8 @@ export function describeJob({ title, clientName }: Omit<JobReference, 'id'>): st
 export function storeJob(job: Job): AppThunk {
   return (dispatch) => {
     dispatch(saveResponse('getJob', job.id, job));
-    dispatch(refetchAfterWrite(JOB_DEPENDENT_TAGS));
+    dispatch(refetchAfterWrite(getJobChangeTags(job)));
+    dispatch(longListsOutdated());
   };
 }
 

@@ -1,20 +1,24 @@
 import { JOB_DEPENDENT_TAGS } from '../../services/base';
-import { refetchRequested } from '../refetch';
+import { longListsOutdated, refetchRequested } from '../refetch';
 import { saveResponse } from '../responseCache';
 import type { SocketEventHandlers } from '../socketEventHandlers';
 import { jobSelectors } from './jobSelectors';
+import { getJobChangeTags } from './jobTags';
 
 export const jobEventHandlers: SocketEventHandlers = {
   'job.updated': (jobs) => (dispatch, getState) => {
     const { known } = jobSelectors.selectOverlay(getState());
     for (const job of jobs) {
       // A client's view of a job has no version, so it is only refetched.
-      const knownJob = known.get(job.id)?.item;
-      if ('version' in job && knownJob) {
-        if (job.version <= knownJob.version) continue;
-        dispatch(saveResponse('getJob', job.id, job));
+      if (!('version' in job)) {
+        dispatch(refetchRequested(['Job']));
+        continue;
       }
-      dispatch(refetchRequested(JOB_DEPENDENT_TAGS));
+      const knownJob = known.get(job.id)?.item;
+      if (knownJob && job.version <= knownJob.version) continue;
+      if (knownJob) dispatch(saveResponse('getJob', job.id, job));
+      dispatch(refetchRequested(getJobChangeTags(job)));
+      dispatch(longListsOutdated());
     }
   },
   'job.deleted': (jobs) => (dispatch) => {

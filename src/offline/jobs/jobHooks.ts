@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import type { Job, JobFilters, JobNote } from '../../api/types';
 import { useToday } from '../../redux/clock';
@@ -9,7 +8,6 @@ import { useAppSelector } from '../../redux/hooks';
 import { useMember } from '../../redux/sessionHooks';
 import { flattenPages } from '../../services/base';
 import { jobsApi } from '../../services/jobs';
-import { applyOverlay } from '../createItemSelectors';
 import {
   useIsCreationQueued,
   usePagedQueryState,
@@ -52,14 +50,6 @@ export function useJobList(filters: JobFilters): PagedQueryState & {
     isStale: isOnline && list !== undefined && query.currentData === undefined,
     ...usePagedQueryState(query, list !== undefined),
   };
-}
-
-/** Returns `jobs` in their newest version with the queued writes, without those deleted. */
-export function useMergedJobs(jobs: Job[] | undefined): Job[] {
-  return useAppSelector((state) => {
-    const overlay = jobSelectors.selectOverlay(state);
-    return (jobs ?? []).flatMap((job) => applyOverlay(job, overlay) ?? []);
-  }, shallowEqual);
 }
 
 export interface JobChange {

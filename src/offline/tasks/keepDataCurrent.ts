@@ -9,14 +9,16 @@ import {
   selectServerTimeMs,
   todayChanged,
 } from '../../redux/sessionSlice';
-import { api, JOB_DEPENDENT_TAGS, TAG_TYPES, type TagType } from '../../services/base';
+import { api, JOB_DEPENDENT_TAGS, TAG_TYPES, type Tag } from '../../services/base';
+import { LONG_LIST_TAGS } from '../../services/listTags';
 import { sessionApi } from '../../services/session';
 import type { RootState } from '../../store';
-import { refetchRequested } from '../refetch';
+import { longListsOutdated, refetchRequested } from '../refetch';
 import { saveState } from '../saveState';
 import { waitBeforeRetry, waitForAction, waitForState, type TaskContext } from './taskContext';
 
 const MIN_REFETCH_INTERVAL_MS = 2000;
+const LONG_LIST_REFETCH_DELAY_MS = 60_000;
 
 export function refreshProfile(): AppThunk {
   return (dispatch) => {
@@ -40,7 +42,7 @@ export async function probeServer(context: TaskContext): Promise<never> {
 
 /** Serves the first `refetchRequested` at once, and later ones together after an interval. */
 export async function throttleRefetches(context: TaskContext): Promise<void> {
-  const requestedTags = new Set<TagType>();
+  const requestedTags = new Set<Tag>();
 
   // Never true, so that it stays subscribed for the whole session and misses no request.
   function collectTags(action: unknown): boolean {
@@ -59,6 +61,15 @@ export async function throttleRefetches(context: TaskContext): Promise<void> {
   }
 
   await Promise.all([context.condition(collectTags), invalidateCollectedTags()]);
+}
+
+/** Runs a delay after the first change. Meanwhile, `mergeList` applies the changed jobs. */
+export async function refetchLongLists(context: TaskContext): Promise<never> {
+  for (;;) {
+    await context.condition(longListsOutdated.match);
+    await waitForAction(context, () => false, LONG_LIST_REFETCH_DELAY_MS);
+    context.dispatch(refetchRequested(Object.values(LONG_LIST_TAGS)));
+  }
 }
 
 const isClockChange = isAnyOf(foregroundChanged, profileReceived);
