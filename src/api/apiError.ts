@@ -34,6 +34,7 @@ export function isTransientError(error: ApiError): boolean {
   );
 }
 
+/** False for a 404 from a proxy, which says nothing about the resource. */
 export function isNotFoundError(error: unknown): boolean {
-  return isApiError(error) && error.status === 404;
+  return isApiError(error) && error.status === 404 && error.code !== 'unexpected_response';
 }

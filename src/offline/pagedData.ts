@@ -1,6 +1,10 @@
 import type { Page } from '../api/types';
 import type { PagedData } from '../services/base';
 
+export function isPagedData(data: unknown): data is PagedData<object> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
 export function removeFromPages<Item extends { id: string }>(
   data: PagedData<Page<Item>>,
   id: string,

@@ -1,4 +1,4 @@
-import { buildJob, buildPage } from '../../test/factories';
+import { buildFirm, buildJob, buildMember, buildPage } from '../../test/factories';
 import {
   createTestStore,
   flushPromises,
@@ -8,10 +8,11 @@ import {
 import { api } from '../services/base';
 import { clientsApi } from '../services/clients';
 import { jobsApi } from '../services/jobs';
+import { timeEntriesApi } from '../services/timeEntries';
 import { updateJob } from './jobs/jobWrites';
 import { enqueueWrite } from './queueThunks';
 import { saveResponse } from './responseCache';
-import { signOut } from './sessionLifecycle';
+import { signOut, startSession } from './sessionLifecycle';
 
 const job = buildJob();
 let app: TestStore;
@@ -30,6 +31,9 @@ async function fetchJobs() {
 }
 
 const getCacheKeys = () => [...app.storage.values.keys()].filter((key) => key.includes('/cache/'));
+
+const getSavedArguments = () =>
+  Object.values(app.store.getState().responseCache).map(({ argument }) => argument);
 
 it('answers a query from the device after an offline restart', async () => {
   await fetchJobs();
@@ -94,6 +98,83 @@ it('keeps only the leading pages of a long list', () => {
   expect(Object.values(app.store.getState().responseCache)).toMatchObject([
     { data: { pages: pages.slice(0, 2), pageParams: [null, 'a'] } },
   ]);
+});
+
+it('keeps an old response that is in use while newer ones are evicted', async () => {
+  app.server.on('GET /jobs/:id', () => job);
+  await app.store.dispatch(jobsApi.endpoints.getJob.initiate(job.id));
+
+  for (const name of ['a', 'b', 'c'])
+    app.store.dispatch(saveResponse('getText', name, 'x'.repeat(900_000)));
+
+  expect(getSavedArguments()).toEqual([job.id, 'c', 'b']);
+});
+
+it('keeps only the three newest searches', () => {
+  app.store.dispatch(saveResponse('getText', {}, 'x'));
+
+  for (const search of ['a', 'b', 'c', 'd'])
+    app.store.dispatch(saveResponse('getText', { search }, 'x'));
+
+  expect(getSavedArguments()).toEqual([{ search: 'd' }, { search: 'c' }, { search: 'b' }, {}]);
+});
+
+it('evicts nothing for a response that is too large to save', () => {
+  app.store.dispatch(saveResponse('getText', 'small', 'x'));
+
+  app.store.dispatch(saveResponse('getText', 'large', 'x'.repeat(2_100_000)));
+
+  expect(getSavedArguments()).toEqual(['small']);
+});
+
+it('keeps only the newest messages of a long thread', () => {
+  const items = ['c', 'b', 'a'].map((letter) => ({ body: letter.repeat(40_000) }));
+
+  app.store.dispatch(saveResponse('getMessages', 'thread-id', { items }));
+
+  expect(Object.values(app.store.getState().responseCache)).toMatchObject([
+    { data: { items: items.slice(0, 2) } },
+  ]);
+});
+
+it('keeps a saved response when a proxy answers 404', async () => {
+  await fetchJobs();
+  app.server.fail('GET /jobs', 404, 'unexpected_response');
+  app = await restartTestStore(app);
+  await fetchJobs();
+  await app.goOffline();
+
+  app = await restartTestStore(app);
+
+  expect(await fetchJobs()).toEqual([job]);
+});
+
+it("does not save a response that arrives in another member's session", async () => {
+  let sendResponse: (body: unknown) => void = () => undefined;
+  app.server.on(
+    'DELETE /time-entries/:id',
+    () => new Promise((resolve) => (sendResponse = resolve)),
+  );
+  void app.store.dispatch(timeEntriesApi.endpoints.deleteTimeEntry.initiate({ id: 'entry-id' }));
+  await flushPromises();
+  app.store.dispatch(signOut());
+  const member = buildMember({ uid: 'other-uid' });
+  await app.store.dispatch(startSession({ token: 'other-token', member, firm: buildFirm() }));
+
+  sendResponse(job);
+  await flushPromises();
+
+  expect(getCacheKeys()).toEqual([]);
+});
+
+it("is deleted when the member's role changes", async () => {
+  await fetchJobs();
+  app.server.on('GET /me', () => ({ member: buildMember({ role: 'staff' }), firm: buildFirm() }));
+
+  app.store.dispatch(api.util.invalidateTags(['Me']));
+  await flushPromises();
+
+  expect(getCacheKeys()).toEqual([]);
 });
 
 it('drops a damaged cache and keeps the queue', async () => {

@@ -8,44 +8,18 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { isNotFoundError } from '../api/apiError';
 import { findFullTaxIdPath } from '../domain/taxId';
 import type { AppThunk } from '../redux/hooks';
-import { api, type EndpointOptions, type PagedData } from '../services/base';
+import { api, type EndpointOptions } from '../services/base';
 import type { AppDispatch, RootState } from '../store';
-import { getLastSequence, responsesSaved, type SavedResponse } from './responseCacheSlice';
+import { evictResponses, limitSize } from './cacheLimits';
+import { isPagedData } from './pagedData';
+import { getLastSequence, responsesReplaced, type SavedResponse } from './responseCacheSlice';
 
 type QueryState = RootState['api']['queries'][string];
-
-const MAX_LIST_CHARACTER_COUNT = 600_000;
-
-const characterCountsByPage = new WeakMap<object, number>();
 
 export function getCacheKey(endpointName: string, queryArgs: unknown): string {
   return defaultSerializeQueryArgs({ endpointName, queryArgs } as Parameters<
     typeof defaultSerializeQueryArgs
   >[0]);
-}
-
-function isPagedData(data: unknown): data is PagedData<object> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function countPageCharacters(page: object): number {
-  const characterCount = characterCountsByPage.get(page) ?? JSON.stringify(page).length;
-  characterCountsByPage.set(page, characterCount);
-  return characterCount;
-}
-
-/** Keeps the leading pages of a long list, so that one list cannot evict everything else. */
-function limitSize(data: unknown): Pick<SavedResponse, 'data' | 'characterCount'> {
-  if (!isPagedData(data)) return { data, characterCount: JSON.stringify(data).length };
-  const pages: object[] = [];
-  let characterCount = 0;
-  for (const page of data.pages) {
-    const nextCount = characterCount + countPageCharacters(page);
-    if (pages.length > 0 && nextCount > MAX_LIST_CHARACTER_COUNT) break;
-    pages.push(page);
-    characterCount = nextCount;
-  }
-  return { data: { pages, pageParams: data.pageParams.slice(0, pages.length) }, characterCount };
 }
 
 function getVersion(data: unknown): number | undefined {
@@ -55,6 +29,14 @@ function getVersion(data: unknown): number | undefined {
 
 function isOlderVersion(data: unknown, savedData: unknown): boolean {
   return (getVersion(data) ?? Infinity) < (getVersion(savedData) ?? 0);
+}
+
+function putResponse(cacheKey: string, response: SavedResponse): AppThunk {
+  return (dispatch, getState) => {
+    const { responseCache, api: apiState } = getState();
+    const responses = { ...responseCache, [cacheKey]: response };
+    dispatch(responsesReplaced(evictResponses(responses, Object.keys(apiState.queries))));
+  };
 }
 
 /** Saves `data` as the newest response to a query, unless a higher `version` of it is saved. */
@@ -71,8 +53,21 @@ export function saveResponse(
     if (findFullTaxIdPath(argument)) return;
     const sequence = getLastSequence(responseCache) + 1;
     dispatch(
-      responsesSaved({ [cacheKey]: { endpointName, argument, sequence, ...limitSize(data) } }),
+      putResponse(cacheKey, { endpointName, argument, sequence, ...limitSize(endpointName, data) }),
     );
+  };
+}
+
+function countPages(query: QueryState): number {
+  return isPagedData(query?.data) ? query.data.pages.length : 0;
+}
+
+/** Keeps the `sequence` of `saved`: the earlier pages of the list are as old as they were. */
+function saveNextPage(cacheKey: string, saved: SavedResponse, data: unknown): AppThunk {
+  return (dispatch) => {
+    const limited = limitSize(saved.endpointName, data);
+    if (limited.characterCount === saved.characterCount) return;
+    dispatch(putResponse(cacheKey, { ...saved, ...limited }));
   };
 }
 
@@ -112,7 +107,8 @@ function synchronizeQuery(cacheKey: string, query: QueryState, previous: QuerySt
   return (dispatch, getState) => {
     if (query?.endpointName === undefined) return;
     const { endpointName, originalArgs, data } = query;
-    const savedData = getState().responseCache[cacheKey]?.data;
+    const saved = getState().responseCache[cacheKey];
+    const savedData = saved?.data;
     const isNewResponse = query.fulfilledTimeStamp !== previous?.fulfilledTimeStamp;
 
     if (
@@ -123,6 +119,8 @@ function synchronizeQuery(cacheKey: string, query: QueryState, previous: QuerySt
       dispatch(saveResponse(endpointName, originalArgs, null, cacheKey));
     } else if (data === undefined) {
       if (savedData) dispatch(replaceQueryData(endpointName, originalArgs, savedData));
+    } else if (saved && previous?.data && countPages(query) > countPages(previous)) {
+      dispatch(saveNextPage(cacheKey, saved, data));
     } else if (isNewResponse || (data !== previous?.data && data !== savedData)) {
       dispatch(saveResponse(endpointName, originalArgs, data, cacheKey));
     }

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface SavedResponse {
   endpointName: string;
@@ -13,21 +13,7 @@ export interface SavedResponse {
 /** Keyed by RTK Query's cache key. */
 export type SavedResponses = Record<string, SavedResponse>;
 
-export const MAX_CACHE_CHARACTER_COUNT = 2_000_000;
-const MAX_RESPONSE_COUNT = 500;
-
 const initialState: SavedResponses = {};
-
-function evictOldestResponses(responses: SavedResponses): SavedResponses {
-  const newestFirst = Object.entries(responses).sort(([, a], [, b]) => b.sequence - a.sequence);
-  let characterCount = 0;
-  return Object.fromEntries(
-    newestFirst.slice(0, MAX_RESPONSE_COUNT).filter(([, response]) => {
-      characterCount += response.characterCount;
-      return characterCount <= MAX_CACHE_CHARACTER_COUNT;
-    }),
-  );
-}
 
 export function getLastSequence(responses: SavedResponses): number {
   return Math.max(0, ...Object.values(responses).map((response) => response.sequence));
@@ -37,10 +23,8 @@ export const responseCacheSlice = createSlice({
   name: 'responseCache',
   initialState,
   reducers: {
-    responsesLoaded: (_state, action: PayloadAction<SavedResponses>) => action.payload,
-    responsesSaved: (state, action: PayloadAction<SavedResponses>) =>
-      evictOldestResponses({ ...original(state), ...action.payload }),
+    responsesReplaced: (_state, action: PayloadAction<SavedResponses>) => action.payload,
   },
 });
 
-export const { responsesLoaded, responsesSaved } = responseCacheSlice.actions;
+export const { responsesReplaced } = responseCacheSlice.actions;

@@ -11,13 +11,13 @@ import {
 } from '../redux/sessionSlice';
 import { queueReadFailed, storageWriteFailed } from '../redux/storageStatusSlice';
 import { api } from '../services/base';
-import { responsesLoaded } from './responseCacheSlice';
+import { responsesReplaced } from './responseCacheSlice';
 import { queueLoaded } from './writeQueueSlice';
 
 function openSession(token: string, profile: Profile): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { deviceStorage }) => {
     const memberData = await deviceStorage.openMember(profile.member.uid);
-    dispatch(responsesLoaded(memberData.responses));
+    dispatch(responsesReplaced(memberData.responses));
     dispatch(queueLoaded(memberData.entries));
     dispatch(preferencesLoaded(memberData.preferences));
     if (!memberData.isQueueComplete) dispatch(queueReadFailed());
@@ -69,7 +69,7 @@ export function signOutAndErase(uid: string): AppThunk<Promise<void>> {
 export function clearSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, deviceStorage }) => {
     dispatch(api.util.resetApiState());
-    dispatch(responsesLoaded({}));
+    dispatch(responsesReplaced({}));
     dispatch(queueLoaded([]));
     dispatch(preferencesLoaded({}));
     await Promise.all([device.tokenStorage.deleteToken(), deviceStorage.closeMember()]).catch(() =>

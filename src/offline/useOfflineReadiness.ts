@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
-import { useAppDispatch } from '../redux/hooks';
+import { selectIsOnline } from '../redux/connectivitySlice';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { useMember } from '../redux/sessionHooks';
 import { clientsApi } from '../services/clients';
 import { jobsApi } from '../services/jobs';
@@ -14,17 +15,22 @@ const ONCE = { subscribe: false };
 /** Loads what staff need to work offline, before they have opened the screens that show it. */
 export function useOfflineReadiness(): void {
   const dispatch = useAppDispatch();
-  const { uid } = useMember();
+  const { uid, role } = useMember();
+  const isActive = useAppSelector(
+    (state) => selectIsOnline(state) && state.connectivity.isForeground,
+  );
 
   // A job cannot be created without these two, so they stay subscribed and therefore current.
   useGetTemplatesQuery(undefined, NO_RESULT);
   useListMembersQuery({}, NO_RESULT);
 
+  // Runs again on reconnect, on resume, and after a change of `role` has emptied the cache.
   useEffect(() => {
+    if (!isActive) return;
     void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true }, ONCE));
     void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true, assigneeUid: uid }, ONCE));
     void dispatch(clientsApi.endpoints.getClients.initiate({ archived: false }, ONCE));
     void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'internal' }, ONCE));
     void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'client' }, ONCE));
-  }, [dispatch, uid]);
+  }, [dispatch, isActive, role, uid]);
 }

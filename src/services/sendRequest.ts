@@ -1,4 +1,4 @@
-import { isTwoStepSetupError } from '../api/apiError';
+import { createApiError, isTwoStepSetupError } from '../api/apiError';
 import { sendHttpRequest, type HttpRequest, type RequestResult } from '../api/httpClient';
 import { serverLost, serverReached } from '../redux/connectivitySlice';
 import type { AppThunk } from '../redux/hooks';
@@ -13,7 +13,13 @@ export function sendRequest(request: HttpRequest): AppThunk<Promise<RequestResul
     const { token } = getState().session;
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const result = await sendHttpRequest(httpClient, { ...request, headers });
-    if (token === null || token !== getState().session.token) return result;
+    const currentToken = getState().session.token;
+    if (token === null || currentToken === null) return result;
+    if (token !== currentToken) {
+      // The response may hold another member's data, which a caller would store.
+      const message = `The session changed during the request to ${request.url}`;
+      return { error: createApiError(null, 'no_response', message) };
+    }
 
     const isUnreachable = result.error && UNREACHABLE_STATUSES.includes(result.error.status);
     dispatch(isUnreachable ? serverLost() : serverReached());

@@ -1,8 +1,13 @@
 import { createAction, isAnyOf, type TypedStartListening } from '@reduxjs/toolkit';
 
 import { foregroundChanged } from '../../redux/connectivitySlice';
-import { sessionEnded, sessionStarted } from '../../redux/sessionSlice';
-import { TAG_TYPES } from '../../services/base';
+import {
+  profileReceived,
+  selectMember,
+  sessionEnded,
+  sessionStarted,
+} from '../../redux/sessionSlice';
+import { api, TAG_TYPES } from '../../services/base';
 import { clientsApi } from '../../services/clients';
 import { jobsApi } from '../../services/jobs';
 import { sessionApi } from '../../services/session';
@@ -10,9 +15,16 @@ import { timeEntriesApi } from '../../services/timeEntries';
 import type { AppDispatch, RootState, StoreDependencies } from '../../store';
 import { refetchRequested } from '../refetch';
 import { saveResponse } from '../responseCache';
+import { responsesReplaced } from '../responseCacheSlice';
 import { clearSession } from '../sessionLifecycle';
 import { removeTimeEntry } from '../timeEntries/timeEntryCache';
-import { advanceToday, persistState, probeServer, throttleRefetches } from './keepDataCurrent';
+import {
+  advanceToday,
+  persistState,
+  probeServer,
+  refetchLongLists,
+  throttleRefetches,
+} from './keepDataCurrent';
 import { keepSocketConnected } from './keepSocketConnected';
 import { sendQueue } from './sendQueue';
 import type { TaskContext } from './taskContext';
@@ -27,6 +39,7 @@ async function runSessionTasks(context: TaskContext, token: string): Promise<voi
   void context.dispatch(sessionApi.endpoints.getMe.initiate());
   await Promise.all([
     throttleRefetches(context),
+    refetchLongLists(context),
     persistState(context),
     advanceToday(context),
     probeServer(context),
@@ -56,6 +69,18 @@ function listenForDeletions(startListening: StartListening): void {
   });
 }
 
+/** The saved responses hold what the previous role could see. */
+function listenForRoleChange(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previous) =>
+      profileReceived.match(action) && selectMember(state)?.role !== selectMember(previous)?.role,
+    effect(_action, { dispatch }) {
+      dispatch(responsesReplaced({}));
+      dispatch(api.util.invalidateTags([...TAG_TYPES]));
+    },
+  });
+}
+
 export function listenForSessionEvents(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(sessionStarted, sessionEnded, appUnmounted),
@@ -72,4 +97,5 @@ export function listenForSessionEvents(startListening: StartListening): void {
     },
   });
   listenForDeletions(startListening);
+  listenForRoleChange(startListening);
 }

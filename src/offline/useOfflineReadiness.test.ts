@@ -1,0 +1,15 @@
+import { buildPage } from '../../test/factories';
+import { renderStoreHook, settle } from '../../test/renderStoreHook';
+import { createTestStore } from '../../test/testStore';
+import { useOfflineReadiness } from './useOfflineReadiness';
+
+it('loads the lists on reconnect when the app was launched offline', async () => {
+  const app = await createTestStore();
+  app.server.on('GET /clients', () => buildPage([]));
+  await app.goOffline();
+  await renderStoreHook(app, useOfflineReadiness);
+
+  await settle(app.goOnline);
+
+  expect(app.server.getRequests('GET /clients')).toHaveLength(1);
+});
