@@ -41,16 +41,33 @@ it('returns the same job for a refused action', () => {
   expect(predictJob(job, { type: 'setStatus', status: 'complete' }, REVIEWER, NOW)).toBe(job);
 });
 
-it('shows a change request on the review step until approval', () => {
-  const action = { type: 'requestChanges', note: 'Check the basis' };
-  const returned = predictJob(parseJob('inReview xr'), action, REVIEWER, NOW);
+describe('change request note', () => {
+  const request = { type: 'requestChanges', note: 'Check the basis' };
   const approval = { type: 'setStepDone', stepId: '2', done: true, completeEarlierSteps: true };
 
-  expect(returned.steps[1]).toMatchObject({
-    changeRequestNote: 'Check the basis',
-    changeRequestCount: 1,
+  function predictReviewStep(...actions) {
+    const applyAction = (job, action) => predictJob(job, action, REVIEWER, NOW);
+    return actions.reduce(applyAction, parseJob('inReview xr')).steps[1];
+  }
+
+  it('is set on the review step', () => {
+    expect(predictReviewStep(request)).toMatchObject({
+      changeRequestNote: 'Check the basis',
+      changeRequestCount: 1,
+    });
   });
-  expect(predictJob(returned, approval, REVIEWER, NOW).steps[1].changeRequestNote).toBeNull();
+
+  it('applies again when the approval is withdrawn', () => {
+    const step = predictReviewStep(request, approval, { ...approval, done: false });
+
+    expect(step).toMatchObject({ doneAt: null, changeRequestNote: 'Check the basis' });
+  });
+
+  it('is dropped when an earlier step clears the approval', () => {
+    const step = predictReviewStep(request, approval, { ...approval, stepId: '1', done: false });
+
+    expect(step).toMatchObject({ doneAt: null, changeRequestNote: null });
+  });
 });
 
 describe('buildStepEdits', () => {

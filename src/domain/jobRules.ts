@@ -62,6 +62,12 @@ export function findRefusal(job: Job, action: JobAction, actor: Actor): Refusal 
   return typeof outcome === 'string' ? outcome : null;
 }
 
+/** Returns the done steps of `job` that `action` would reopen. */
+export function predictReopenedSteps(job: Job, action: JobAction, actor: Actor): Step[] {
+  const { steps } = predictJob(job, action, actor, job.updatedAt);
+  return job.steps.filter((step, index) => step.doneAt && !steps[index]?.doneAt);
+}
+
 export function getEarlierSteps(job: Job, stepId: string): Step[] {
   const index = job.steps.findIndex(({ id }) => id === stepId);
   return job.steps.slice(0, Math.max(index, 0));
@@ -93,7 +99,7 @@ function setStepDone(job: Job, action: Action<'setStepDone'>, actor: Actor, now:
   if (step.needsReview && openEarlierSteps.length > 0 && !action.completeEarlierSteps) {
     return 'earlier_steps_open';
   }
-  const completion = { doneBy: actor.uid, doneAt: now, changeRequestNote: null };
+  const completion = { doneBy: actor.uid, doneAt: now };
   return replaceSteps(
     job,
     job.steps.map((other) => (targets.includes(other) ? { ...other, ...completion } : other)),
@@ -175,13 +181,19 @@ function reopenJob(job: Job): Job {
   return replaceSteps(job, reopenSteps(job.steps, stepIds));
 }
 
-/** Reopens the steps in `stepIds`, and every approval that then follows an open step. */
+/**
+ * Reopens the steps in `stepIds`, and every approval that then follows an open step. Only a review
+ * step that is reopened directly keeps its change request note.
+ */
 function reopenSteps(steps: Step[], stepIds: string[]): Step[] {
   let followsOpenStep = false;
   return steps.map((step) => {
-    const isReopened = stepIds.includes(step.id) || (step.needsReview && followsOpenStep);
+    const isTarget = stepIds.includes(step.id);
+    const isReopened = isTarget || (step.needsReview && followsOpenStep);
     followsOpenStep ||= isReopened || !step.doneAt;
-    return isReopened && step.doneAt ? { ...step, doneBy: null, doneAt: null } : step;
+    if (!isReopened || !step.doneAt) return step;
+    const changeRequestNote = isTarget ? step.changeRequestNote : null;
+    return { ...step, doneBy: null, doneAt: null, changeRequestNote };
   });
 }
 

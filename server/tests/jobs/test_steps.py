@@ -1,6 +1,7 @@
 import asyncio
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import select
 
 from tests.jobs.notation import format_job
@@ -53,9 +54,7 @@ async def test_approval_never_survives_a_concurrent_untick(create_job, preparer,
         assert format_job((await reviewer.get(f"/jobs/{job.id}")).json()) == "inProgress or"
 
 
-async def test_change_request_shows_on_the_review_step_until_approval(
-    create_job, preparer, reviewer
-):
+async def test_review_step_holds_the_latest_change_request(create_job, preparer, reviewer):
     job = await create_job("inReview xr")
     for note in ("Check the basis", "Check it again"):
         await reviewer.post(f"/jobs/{job.id}/change-requests", json={"note": note})
@@ -64,7 +63,25 @@ async def test_change_request_shows_on_the_review_step_until_approval(
     assert review_step["changeRequestNote"] == "Check it again"
     assert review_step["changeRequestCount"] == 2
     assert review_step["changeRequestedBy"] == reviewer.uid
-    assert (await set_done(reviewer, job, 1))["steps"][1]["changeRequestNote"] is None
+
+
+@pytest.mark.parametrize(
+    ("step_index", "expected_note"),
+    [(1, "Check the basis"), (0, None)],
+    ids=["withdrawn approval", "reopened earlier step"],
+)
+async def test_change_request_note_returns_only_when_the_approval_is_withdrawn(
+    create_job, reviewer, step_index, expected_note
+):
+    job = await create_job("inReview xr")
+    await reviewer.post(f"/jobs/{job.id}/change-requests", json={"note": "Check the basis"})
+    await set_done(reviewer, job, 0)
+    await set_done(reviewer, job, 1)
+
+    step_id = job.steps[step_index].id
+    response = await reviewer.patch(f"/jobs/{job.id}/steps/{step_id}", json={"done": False})
+
+    assert response.json()["steps"][1]["changeRequestNote"] == expected_note
 
 
 async def test_step_edits_of_two_members_both_survive(create_job, preparer, admin):

@@ -45,8 +45,9 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
   const currentTone = step.needsReview ? 'info' : 'accent';
 
   function getCaption(): string {
-    if (step.doneAt)
+    if (step.doneAt) {
       return `${getShortName(step.doneBy)} · ${formatStepTime(step.doneAt, getNow())}`;
+    }
     const count = step.changeRequestCount;
     const round = count > 0 && (ROUND_NAMES[count - 1] ?? `Round ${count + 1}`);
     const lock = isLocked && `Only ${getShortName(job.reviewerUid)} can approve`;
@@ -88,7 +89,7 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
           <Badge label={isDone ? 'Approved' : 'Review'} tone={isDone ? 'success' : 'info'} />
         )}
       </ScalePressable>
-      {step.changeRequestNote && step.changeRequestedAt ? (
+      {!isDone && step.changeRequestNote && step.changeRequestedAt ? (
         <View accessible style={styles.note}>
           <Text variant="caption">
             {getShortName(step.changeRequestedBy)} asked for changes ·{' '}

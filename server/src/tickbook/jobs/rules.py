@@ -107,10 +107,7 @@ def complete_step(
             "earlier_steps_open",
             f"Review step {step_id} has {len(open_earlier_steps)} open steps before it",
         )
-    steps = [
-        replace(step, done=True, change_request_note=None) if step in targets else step
-        for step in job.steps
-    ]
+    steps = [replace(step, done=True) if step in targets else step for step in job.steps]
     return _replace_steps(job, steps)
 
 
@@ -253,12 +250,20 @@ def _reopen_job(job: JobState) -> JobState:
 
 
 def _reopen_steps(steps: Sequence[StepState], step_ids: Collection[UUID]) -> list[StepState]:
-    """Reopen the steps in `step_ids`, and every approval that then follows an open step."""
+    """Reopen the steps in `step_ids`, and every approval that then follows an open step.
+
+    Reopening a review step directly withdraws its approval, so its change request note applies
+    again. An approval that is cleared by an earlier step had resolved its note, which is dropped.
+    """
     result = []
     follows_open_step = False
     for step in steps:
-        is_reopened = step.id in step_ids or (step.needs_review and follows_open_step)
-        result.append(replace(step, done=False) if is_reopened else step)
+        if step.id in step_ids:
+            result.append(replace(step, done=False))
+        elif step.done and step.needs_review and follows_open_step:
+            result.append(replace(step, done=False, change_request_note=None))
+        else:
+            result.append(step)
         follows_open_step = follows_open_step or not result[-1].done
     return result
 

@@ -33,7 +33,9 @@ class StepRead(ResponseSchema):
     needs_review: bool
     done_by: UUID | None
     done_at: datetime | None
-    change_request_note: str | None
+    change_request_note: str | None = Field(
+        description="Applies while the step is open. An approved step keeps it for a withdrawal."
+    )
     change_request_count: int
     change_requested_by: UUID | None
     change_requested_at: datetime | None
