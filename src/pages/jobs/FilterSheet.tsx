@@ -7,6 +7,7 @@ import {
 } from '../../components/jobAppearance';
 import { MultiOptionSheet } from '../../components/MultiOptionSheet';
 import { OptionSheet } from '../../components/OptionSheet';
+import { isJobOpen } from '../../domain/jobDates';
 import { listTaxYears } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
 import { useStaffMembers } from '../../services/members';
@@ -18,11 +19,14 @@ interface FilterSheetProps {
   /** The filter whose choices are shown. */
   name: FilterName | null;
   refinements: Refinements;
+  /** False for a list that is limited to open jobs. */
+  offersClosedStatuses: boolean;
   onChange(changes: Partial<Refinements>): void;
   onClose(): void;
 }
 
 const STATUS_OPTIONS = JOB_STATUSES.map((value) => ({ value, ...JOB_STATUS_APPEARANCE[value] }));
+const OPEN_STATUS_OPTIONS = STATUS_OPTIONS.filter(({ value }) => isJobOpen({ status: value }));
 
 type DueOption = DuePreset | 'range' | null;
 
@@ -38,6 +42,7 @@ const DUE_OPTIONS: { value: DueOption; label: string }[] = [
 export function FilterSheet({
   name,
   refinements,
+  offersClosedStatuses,
   onChange,
   onClose,
 }: FilterSheetProps): ReactElement {
@@ -59,7 +64,7 @@ export function FilterSheet({
         visible={name === 'status'}
         onClose={onClose}
         title="Status"
-        options={STATUS_OPTIONS}
+        options={offersClosedStatuses ? STATUS_OPTIONS : OPEN_STATUS_OPTIONS}
         values={refinements.statuses}
         onChange={(statuses) => onChange({ statuses })}
       />

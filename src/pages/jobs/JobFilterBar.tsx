@@ -14,6 +14,7 @@ import { Sheet } from '../../components/Sheet';
 import { Switch } from '../../components/Switch';
 import { useMember } from '../../redux/sessionHooks';
 import { spacing } from '../../theme/metrics';
+import { canMatchClosedJobs } from './dueGroups';
 import { FilterSheet } from './FilterSheet';
 import { countRefinements, NO_REFINEMENTS, type Refinements } from './refinements';
 import { type FilterName, useFilterMenus } from './useFilterMenus';
@@ -125,6 +126,7 @@ export function JobFilterBar({
       <FilterSheet
         name={openFilter}
         refinements={refinements}
+        offersClosedStatuses={canMatchClosedJobs(fixedFilters)}
         onChange={onChange}
         onClose={() => setOpenFilter(null)}
       />

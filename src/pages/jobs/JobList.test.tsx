@@ -61,7 +61,7 @@ describe('rows', () => {
     await renderJobs();
 
     const label =
-      'Copper Kettle, 2026 Business return, In progress, Tie out, Dan Okafor, due Yesterday, overdue';
+      'Copper Kettle, 2026 Business return, In progress, Tie out, Dan Okafor, due Mar 9, overdue';
     expect(await screen.findByLabelText(label)).toBeVisible();
   });
 
@@ -199,6 +199,16 @@ describe('filters', () => {
     expect(await screen.findByText('Choose a date on or after the first one.')).toBeVisible();
   });
 
+  it('offers no closed status in a list of open jobs', async () => {
+    const params = { title: 'My open jobs', filters: { open: true } };
+    await renderScreen(FilteredJobsScreen, { server: createServer(), params });
+
+    await pressButton('Status');
+
+    expect(screen.getByRole('checkbox', { name: 'In review' })).toBeVisible();
+    expect(screen.queryByRole('checkbox', { name: 'Complete' })).toBeNull();
+  });
+
   it('keeps the filters of a pushed list when it is refined', async () => {
     const server = createServer();
     await renderScreen(FilteredJobsScreen, {
@@ -236,6 +246,23 @@ describe('selection', () => {
     await pressButton(/^Select all 2 jobs/);
 
     expect((await previewExtension(server)).filters).toEqual({ open: true });
+  });
+
+  it('keeps the jobs that are not loaded when one is deselected after Select all', async () => {
+    const server = createServer();
+    server.on('GET /jobs', () => ({ ...buildPage([overdueJob, laterJob]), totalCount: 120 }));
+    await renderJobs(server);
+    fireEvent(screen.getByRole('button', { name: /^Alder Dental/ }), 'longPress');
+    await pressButton('Select all 120');
+
+    await pressOption('checkbox', /^Alder Dental/);
+    await pressButton('Actions');
+
+    expect(screen.getByText('Change 119 jobs')).toBeVisible();
+    expect(await previewExtension(server)).toMatchObject({
+      filters: { open: true },
+      excludedJobIds: [laterJob.id],
+    });
   });
 
   it('empties the selection when a filter changes', async () => {

@@ -13,7 +13,7 @@ import { PendingMark } from '../../components/PendingMark';
 import { ScalePressable } from '../../components/ScalePressable';
 import { StepBar } from '../../components/StepBar';
 import { Text } from '../../components/Text';
-import { formatRelativeDate } from '../../domain/calendarDate';
+import { formatDate, formatRelativeDate } from '../../domain/calendarDate';
 import { getCurrentStep, isJobOverdue } from '../../domain/jobDates';
 import { useWriteState } from '../../offline/queueHooks';
 import { useToday } from '../../redux/clock';
@@ -51,8 +51,8 @@ export const JobRow = memo(function JobRow({
   const { heading, subheading } = getJobHeadings(job);
   const { label: statusLabel, tone } = JOB_STATUS_APPEARANCE[job.status];
   const stepTitle = getCurrentStep(job)?.title ?? 'All steps done';
-  const dueDate = formatRelativeDate(job.dueDate, today);
   const isOverdue = isJobOverdue(job, today);
+  const dueDate = (isOverdue ? formatDate : formatRelativeDate)(job.dueDate, today);
   const label = [
     heading,
     subheading,

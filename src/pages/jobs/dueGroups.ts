@@ -13,7 +13,7 @@ interface GroupingOptions {
   hasNextPage: boolean;
 }
 
-function canMatchClosedJobs({
+export function canMatchClosedJobs({
   open,
   overdue,
   unextendedReturns,

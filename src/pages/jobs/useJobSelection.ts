@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { JobFilters } from '../../api/types';
 
 interface ActionTarget {
-  selection: { filters: JobFilters } | { jobIds: string[] };
+  selection: { filters: JobFilters; excludedJobIds: string[] } | { jobIds: string[] };
   jobCount: number;
 }
 
@@ -28,9 +28,14 @@ export interface JobSelection {
 
 interface SelectionState {
   filtersKey: string;
-  selectedIds: string[] | 'all';
+  /** Whether every matching job, loaded or not, is selected unless it is in `toggledIds`. */
+  isInverted: boolean;
+  toggledIds: string[];
   actionTarget?: ActionTarget;
 }
+
+const EMPTY_SELECTION = { isInverted: false, toggledIds: [] };
+const FULL_SELECTION = { isInverted: true, toggledIds: [] };
 
 /** A change of `filters` empties the selection, so that it never holds a job that is not listed. */
 export function useJobSelection(
@@ -40,36 +45,43 @@ export function useJobSelection(
 ): JobSelection {
   const filtersKey = JSON.stringify(filters);
   const [state, setState] = useState<SelectionState | null>(null);
-  if (state && state.filtersKey !== filtersKey) setState({ ...state, filtersKey, selectedIds: [] });
+  if (state && state.filtersKey !== filtersKey) {
+    setState({ ...state, ...EMPTY_SELECTION, filtersKey });
+  }
 
-  const selectedIds = state?.selectedIds ?? [];
-  const isAllSelected = selectedIds === 'all';
-  const selectedIdSet = new Set(isAllSelected ? listedIds : selectedIds);
-  const jobIds = new Set(listedIds.filter((id) => selectedIdSet.has(id)));
+  const { isInverted, toggledIds } = state ?? EMPTY_SELECTION;
+  const toggledIdSet = new Set<string>(toggledIds);
+  const jobIds = new Set(listedIds.filter((id) => toggledIdSet.has(id) !== isInverted));
+  const count = isInverted ? totalCount - (listedIds.length - jobIds.size) : jobIds.size;
 
-  function select(nextIds: SelectionState['selectedIds'], actionTarget?: ActionTarget): void {
-    setState({ filtersKey, selectedIds: nextIds, actionTarget });
+  function toggleJob(jobId: string): void {
+    const otherIds = toggledIds.filter((id) => id !== jobId);
+    const nextIds = toggledIdSet.has(jobId) ? otherIds : [...otherIds, jobId];
+    setState({ filtersKey, isInverted, toggledIds: nextIds });
+  }
+
+  function openActions(): void {
+    const selection = isInverted
+      ? { filters, excludedJobIds: toggledIds }
+      : { jobIds: [...jobIds] };
+    setState({ filtersKey, isInverted, toggledIds, actionTarget: { selection, jobCount: count } });
   }
 
   function openActionsForAll(): void {
-    select('all', { selection: { filters }, jobCount: totalCount });
-  }
-
-  function openActionsForSelected(): void {
-    select(selectedIds, { selection: { jobIds: [...jobIds] }, jobCount: jobIds.size });
+    const actionTarget = { selection: { filters, excludedJobIds: [] }, jobCount: totalCount };
+    setState({ ...FULL_SELECTION, filtersKey, actionTarget });
   }
 
   return {
     isActive: state !== null,
-    isAllSelected,
+    isAllSelected: count > 0 && count === totalCount,
     jobIds,
-    count: isAllSelected ? totalCount : jobIds.size,
+    count,
     actionTarget: state?.actionTarget,
-    start: () => select([]),
-    selectAll: () => select('all'),
-    toggleJob: (jobId) =>
-      select(jobIds.has(jobId) ? [...jobIds].filter((id) => id !== jobId) : [...jobIds, jobId]),
-    openActions: isAllSelected ? openActionsForAll : openActionsForSelected,
+    start: () => setState({ ...EMPTY_SELECTION, filtersKey }),
+    selectAll: () => setState({ ...FULL_SELECTION, filtersKey }),
+    toggleJob,
+    openActions,
     openActionsForAll,
     closeActions: () => setState((current) => current && { ...current, actionTarget: undefined }),
     stop: () => setState(null),
