@@ -77,10 +77,20 @@ scenario('job detail for the reviewer', async ({ app, firm, capture }) => {
   await app.pressButton('Request changes');
   await capture('job-detail-request-changes');
 
+  await app.pressButton('Close');
   await completeSteps(firm.admin, job, STEPS.length);
-  await app.open(`/job/${job.id}`);
   await expect(app.getText('All done')).toBeVisible();
   await capture('job-detail-complete');
+
+  await app.pressButton('Job actions');
+  await app.pressButton('Reopen job');
+  await expect(app.getText('Reopen this job?')).toBeVisible();
+  await capture('job-detail-reopen');
+
+  await app.pressButton('Cancel');
+  await firm.admin.api.patch(`/jobs/${job.id}`, { status: 'cancelled' });
+  await expect(app.getButton('Status: Cancelled')).toBeVisible();
+  await capture('job-detail-cancelled');
 });
 
 scenario('job detail in other states', async ({ app, firm, capture }) => {

@@ -18,7 +18,7 @@ export function CancelJobSheet({ job, visible, onClose }: CancelJobSheetProps): 
       onClose={onClose}
       destructive
       title="Cancel this job?"
-      message="A cancelled job can't be reopened or changed. Its steps, notes and logged time are kept."
+      message="A cancelled job can’t be reopened or changed. Its steps, notes and logged time are kept."
       confirmLabel="Cancel job"
       cancelLabel="Keep job"
       onConfirm={() => {

@@ -51,7 +51,7 @@ export function DeleteJobSheet({
     >
       {job.status !== 'cancelled' && (
         <Notice
-          message="Cancelling closes the job and keeps its hours in your reports."
+          message="A cancelled job keeps its hours."
           action={{ label: 'Cancel instead', onPress: onCancelInstead }}
         />
       )}

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { countDaysBetween, formatDate, formatWeekday, getYear } from '../../domain/calendarDate';
@@ -10,9 +9,6 @@ import { useToday } from '../../redux/clock';
 import { SummaryField } from './SummaryField';
 import { useJobUpdate } from './useJobUpdate';
 
-/** In a narrower window, a date with its weekday wraps onto a second line. */
-const MIN_WEEKDAY_WINDOW_WIDTH = 375;
-
 function describeTimeLeft(job: Job, today: string): string | undefined {
   if (!isJobOpen(job)) return undefined;
   const dayCount = countDaysBetween(today, job.dueDate);
@@ -22,12 +18,11 @@ function describeTimeLeft(job: Job, today: string): string | undefined {
 
 export function DueDateField({ job }: { job: Job }): ReactElement {
   const { DatePicker } = useDevice();
-  const { width } = useWindowDimensions();
   const today = useToday();
   const saveChanges = useJobUpdate(job);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const date = formatDate(job.dueDate, today);
-  const showsWeekday = width >= MIN_WEEKDAY_WINDOW_WIDTH && getYear(job.dueDate) === getYear(today);
+  const showsWeekday = getYear(job.dueDate) === getYear(today);
   const isOverdue = isJobOverdue(job, today);
   const color = isOverdue ? 'danger' : undefined;
   const extensionCaption =
@@ -48,6 +43,7 @@ export function DueDateField({ job }: { job: Job }): ReactElement {
       <SummaryField
         label="Due"
         value={showsWeekday ? `${formatWeekday(job.dueDate)}, ${date}` : date}
+        shortValue={date}
         caption={extensionCaption ?? describeTimeLeft(job, today)}
         valueColor={color}
         captionColor={color}

@@ -21,8 +21,8 @@ export function EarlyApprovalSheet({ job, step, onClose }: EarlyApprovalSheetPro
     <ConfirmSheet
       visible
       onClose={onClose}
-      title="Approve already?"
-      message="An approval covers all the work before it, and this isn't ticked yet:"
+      title="Approve with steps still open?"
+      message="An approval covers all the work before it. Not ticked yet:"
       confirmLabel={`Mark ${formatCount(openSteps.length, 'earlier step')} done and approve`}
       onConfirm={() => {
         onClose();

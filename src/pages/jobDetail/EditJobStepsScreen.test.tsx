@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { installFakeTimers } from '../../../test/fakeTimers';
+import { fillFields } from '../../../test/formActions';
 import { buildReviewedJob, createJobServer, PREPARER, pressControl } from '../../../test/jobDetail';
 import { renderScreen } from '../../../test/render';
 import { EditJobStepsScreen } from './EditJobStepsScreen';
@@ -9,17 +11,18 @@ const EDITS_ROUTE = 'POST /jobs/:id/step-edits';
 async function renderEditor(job) {
   const server = createJobServer(job);
   const params = { jobId: job.id };
-  return {
-    ...(await renderScreen(EditJobStepsScreen, { server, member: PREPARER, params })),
-    server,
-  };
+  const app = await renderScreen(EditJobStepsScreen, { server, member: PREPARER, params });
+  await screen.findByLabelText('Step 2');
+  return app;
 }
+
+installFakeTimers();
 
 it('sends only the step that was renamed', async () => {
   const job = buildReviewedJob(1);
   const { server, getCurrentRoute } = await renderEditor(job);
 
-  fireEvent.changeText(await screen.findByDisplayValue('Prepare return'), 'Prepare 1040 ');
+  await fillFields({ 'Step 2': 'Prepare 1040 ' });
   await pressControl('button', 'Save steps');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));

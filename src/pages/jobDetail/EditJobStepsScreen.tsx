@@ -1,19 +1,19 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { Formik, type FormikHelpers, getIn } from 'formik';
+import { Formik, type FormikHelpers } from 'formik';
 import { type ReactElement, useState } from 'react';
-import { array, object } from 'yup';
+import { object } from 'yup';
 
 import { describeErrorCode } from '../../api/errorWording';
 import type { Job } from '../../api/types';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormFooter } from '../../components/form/FormFooter';
+import { StepListField, stepListSchema } from '../../components/form/StepListField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Screen } from '../../components/Screen';
-import { type EditableStep, StepListEditor } from '../../components/StepListEditor';
+import type { EditableStep } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { shortText } from '../../domain/fieldRules';
-import { findRefusal, MAX_STEP_COUNT } from '../../domain/jobRules';
+import { findRefusal } from '../../domain/jobRules';
 import { buildStepEdits } from '../../domain/stepEdits';
 import { editSteps } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
@@ -25,9 +25,7 @@ interface StepsValues {
   steps: EditableStep[];
 }
 
-const stepsSchema = object({
-  steps: array(object({ title: shortText('Name this step, or remove it.') })),
-});
+const stepsSchema = object({ steps: stepListSchema });
 
 export function EditJobStepsScreen({
   route,
@@ -76,31 +74,17 @@ function StepsForm({ job }: { job: Job }): ReactElement {
       validationSchema={stepsSchema}
       onSubmit={withFormErrors(submitSteps)}
     >
-      {({ values, errors, submitCount, setFieldValue, setStatus }) => (
-        <Screen
-          title="Edit steps"
-          subtitle={[job.clientName, job.title].filter(Boolean).join(' · ')}
-          footer={<FormFooter label="Save steps" />}
-        >
-          <StepListEditor
-            steps={values.steps}
-            maxStepCount={MAX_STEP_COUNT}
-            errors={
-              submitCount > 0
-                ? values.steps.map((_, index) => getIn(errors, `steps.${index}.title`))
-                : undefined
-            }
-            onChange={(steps) => {
-              setStatus(undefined);
-              void setFieldValue('steps', steps);
-            }}
-          />
-          <Text variant="caption" align="center">
-            Changes apply to this job only. To change a step that is done, untick it first.
-          </Text>
-          <DiscardGuard />
-        </Screen>
-      )}
+      <Screen
+        title="Edit steps"
+        subtitle={[job.clientName, job.title].filter(Boolean).join(' · ')}
+        footer={<FormFooter label="Save steps" />}
+      >
+        <StepListField />
+        <Text variant="caption" align="center">
+          Changes apply to this job only. To change a step that is done, untick it first.
+        </Text>
+        <DiscardGuard />
+      </Screen>
     </Formik>
   );
 }

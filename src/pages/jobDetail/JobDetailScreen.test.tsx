@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, NOW } from '../../../test/factories';
+import { installFakeTimers } from '../../../test/fakeTimers';
+import { fillFields } from '../../../test/formActions';
 import {
   ADMIN,
   buildReviewedJob,
@@ -10,6 +12,8 @@ import {
   pressControl,
   renderJobDetail,
 } from '../../../test/jobDetail';
+
+installFakeTimers();
 
 describe('loading', () => {
   it('says that a deleted job is not found', async () => {
@@ -69,7 +73,7 @@ describe('summary', () => {
     const { server } = await renderJobDetail(buildReviewedJob(1));
 
     await pressControl('button', /^Due/);
-    fireEvent.changeText(screen.getByLabelText('Date picker'), '2027-05-03');
+    await fillFields({ 'Date picker': '2027-05-03' });
 
     expect(await screen.findByText('Mon, May 3')).toBeOnTheScreen();
     await waitFor(() =>
@@ -114,6 +118,16 @@ describe('menu', () => {
     expect(screen.queryByRole('button', { name: /(Cancel|Delete) job/ })).toBeNull();
   });
 
+  it('reopens a complete job', async () => {
+    await renderJobDetail(buildReviewedJob(3));
+
+    await pressControl('button', 'Job actions');
+    await pressControl('button', 'Reopen job');
+    await pressControl('button', 'Reopen job');
+
+    expect(await findStatus('In progress')).toBeOnTheScreen();
+  });
+
   it('names the hours lost before deleting, then leaves the screen', async () => {
     const job = buildReviewedJob(1, { loggedMinutes: 190 });
     const { server, getCurrentRoute } = await renderJobDetail(job, ADMIN);
@@ -142,7 +156,7 @@ describe('notes and activity', () => {
   async function submitNote(text) {
     await pressControl('tab', 'Notes');
     await pressControl('button', 'Add note');
-    fireEvent.changeText(screen.getByLabelText('Note'), text);
+    await fillFields({ Note: text });
     await pressControl('button', 'Save note');
   }
 

@@ -40,7 +40,7 @@ export function JobDetailScreen({
 function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): ReactElement {
   const dispatch = useAppDispatch();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('steps');
-  const subtitleParts = [job.clientName ? job.title : "The firm's own job", job.taxForm];
+  const subtitleParts = [job.clientName ? job.title : 'Firm’s own work', job.taxForm];
 
   function refreshJob(): unknown {
     dispatch(api.util.invalidateTags(['JobNote', 'JobActivity', 'TimeEntry', 'Request']));

@@ -25,8 +25,9 @@ import { ExtendJobSheet } from '../bulk/ExtendJobSheet';
 import { SendRequestSheet } from '../requests/SendRequestSheet';
 import { CancelJobSheet } from './CancelJobSheet';
 import { DeleteJobSheet } from './DeleteJobSheet';
+import { ReopenJobSheet } from './ReopenJobSheet';
 
-type SheetName = 'menu' | 'extend' | 'request' | 'cancel' | 'delete';
+type SheetName = 'menu' | 'extend' | 'request' | 'reopen' | 'cancel' | 'delete';
 
 const EXTENDABLE_FORMS: Job['taxForm'][] = ['1040', '1065', '1120-S', '1120', '1041', '990'];
 
@@ -58,6 +59,11 @@ export function JobMenu({ job }: { job: Job }): ReactElement | null {
         title={job.title}
         subtitle={job.clientName ?? undefined}
         actions={[
+          job.status === 'complete' && {
+            label: 'Reopen job',
+            icon: RotateLeft,
+            onPress: () => setSheetName('reopen'),
+          },
           isEditable && {
             label: 'Edit job',
             icon: Edit2,
@@ -105,6 +111,7 @@ export function JobMenu({ job }: { job: Job }): ReactElement | null {
       />
       <ExtendJobSheet job={job} visible={sheetName === 'extend'} onClose={closeSheet} />
       <SendRequestSheet job={job} visible={sheetName === 'request'} onClose={closeSheet} />
+      {sheetName === 'reopen' && <ReopenJobSheet job={job} onClose={closeSheet} />}
       <CancelJobSheet job={job} visible={sheetName === 'cancel'} onClose={closeSheet} />
       {sheetName === 'delete' && (
         <DeleteJobSheet

@@ -6,6 +6,7 @@ import type { Option } from '../../components/OptionRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { formatDuration } from '../../domain/duration';
 import { findPeopleRefusal, isReviewerLocked, type People } from '../../domain/jobPeople';
+import { getFirstName } from '../../domain/names';
 import { formatCount } from '../../domain/plural';
 import { useStaffMembers } from '../../services/members';
 import { SummaryField } from './SummaryField';
@@ -27,6 +28,7 @@ export function PersonField({ job, field }: PersonFieldProps): ReactElement {
   const isReviewer = field === 'reviewerUid';
   const label = isReviewer ? 'Reviewer' : 'Assignee';
   const currentUid = job[field];
+  const name = currentUid ? getFullName(currentUid) : 'None';
   const reviewStepCount = job.steps.filter(({ needsReview }) => needsReview).length;
   const isLocked = isReviewer && isReviewerLocked(job, actor);
   const isCurrentDisabled = members?.some(({ uid, active }) => uid === currentUid && !active);
@@ -72,7 +74,8 @@ export function PersonField({ job, field }: PersonFieldProps): ReactElement {
     <>
       <SummaryField
         label={label}
-        value={currentUid ? getFullName(currentUid) : 'None'}
+        value={name}
+        shortValue={getFirstName(name)}
         caption={getCaption()}
         captionColor={isCurrentDisabled || isOverBudget ? 'danger' : undefined}
         disabled={job.status === 'cancelled'}

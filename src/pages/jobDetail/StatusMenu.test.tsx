@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPage } from '../../../test/factories';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import {
   ADMIN,
   buildReviewedJob,
@@ -16,6 +17,8 @@ async function chooseStatus(label) {
   await pressControl('button', /^Status/);
   await pressControl('radio', new RegExp(`^${label}`));
 }
+
+installFakeTimers();
 
 it.each([
   'Not started, A step is already done.',

@@ -9,6 +9,7 @@ import { predictJob } from '../../domain/jobRules';
 import { formatCount } from '../../domain/plural';
 import { SendRequestSheet } from '../requests/SendRequestSheet';
 import { CancelJobSheet } from './CancelJobSheet';
+import { ReopenJobSheet } from './ReopenJobSheet';
 import { getStatusChoice, type StatusChoice } from './statusChoices';
 import { StepSummaryList } from './StepSummaryList';
 import { useActor } from './useActor';
@@ -70,7 +71,7 @@ export function StatusMenu({ job }: { job: Job }): ReactElement {
           visible
           onClose={closeChoice}
           title="Tick these steps?"
-          message="A job's status follows its steps. These will show as done by you."
+          message="A job’s status follows its steps. These will show as done by you."
           confirmLabel={`Mark ${formatCount(choice.steps.length, 'step')} done`}
           onConfirm={() => {
             closeChoice();
@@ -80,21 +81,7 @@ export function StatusMenu({ job }: { job: Job }): ReactElement {
           <StepSummaryList steps={choice.steps} />
         </ConfirmSheet>
       )}
-      {choice?.type === 'reopen' && (
-        <ConfirmSheet
-          visible
-          onClose={closeChoice}
-          title="Reopen this job?"
-          message="Reopening unticks:"
-          confirmLabel="Reopen job"
-          onConfirm={() => {
-            closeChoice();
-            return saveChanges({ status: 'inProgress' }, 'Job reopened');
-          }}
-        >
-          <StepSummaryList steps={choice.steps} />
-        </ConfirmSheet>
-      )}
+      {choice?.type === 'reopen' && <ReopenJobSheet job={job} onClose={closeChoice} />}
       <SendRequestSheet visible={choice?.type === 'sendRequest'} onClose={closeChoice} job={job} />
       <CancelJobSheet job={job} visible={choice?.type === 'cancel'} onClose={closeChoice} />
     </>

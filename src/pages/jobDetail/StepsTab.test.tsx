@@ -1,5 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { NOW } from '../../../test/factories';
+import { installFakeTimers } from '../../../test/fakeTimers';
+import { fillFields } from '../../../test/formActions';
 import {
   ADMIN,
   buildReviewedJob,
@@ -14,6 +17,8 @@ const STEP_ROUTE = 'PATCH /jobs/:id/steps/:stepId';
 function getStep(name) {
   return screen.getByRole('checkbox', { name });
 }
+
+installFakeTimers();
 
 it('starts the job with the first tick', async () => {
   await renderJobDetail(buildReviewedJob(0));
@@ -89,13 +94,41 @@ it('shows a change request and its round on the review step', async () => {
   await renderJobDetail(buildReviewedJob(2), REVIEWER);
 
   await pressControl('button', 'Request changes');
-  fireEvent.changeText(screen.getByLabelText('What needs to change'), 'Cost basis is missing.');
+  await fillFields({ 'What needs to change': 'Cost basis is missing.' });
   await pressControl('button', 'Send back');
 
   expect(await screen.findByText('Changes requested')).toBeOnTheScreen();
   expect(screen.getByText('Cost basis is missing.')).toBeOnTheScreen();
   expect(screen.getByText('Second round')).toBeOnTheScreen();
   expect(getStep('Prepare return')).not.toBeChecked();
+});
+
+describe('approval in the second round', () => {
+  async function approveSecondRound() {
+    const job = buildReviewedJob(2);
+    Object.assign(job.steps[2], {
+      changeRequestNote: 'Check the basis.',
+      changeRequestCount: 1,
+      changeRequestedBy: REVIEWER.uid,
+      changeRequestedAt: NOW,
+    });
+    await renderJobDetail(job, REVIEWER);
+    await pressControl('button', 'Approve');
+  }
+
+  it('hides the change request note', async () => {
+    await approveSecondRound();
+
+    expect(screen.queryByText('Check the basis.')).toBeNull();
+  });
+
+  it('shows the change request note again after Undo', async () => {
+    await approveSecondRound();
+
+    await pressControl('button', 'Undo');
+
+    expect(await screen.findByText('Check the basis.')).toBeOnTheScreen();
+  });
 });
 
 it('needs a note to request changes', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ArrowDown2 } from '../../components/icons';
 import { ScalePressable } from '../../components/ScalePressable';
@@ -10,6 +10,8 @@ import { useTheme } from '../../theme/theme';
 interface SummaryFieldProps {
   label: string;
   value: string;
+  /** Shown instead of `value` in a narrow window. */
+  shortValue: string;
   caption?: string;
   valueColor?: 'danger';
   captionColor?: 'danger';
@@ -17,10 +19,14 @@ interface SummaryFieldProps {
   onPress(): void;
 }
 
+/** In a narrower window, a full name or a date with its weekday wraps onto a second line. */
+const MIN_FULL_VALUE_WIDTH = 375;
+
 /** A value of the summary card that opens its picker when pressed. */
 export function SummaryField({
   label,
   value,
+  shortValue,
   caption,
   valueColor,
   captionColor,
@@ -28,6 +34,7 @@ export function SummaryField({
   onPress,
 }: SummaryFieldProps): ReactElement {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   return (
     <ScalePressable
       label={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
@@ -40,7 +47,7 @@ export function SummaryField({
         {!disabled && <ArrowDown2 size={10} color={colors.textSecondary} />}
       </View>
       <Text variant="rowTitle" color={valueColor} numberOfLines={2}>
-        {value}
+        {width < MIN_FULL_VALUE_WIDTH ? shortValue : value}
       </Text>
       {caption ? (
         <Text variant="caption" color={captionColor}>

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import type { Job, Step } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { playSelectionHaptic } from '../../components/haptics';
-import { predictJob } from '../../domain/jobRules';
+import { predictReopenedSteps } from '../../domain/jobRules';
 import { setStepDone } from '../../offline/jobs/jobWrites';
 import { useQueuedWrite } from '../../offline/useWrite';
-import { getReopenedSteps } from './statusChoices';
 import { StepSummaryList } from './StepSummaryList';
 import { useActor } from './useActor';
 
@@ -20,8 +19,7 @@ export function UntickStepSheet({ job, step, onClose }: UntickStepSheetProps): R
   const actor = useActor();
   const queueStep = useQueuedWrite(setStepDone);
   const change = { stepId: step.id, done: false };
-  const prediction = predictJob(job, { type: 'setStepDone', ...change }, actor, job.updatedAt);
-  const reopenedSteps = getReopenedSteps(job, prediction);
+  const reopenedSteps = predictReopenedSteps(job, { type: 'setStepDone', ...change }, actor);
   const sentences = [
     job.status === 'complete' ? 'This reopens the job.' : 'It goes back on the to-do list.',
     reopenedSteps.length > 1 && 'Every sign-off after it is cleared and has to be given again.',

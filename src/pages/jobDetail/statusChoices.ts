@@ -3,12 +3,12 @@
 import { describeErrorCode } from '../../api/errorWording';
 import type { Job, JobStatus, Step } from '../../api/types';
 import { getCurrentStep } from '../../domain/jobDates';
-import { type Actor, findRefusal, getEarlierSteps, predictJob } from '../../domain/jobRules';
+import { type Actor, findRefusal, getEarlierSteps } from '../../domain/jobRules';
 import { formatCount } from '../../domain/plural';
 
 export type StatusChoice = { description?: string } & (
-  | { type: 'set' | 'sendRequest' | 'cancel' }
-  | { type: 'completeSteps' | 'reopen'; steps: Step[] }
+  | { type: 'set' | 'sendRequest' | 'reopen' | 'cancel' }
+  | { type: 'completeSteps'; steps: Step[] }
   | { type: 'refused'; reason: string }
 );
 
@@ -22,11 +22,6 @@ function refuse(reason: string): StatusChoice {
   return { type: 'refused', reason };
 }
 
-/** Returns the steps that are done in `job` and open in `prediction`. */
-export function getReopenedSteps(job: Job, prediction: Job): Step[] {
-  return job.steps.filter((step, index) => step.doneAt && !prediction.steps[index]?.doneAt);
-}
-
 export function getStatusChoice(job: Job, status: JobStatus, context: StatusContext): StatusChoice {
   if (status === job.status) return { type: 'set' };
   if (job.status === 'cancelled') return refuse('A cancelled job stays cancelled.');
@@ -36,7 +31,7 @@ export function getStatusChoice(job: Job, status: JobStatus, context: StatusCont
     case 'notStarted':
       return refusal ? refuse(describeErrorCode(refusal)) : { type: 'set' };
     case 'inProgress':
-      return getInProgressChoice(job, actor);
+      return getInProgressChoice(job);
     case 'awaitingClient':
       if (!job.clientId) return refuse('This job has no client.');
       if (refusal === 'job_closed') return refuse('Reopen the job first.');
@@ -50,15 +45,11 @@ export function getStatusChoice(job: Job, status: JobStatus, context: StatusCont
   }
 }
 
-function getInProgressChoice(job: Job, actor: Actor): StatusChoice {
+function getInProgressChoice(job: Job): StatusChoice {
   if (job.status === 'inReview') {
     return refuse('The next step is a review. Untick an earlier step to go back.');
   }
-  if (job.status === 'complete') {
-    const action = { type: 'setStatus', status: 'inProgress' } as const;
-    const steps = getReopenedSteps(job, predictJob(job, action, actor, job.updatedAt));
-    return { type: 'reopen', steps, description: 'Reopen this job' };
-  }
+  if (job.status === 'complete') return { type: 'reopen', description: 'Reopen this job' };
   const isReviewNext = getCurrentStep(job)?.needsReview;
   return { type: 'set', description: isReviewNext ? 'Goes straight to review' : undefined };
 }

@@ -30,7 +30,9 @@ export function useStepCompletion(job: Job): StepCompletion {
         ? 'Ready for your review'
         : `Sent to ${getShortName(job.reviewerUid)} for review`;
     }
-    return steps.length === 1 ? 'Step done' : `${formatCount(steps.length, 'step')} done`;
+    return steps.length > 1
+      ? `${formatCount(steps.length, 'step')} done`
+      : `Done: ${steps[0]?.title}`;
   }
 
   async function undoCompletion(steps: Step[], result: Job): Promise<void> {
@@ -38,8 +40,8 @@ export function useStepCompletion(job: Job): StepCompletion {
       await queueStep({ job, stepId: step.id, done: false });
     }
     // Unticking derives only inProgress and inReview, so the other statuses are set again.
-    const wasSetByHand = job.status === 'notStarted' || job.status === 'awaitingClient';
-    if (wasSetByHand && result.status !== job.status) {
+    const isManualStatus = job.status === 'notStarted' || job.status === 'awaitingClient';
+    if (isManualStatus && result.status !== job.status) {
       await queueUpdate({ job, changes: { status: job.status } });
     }
   }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '../../components/Avatar';
-import { Clock, Logout, MessageQuestion, Setting2 } from '../../components/icons';
+import { Clock, Logout, MessageQuestion, Repeat, Setting2 } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -38,6 +38,11 @@ export function MoreScreen(): ReactElement {
           icon={Clock}
           value={weekMinutes ? `${formatDuration(weekMinutes)} this week` : undefined}
           onPress={() => navigation.navigate('MyTime')}
+        />
+        <Row
+          title="Recurring jobs"
+          icon={Repeat}
+          onPress={() => navigation.navigate('Schedules')}
         />
         <Row
           title="Open requests"

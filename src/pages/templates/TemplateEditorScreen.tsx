@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
 import { TaskSquare } from '../../components/icons';
@@ -14,7 +14,10 @@ export function TemplateEditorScreen({
 }: StaticScreenProps<TemplateRouteParams['TemplateEditor']>): ReactElement {
   const { templateId, isCopy } = route.params ?? {};
   const { data: templates, error, refetch } = useGetTemplatesQuery();
-  const source = templates?.find(({ id }) => id === templateId);
+  const listedTemplate = templates?.find(({ id }) => id === templateId);
+  // The form stays open, with its input, if the template is deleted meanwhile.
+  const [source, setSource] = useState(listedTemplate);
+  if (listedTemplate && listedTemplate !== source) setSource(listedTemplate);
 
   if (source || templateId === undefined) return <TemplateForm source={source} isCopy={isCopy} />;
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Formik, getIn } from 'formik';
+import { Formik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
 import { Card } from '../../components/Card';
@@ -7,11 +7,11 @@ import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { DurationField } from '../../components/form/DurationField';
 import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
+import { StepListField } from '../../components/form/StepListField';
 import { TextField } from '../../components/form/TextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { JOB_TYPE_OPTIONS, OPTIONAL_TAX_FORM_OPTIONS } from '../../components/jobAppearance';
 import { Screen } from '../../components/Screen';
-import { StepListEditor } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { pickChangedFields } from '../../domain/changedFields';
@@ -61,7 +61,7 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
       validationSchema={templateSchema}
       onSubmit={withFormErrors(saveTemplate)}
     >
-      {({ values, errors, dirty, isSubmitting, submitCount, setFieldValue }) => (
+      {({ dirty, isSubmitting }) => (
         <Screen
           title={template ? 'Edit template' : 'New template'}
           actions={
@@ -93,15 +93,7 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
               />
             </FieldRow>
           </Card>
-          <StepListEditor
-            steps={values.steps}
-            errors={
-              submitCount > 0
-                ? values.steps.map((_, index) => getIn(errors, `steps.${index}.title`))
-                : undefined
-            }
-            onChange={(steps) => setFieldValue('steps', steps)}
-          />
+          <StepListField />
           {template && (
             <Text variant="caption" align="center">
               Changes apply to new jobs. Existing jobs keep their steps.

@@ -1,7 +1,8 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 
 import type { JobType, Schemas } from '../../api/types';
 import { budgetSchema } from '../../components/form/durationSchema';
+import { stepListSchema } from '../../components/form/StepListField';
 import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
 import { shortText } from '../../domain/fieldRules';
 import type { Template } from '../../services/templates';
@@ -17,7 +18,7 @@ export interface TemplateFormValues {
 export const templateSchema = object({
   name: shortText('Enter a name.'),
   budgetMinutes: budgetSchema,
-  steps: array(object({ title: shortText('Name this step, or remove it.') })),
+  steps: stepListSchema,
 });
 
 export function createFormValues(

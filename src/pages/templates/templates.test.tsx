@@ -1,11 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, FIRM_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
+import { settle } from '../../../test/renderStoreHook';
 import { flushPromises } from '../../../test/testStore';
 import { FULL_TAX_ID_MESSAGE } from '../../domain/taxId';
+import { api } from '../../services/base';
 import type { Template } from '../../services/templates';
 import { TemplateEditorScreen } from './TemplateEditorScreen';
 import { TemplatesScreen } from './TemplatesScreen';
@@ -188,6 +190,17 @@ describe('TemplateEditorScreen', () => {
 
     expect(app.server.getRequests('DELETE /templates/:id')).toHaveLength(1);
     expect(app.getCurrentRoute()?.name).toBe('Previous');
+  });
+
+  it('keeps the input when another admin deletes the template', async () => {
+    const { server, store } = await renderEditor();
+    await fillFields({ Name: 'Quarterly close' });
+    server.on('GET /templates', () => buildPage([]));
+
+    await settle(() => store.dispatch(api.util.invalidateTags(['Template'])));
+
+    await waitFor(() => expect(server.getRequests('GET /templates')).toHaveLength(2));
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Quarterly close');
   });
 
   it('says when the template no longer exists', async () => {
