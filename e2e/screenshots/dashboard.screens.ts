@@ -1,15 +1,33 @@
 import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
 
+const DASHBOARD_URL = /\/dashboard\?scope=/;
+
 scenario('dashboard', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.manager);
   await expect(app.getText('My tasks due today')).toBeVisible();
   await capture('dashboard');
+
+  await app.goOffline();
+  await expect(app.getText('Offline')).toBeVisible();
+  await capture('dashboard-offline');
 });
 
 scenario('dashboard of a new firm', async ({ app, capture, firm }) => {
+  await app.page.route(DASHBOARD_URL, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await app.signIn(firm.admin);
+  await expect(app.getButton('Retry')).toBeVisible();
+  await capture('dashboard-error');
+
+  await app.page.unroute(DASHBOARD_URL);
+  await app.pressButton('Retry');
   await expect(app.getText('No jobs yet')).toBeVisible();
   await capture('dashboard-empty');
+
+  await app.openTab('Jobs');
+  await expect(app.getText('No open jobs')).toBeVisible();
+  await capture('jobs-empty');
 });
 
 scenario('more', async ({ app, capture }) => {

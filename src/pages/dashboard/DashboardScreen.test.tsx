@@ -12,16 +12,21 @@ import { createFakeServer } from '../../../test/fakeServer';
 import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
+import { settle } from '../../../test/renderStoreHook';
 import { flushPromises, restartTestStore } from '../../../test/testStore';
 import { addDays } from '../../domain/calendarDate';
+import { jobSelectors } from '../../offline/jobs/jobSelectors';
+import { updateJob } from '../../offline/jobs/jobWrites';
+import { enqueueWrite } from '../../offline/queueThunks';
+import { saveResponse } from '../../offline/responseCache';
 import type { Dashboard } from '../../services/dashboard';
 import { DashboardScreen } from './DashboardScreen';
 import { HOLD_DURATION_MS } from './useHeldTasks';
 
 const taskJob = buildJob({ dueDate: TODAY, steps: [buildStep({ title: 'Submit payroll' })] });
 
-function createServer(fields: Partial<Dashboard> = {}) {
-  const dashboard: Dashboard = {
+function buildDashboard(fields: Partial<Dashboard>): Dashboard {
+  return {
     today: TODAY,
     hasJobs: true,
     openCount: 24,
@@ -37,8 +42,11 @@ function createServer(fields: Partial<Dashboard> = {}) {
     waitingForReviewCount: 0,
     ...fields,
   };
+}
+
+function createServer(fields: Partial<Dashboard> = {}) {
   const server = createFakeServer();
-  server.on('GET /dashboard', () => dashboard);
+  server.on('GET /dashboard', () => buildDashboard(fields));
   server.on('GET /members', () => buildPage([buildMember()]));
   return server;
 }
@@ -84,6 +92,31 @@ describe('counts', () => {
     await pressButton('Overdue, 2');
 
     expect(app.getCurrentRoute()?.params).toHaveProperty('filters.assigneeUid', MEMBER_UID);
+  });
+
+  async function postponeUnlistedOverdueJob(getDashboard: () => unknown) {
+    const job = buildJob({ dueDate: '2027-03-01' });
+    const changes = { dueDate: '2027-06-01' };
+    const { server, store, goOffline, goOnline } = await renderDashboard();
+    await settle(() => store.dispatch(saveResponse('getJob', job.id, job)));
+    await goOffline();
+    await settle(() => store.dispatch(enqueueWrite(updateJob, { job, changes })));
+    server.on('GET /dashboard', getDashboard);
+    server.on('PATCH /jobs/:id', () => ({ ...job, ...changes, version: 2 }));
+    await goOnline();
+    await waitFor(() => expect(store.getState().writeQueue.entries).toEqual([]));
+  }
+
+  it('keeps a confirmed change to an unlisted job until the refetch arrives', async () => {
+    await postponeUnlistedOverdueJob(() => new Promise(() => undefined));
+
+    expect(screen.getByLabelText('Overdue, 1')).toBeVisible();
+  });
+
+  it('does not apply a confirmed change to the refetched counts', async () => {
+    await postponeUnlistedOverdueJob(() => buildDashboard({ overdueCount: 10 }));
+
+    expect(await screen.findByLabelText('Overdue, 10')).toBeVisible();
   });
 
   it('remembers the scope after a restart', async () => {
@@ -142,6 +175,26 @@ describe('tasks', () => {
     await pressButton('Undo');
 
     expect(await screen.findByRole('checkbox', { name: 'Submit payroll' })).toBeVisible();
+  });
+
+  it('restores the status Not started with Undo', async () => {
+    const job = buildJob({ dueDate: TODAY, status: 'notStarted' });
+    const app = await renderDashboard({ tasksDueToday: [job] });
+    await app.goOffline();
+    await completeTask('Collect documents');
+
+    await pressButton('Undo');
+
+    expect(jobSelectors.selectItem(app.store.getState(), job.id)?.status).toBe('notStarted');
+  });
+
+  it('removes the task of a job that is deleted', async () => {
+    const { server, socket } = await renderDashboard();
+    server.on('GET /dashboard', () => new Promise(() => undefined));
+
+    await settle(() => socket.emit('job.deleted', { id: taskJob.id }));
+
+    expect(await screen.findByText('Nothing due today')).toBeVisible();
   });
 
   it('moves a job to my reviews when its next step is my review', async () => {

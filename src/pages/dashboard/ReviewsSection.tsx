@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Job } from '../../api/types';
+import { IconTile } from '../../components/IconTile';
 import { JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
-import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { getFirstName } from '../../domain/names';
@@ -11,20 +11,19 @@ import type { Dashboard } from '../../services/dashboard';
 import { useMemberName } from '../../services/members';
 import { getJobHeadings } from '../jobs/jobHeadings';
 import type { DashboardFilters } from './dashboardFilters';
+import { JobLinkRow } from './JobLinkRow';
 
 const TITLE = 'Waiting for my review';
 
 function ReviewRow({ job }: { job: Job }): ReactElement {
-  const navigation = useNavigation();
   const getMemberName = useMemberName();
   const { heading, subheading } = getJobHeadings(job);
   return (
-    <Row
+    <JobLinkRow
+      jobId={job.id}
       title={heading}
-      subtitle={`${subheading} · from\u00a0${getFirstName(getMemberName(job.assigneeUid))}`}
-      icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
-      tone="info"
-      onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
+      caption={`${subheading} · from ${getFirstName(getMemberName(job.assigneeUid))}`}
+      leading={<IconTile icon={JOB_TYPE_APPEARANCE[job.jobType].icon} tone="info" />}
     />
   );
 }

@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job, Step } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Checkbox } from '../../components/Checkbox';
-import { playSuccessHaptic } from '../../components/haptics';
 import { PendingMark } from '../../components/PendingMark';
-import { Row } from '../../components/Row';
-import { showToast } from '../../components/toast';
-import { setStepDone } from '../../offline/jobs/jobWrites';
-import { useWriteState } from '../../offline/queueHooks';
-import { useQueuedWrite } from '../../offline/useWrite';
+import { describeJob } from '../../offline/jobs/defineJobWrite';
 import { spacing } from '../../theme/metrics';
+import { useStepCompletion } from '../jobDetail/useStepCompletion';
+import { useVisibleWriteState } from '../jobDetail/useVisibleWriteState';
+import { JobLinkRow } from './JobLinkRow';
 
 interface TaskRowProps {
   job: Job;
@@ -22,23 +19,13 @@ interface TaskRowProps {
 }
 
 export function TaskRow({ job, step, isDone, onComplete }: TaskRowProps): ReactElement {
-  const navigation = useNavigation();
-  const writeStepDone = useQueuedWrite(setStepDone);
-  const writeState = useWriteState(job.id);
+  const { completeSteps } = useStepCompletion(job);
+  const writeState = useVisibleWriteState(job.id);
 
-  async function completeStep(): Promise<void> {
+  function completeStep(): void {
     if (isDone) return;
     onComplete();
-    const isQueued = await writeStepDone({ job, stepId: step.id, done: true });
-    if (!isQueued) return;
-    const isLastStep = job.steps.every((other) => other === step || other.doneAt !== null);
-    if (isLastStep) playSuccessHaptic();
-    showToast(
-      isLastStep ? 'Job complete' : `${step.needsReview ? 'Approved' : 'Done'}: ${step.title}`,
-      {
-        onUndo: () => void writeStepDone({ job, stepId: step.id, done: false }),
-      },
-    );
+    void completeSteps([step]);
   }
 
   const trailingByState = {
@@ -56,11 +43,11 @@ export function TaskRow({ job, step, isDone, onComplete }: TaskRowProps): ReactE
         onChange={completeStep}
       />
       <View style={styles.row}>
-        <Row
+        <JobLinkRow
+          jobId={job.id}
           title={step.title}
-          subtitle={[job.clientName, job.title].filter(Boolean).join(' · ')}
+          caption={describeJob(job)}
           trailing={trailingByState[writeState]}
-          onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
         />
       </View>
     </View>

@@ -7,6 +7,7 @@ import { DayChart } from '../../components/DayChart';
 import { Briefcase, Calendar, Danger } from '../../components/icons';
 import { formatLongDate } from '../../domain/calendarDate';
 import { formatCount } from '../../domain/plural';
+import { useToday } from '../../redux/clock';
 import type { Dashboard } from '../../services/dashboard';
 import { CountCard } from './CountCard';
 import type { DashboardFilters } from './dashboardFilters';
@@ -20,6 +21,7 @@ export function WeekSummary({
   filters: DashboardFilters;
 }): ReactElement {
   const navigation = useNavigation();
+  const today = useToday();
 
   const days = dashboard.dueByDay.map(({ date, count }) => ({
     date,
@@ -59,7 +61,7 @@ export function WeekSummary({
       </Columns>
       <DayChart
         days={days}
-        today={dashboard.today}
+        today={today}
         onPressDay={(date) => openJobs(`Due ${formatLongDate(date)}`, filters.getDueOn(date))}
       />
     </>

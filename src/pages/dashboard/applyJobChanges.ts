@@ -1,16 +1,16 @@
 import type { Job, JobFilters } from '../../api/types';
 import { getCurrentStep, isJobOpen } from '../../domain/jobDates';
-import type { JobChange } from '../../offline/jobs/jobHooks';
 import { matchesJobFilters } from '../../offline/jobs/jobListRules';
 import type { Dashboard } from '../../services/dashboard';
 import type { DashboardFilters } from './dashboardFilters';
+import type { UncountedChange } from './useUncountedChanges';
 
 type JobPredicate = (job: Job) => boolean;
 
 /** Returns `dashboard` as the server will report it once it includes `changes`. */
 export function applyJobChanges(
   dashboard: Dashboard,
-  changes: JobChange[],
+  changes: UncountedChange[],
   filters: DashboardFilters,
   uid: string,
 ): Dashboard {
@@ -27,20 +27,20 @@ export function applyJobChanges(
   }
 
   function adjustCount(count: number, isCounted: JobPredicate): number {
-    const addedCount = changes.filter(({ after }) => isCounted(after)).length;
+    const addedCount = changes.filter(({ after }) => after && isCounted(after)).length;
     const removedCount = changes.filter(({ before }) => before && isCounted(before)).length;
     return Math.max(count + addedCount - removedCount, 0);
   }
 
   function adjustList(jobs: Job[], isListed: JobPredicate): Job[] {
-    const jobsById = new Map(jobs.map((job) => [job.id, job]));
-    for (const { after } of changes) jobsById.set(after.id, after);
-    return [...jobsById.values()].filter(isListed);
+    const jobsById = new Map<string, Job | undefined>(jobs.map((job) => [job.id, job]));
+    for (const { jobId, after } of changes) jobsById.set(jobId, after);
+    return [...jobsById.values()].filter((job) => job !== undefined).filter(isListed);
   }
 
   return {
     today,
-    hasJobs: true,
+    hasJobs: dashboard.hasJobs || changes.some(({ after }) => after),
     openCount: adjustCount(dashboard.openCount, toPredicate(filters.myOpen)),
     dueSoonCount: adjustCount(dashboard.dueSoonCount, toPredicate(filters.dueSoon)),
     overdueCount: adjustCount(dashboard.overdueCount, toPredicate(filters.overdue)),

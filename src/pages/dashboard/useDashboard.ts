@@ -1,4 +1,3 @@
-import { type JobChange, useMergedJobs, usePendingJobChanges } from '../../offline/jobs/jobHooks';
 import { useToday } from '../../redux/clock';
 import { useMember } from '../../redux/sessionHooks';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../services/dashboard';
 import { applyJobChanges } from './applyJobChanges';
 import { buildDashboardFilters, type DashboardFilters } from './dashboardFilters';
+import { useUncountedChanges } from './useUncountedChanges';
 
 interface DashboardState {
   dashboard: Dashboard | undefined;
@@ -16,23 +16,11 @@ interface DashboardState {
   refetch(): unknown;
 }
 
-/** Returns what `dashboard` lacks: queued writes, and newer versions of the jobs that it lists. */
-function useJobChanges(dashboard: Dashboard | undefined): JobChange[] {
-  const listedJobs = dashboard ? [...dashboard.tasksDueToday, ...dashboard.waitingForReview] : [];
-  const listedJobsById = new Map(listedJobs.map((job) => [job.id, job]));
-  const mergedJobs = useMergedJobs([...listedJobsById.values()]);
-  const pendingChanges = usePendingJobChanges();
-  return [
-    ...mergedJobs.map((after) => ({ before: listedJobsById.get(after.id), after })),
-    ...pendingChanges.filter(({ after }) => !listedJobsById.has(after.id)),
-  ];
-}
-
 export function useDashboard(scope: DashboardScope): DashboardState {
   const { uid } = useMember();
   const today = useToday();
-  const { currentData, error, refetch } = useGetDashboardQuery(scope);
-  const changes = useJobChanges(currentData);
+  const { currentData, fulfilledTimeStamp, error, refetch } = useGetDashboardQuery(scope);
+  const changes = useUncountedChanges(currentData, fulfilledTimeStamp);
   const filters = buildDashboardFilters(uid, scope, currentData?.today ?? today);
   return {
     dashboard: currentData && applyJobChanges(currentData, changes, filters, uid),
