@@ -6,7 +6,7 @@ import { isNotFoundError } from '../../api/apiError';
 import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { Briefcase, Lock, Messages2, SearchNormal1 } from '../../components/icons';
+import { Briefcase, Lock, Messages2 } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Screen } from '../../components/Screen';
@@ -120,7 +120,7 @@ export function ThreadScreen({
     return (
       <Screen title="Thread">
         <EmptyState
-          icon={SearchNormal1}
+          icon={Lock}
           tone="neutral"
           title="Not found."
           message="This thread doesn’t exist, or it isn’t shared with you."
