@@ -1,5 +1,5 @@
 import type { components } from '../api/schema';
-import { addMonths, getMonth, getYear } from './calendarDate';
+import { addMonths, formatMonth, getMonth, getYear } from './calendarDate';
 
 type JobType = components['schemas']['JobType'];
 export type TaxForm = components['schemas']['TaxForm'];
@@ -11,6 +11,7 @@ export interface TaxPeriod {
 }
 
 const FIRST_TAX_YEAR = 2000;
+const CALENDAR_YEAR_FORMS: TaxForm[] = ['941', '940', 'W-2', '1099-NEC'];
 
 export function isReturn(jobType: JobType): boolean {
   return jobType === 'individualReturn' || jobType === 'businessReturn';
@@ -34,4 +35,14 @@ export function getDefaultTaxPeriod(
 export function listTaxYears(today: string): number[] {
   const lastYear = getYear(today) + 1;
   return Array.from({ length: lastYear - FIRST_TAX_YEAR + 1 }, (_, index) => lastYear - index);
+}
+
+/** Returns "year ending June 2027" for a fiscal `taxYear` 2026, and null for a calendar year. */
+export function describeFiscalYear(
+  taxForm: TaxForm,
+  taxYear: number,
+  fiscalYearEndMonth: number,
+): string | null {
+  if (fiscalYearEndMonth === 12 || CALENDAR_YEAR_FORMS.includes(taxForm)) return null;
+  return `year ending ${formatMonth(addMonths(`${taxYear}-12`, fiscalYearEndMonth))}`;
 }

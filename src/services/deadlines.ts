@@ -1,19 +1,21 @@
 import type { Schemas } from '../api/types';
 import { api } from './base';
 
-export type Deadline = Schemas['DeadlineRead'];
+type Deadline = Schemas['DeadlineRead'];
 
-export interface DeadlineQuery {
+interface DeadlineQuery {
   taxForm: Schemas['TaxForm'];
   taxYear: number;
   fiscalYearEndMonth: number;
   quarter: number | null;
 }
 
-const deadlinesApi = api.injectEndpoints({
+export const deadlinesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDeadline: build.query<Deadline, DeadlineQuery>({
       query: (params) => ({ url: '/deadlines', params }),
+      // A deadline never changes. The tag makes a failed request repeat on reconnecting.
+      providesTags: (result) => (result ? [] : ['Template']),
     }),
   }),
 });

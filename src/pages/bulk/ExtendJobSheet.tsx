@@ -13,7 +13,7 @@ import { useClient } from '../../offline/clients/clientHooks';
 import { extendJob, removeExtension } from '../../offline/jobs/jobWrites';
 import { useFormWrite, useQueuedWrite } from '../../offline/useWrite';
 import { useToday } from '../../redux/clock';
-import { useDeadline } from '../jobEditor/useDeadline';
+import { DEADLINE_UNAVAILABLE_HINT, useDeadline } from '../jobEditor/useDeadline';
 
 interface ExtendJobSheetProps {
   job: Job;
@@ -32,8 +32,9 @@ function ExtendedDateField({ job }: { job: Job }): ReactElement {
   const today = useToday();
   const { values, resetForm } = useFormikContext<ExtensionValues>();
   const { client } = useClient(job.clientId ?? undefined);
-  const { deadline } = useDeadline(job, job.clientId ? client?.fiscalYearEndMonth : 12);
-  const extendedDate = deadline?.extendedDueDate;
+  const fiscalYearEndMonth = job.clientId ? client?.fiscalYearEndMonth : 12;
+  const { federalDate: extendedDate, isUnavailable } = useDeadline(job, fiscalYearEndMonth, true);
+  const unavailableHint = isUnavailable ? DEADLINE_UNAVAILABLE_HINT : undefined;
   const isFederal = values.dueDate === extendedDate;
 
   // A reset keeps the form pristine, so closing the sheet does not ask about a suggested date.
@@ -49,8 +50,8 @@ function ExtendedDateField({ job }: { job: Job }): ReactElement {
       label="Extended due date"
       today={today}
       minimumDate={addDays(job.dueDate, 1)}
-      hint={isFederal ? `Automatic extension for Form ${job.taxForm}` : undefined}
-      hintTone="success"
+      hint={isFederal ? `Automatic extension for Form ${job.taxForm}` : unavailableHint}
+      hintTone={isFederal ? 'success' : undefined}
     />
   );
 }

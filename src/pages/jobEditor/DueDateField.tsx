@@ -4,12 +4,13 @@ import { type ReactElement, useEffect } from 'react';
 import { DateField } from '../../components/form/DateField';
 import { Notice } from '../../components/Notice';
 import { formatDate } from '../../domain/calendarDate';
+import { describeFiscalYear } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
-import { type Filing, useDeadline } from './useDeadline';
+import { DEADLINE_UNAVAILABLE_HINT, type Filing, useDeadline } from './useDeadline';
 
 export interface DueDateValues extends Filing {
   dueDate: string | null;
-  /** While false, `dueDate` follows the federal deadline. */
+  /** While false, `dueDate` follows the default date. */
   isDueDateChosen: boolean;
 }
 
@@ -18,28 +19,32 @@ interface DueDateFieldProps {
   fiscalYearEndMonth: number | undefined;
   /** Compares the date with the extended deadline. */
   isExtended?: boolean;
+  /** Replaces the federal deadline as the default date. */
+  savedDate?: string;
 }
 
-const CALENDAR_YEAR_FORMS = ['941', '940', 'W-2', '1099-NEC'];
-
-export function DueDateField({ fiscalYearEndMonth, isExtended }: DueDateFieldProps): ReactElement {
+export function DueDateField({
+  fiscalYearEndMonth,
+  isExtended,
+  savedDate,
+}: DueDateFieldProps): ReactElement {
   const today = useToday();
   const { values, setFieldValue, setValues } = useFormikContext<DueDateValues>();
-  const { dueDate, isDueDateChosen, taxForm } = values;
-  const { deadline, isUnavailable } = useDeadline(values, fiscalYearEndMonth);
-  const federalDate = (isExtended ? deadline?.extendedDueDate : deadline?.dueDate) ?? null;
+  const { dueDate, isDueDateChosen, taxForm, taxYear } = values;
+  const { federalDate, isUnavailable } = useDeadline(values, fiscalYearEndMonth, isExtended);
+  const defaultDate = savedDate ?? federalDate;
 
   useEffect(() => {
-    if (!isDueDateChosen && dueDate !== federalDate) void setFieldValue('dueDate', federalDate);
-  }, [dueDate, federalDate, isDueDateChosen, setFieldValue]);
+    if (!isDueDateChosen && dueDate !== defaultDate) void setFieldValue('dueDate', defaultDate);
+  }, [dueDate, defaultDate, isDueDateChosen, setFieldValue]);
 
-  const isFiscalYear = fiscalYearEndMonth !== 12 && !CALENDAR_YEAR_FORMS.includes(taxForm ?? '');
-  const yearEnd = isFiscalYear ? ' and this client’s fiscal year' : '';
+  const fiscalYear = taxForm && describeFiscalYear(taxForm, taxYear, fiscalYearEndMonth ?? 12);
+  const yearEnd = fiscalYear ? `, ${fiscalYear}` : '';
   const source = `${isExtended ? 'Extended' : 'Federal'} deadline for Form ${taxForm}${yearEnd}`;
   const isFederal = federalDate !== null && dueDate === federalDate;
-  const unavailableHint = isUnavailable
-    ? 'The federal deadline couldn’t be loaded. Choose the date yourself.'
-    : undefined;
+  const unavailableHint = isUnavailable ? DEADLINE_UNAVAILABLE_HINT : undefined;
+  const isOverridden = isDueDateChosen || savedDate !== undefined;
+  const isLate = federalDate !== null && dueDate !== null && dueDate > federalDate;
 
   return (
     <>
@@ -51,13 +56,19 @@ export function DueDateField({ fiscalYearEndMonth, isExtended }: DueDateFieldPro
         hintTone={isFederal ? 'success' : undefined}
         onChange={(date) => void setValues({ ...values, dueDate: date, isDueDateChosen: true })}
       />
-      {federalDate && isDueDateChosen && !isFederal && (
+      {federalDate && isOverridden && !isFederal && (
         <Notice
+          tone={isLate ? 'danger' : 'info'}
+          title={isLate ? 'This date is after the deadline' : undefined}
           message={`${source}: ${formatDate(federalDate)}`}
           action={{
             label: 'Use it',
             onPress: () =>
-              void setValues({ ...values, dueDate: federalDate, isDueDateChosen: false }),
+              void setValues({
+                ...values,
+                dueDate: federalDate,
+                isDueDateChosen: federalDate !== defaultDate,
+              }),
           }}
         />
       )}

@@ -8,6 +8,7 @@ import {
   preparer,
   reviewer,
   selectDate,
+  selectOption,
 } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import type { Job } from '../../api/types';
@@ -47,6 +48,49 @@ it('keeps the job’s date until the user takes the federal deadline', async () 
   await pressButton('Use it');
 
   expect(await screen.findByText('Thu, Apr 15, 2027')).toBeOnTheScreen();
+});
+
+it('moves a job that is due on its deadline to the deadline of a new tax year', async () => {
+  const { server } = await openEditor({ taxYear: 2026, dueDate: '2027-04-15' });
+  await screen.findByText('Federal deadline for Form 1040');
+
+  await selectOption('Tax year', '2025');
+  await screen.findByText('Wed, Apr 15, 2026');
+  await pressButton('Save job');
+
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /jobs/:id')[0]?.body).toEqual({
+      taxYear: 2025,
+      dueDate: '2026-04-15',
+    }),
+  );
+});
+
+it('keeps a date of the firm’s own choosing when the tax year changes', async () => {
+  await openEditor({ taxYear: 2026, dueDate: '2027-03-31' });
+
+  await selectOption('Tax year', '2025');
+
+  await screen.findByText('Federal deadline for Form 1040: Apr 15, 2026');
+  expect(screen.getByText('Wed, Mar 31, 2027')).toBeOnTheScreen();
+});
+
+it('warns of a date after the federal deadline', async () => {
+  await openEditor({ taxYear: 2026, dueDate: '2027-04-16' });
+
+  expect(await screen.findByText('This date is after the deadline')).toBeOnTheScreen();
+});
+
+it('loads the deadline once the connection is back', async () => {
+  const { goOffline, goOnline } = await openEditor({ taxYear: 2026, dueDate: '2027-04-15' });
+  await screen.findByText('Federal deadline for Form 1040');
+  await goOffline();
+  await selectOption('Tax year', '2025');
+  await screen.findByText(/The federal deadline couldn’t be loaded/);
+
+  await goOnline();
+
+  expect(await screen.findByText('Wed, Apr 15, 2026')).toBeOnTheScreen();
 });
 
 it('says who can change the reviewer of a started job', async () => {

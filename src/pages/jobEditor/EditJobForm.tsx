@@ -16,11 +16,10 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { isReviewerLocked } from '../../domain/jobPeople';
-import { useClient } from '../../offline/clients/clientHooks';
 import { updateJob } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
 import { useIsAdmin, useMember } from '../../redux/sessionHooks';
-import { DueDateField } from './DueDateField';
+import { EditDueDateField } from './EditDueDateField';
 import {
   createEditJobSchema,
   createInitialValues,
@@ -42,7 +41,6 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
   const { uid } = useMember();
   const isAdmin = useIsAdmin();
   const saveChanges = useFormWrite(updateJob);
-  const { client } = useClient(job.clientId ?? undefined);
   const [initialValues] = useState(() => createInitialValues(job));
   const { scheduleId } = job;
 
@@ -106,10 +104,7 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
                 : undefined
             }
           />
-          <DueDateField
-            fiscalYearEndMonth={job.clientId ? client?.fiscalYearEndMonth : 12}
-            isExtended={job.originalDueDate !== null}
-          />
+          <EditDueDateField job={job} />
         </Card>
         {scheduleId && (
           <RowGroup>

@@ -93,7 +93,7 @@ it('asks for the deadline of the client’s fiscal year', async () => {
 
   await selectOption('Template', 'S corporation');
 
-  await screen.findByText('Federal deadline for Form 1120-S and this client’s fiscal year');
+  await screen.findByText('Federal deadline for Form 1120-S, year ending June 2027');
   expect(server.getRequests('GET /deadlines')[0]?.query).toEqual({
     taxForm: '1120-S',
     taxYear: 2026,

@@ -21,7 +21,7 @@ export function createInitialValues(job: Job): EditJobValues {
     assigneeUid,
     reviewerUid,
     dueDate: job.dueDate,
-    isDueDateChosen: true,
+    isDueDateChosen: false,
     budgetMinutes: job.budgetMinutes,
     steps: job.steps,
   };
