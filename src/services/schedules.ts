@@ -1,20 +1,24 @@
-import type { Page, Schemas } from '../api/types';
+import type { Schemas } from '../api/types';
 import { api, JOB_DEPENDENT_TAGS } from './base';
+import { fetchAllPages } from './fetchAllPages';
 
 export type Schedule = Schemas['ScheduleRead'];
+export type ScheduleSummary = Omit<Schedule, 'steps'>;
 export type ScheduleUpdate = Schemas['ScheduleUpdate'];
 export type Frequency = Schemas['Frequency'];
 export type Period = Schemas['PeriodRead'];
 
 /** Leaves room for the period within the length limit of a job title. */
 export const MAX_SCHEDULE_NAME_LENGTH = 180;
-const MAX_PAGE_SIZE = 200;
 
 const schedulesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getClientSchedules: build.query<Schedule[], string>({
-      query: (clientId) => ({ url: '/schedules', params: { clientId, limit: MAX_PAGE_SIZE } }),
-      transformResponse: (page: Page<Schedule>) => page.items,
+    getSchedules: build.query<ScheduleSummary[], { clientId?: string }>({
+      async queryFn(params, _api, _options, sendRequest) {
+        const result = await fetchAllPages<Schedule>(sendRequest, '/schedules', params);
+        // The steps would be most of the saved response, and no list shows them.
+        return result.error ? result : { data: result.data.map(({ steps, ...rest }) => rest) };
+      },
       // Archiving a client pauses its schedules.
       providesTags: ['Schedule', 'Client'],
     }),
@@ -47,7 +51,7 @@ const schedulesApi = api.injectEndpoints({
 });
 
 export const {
-  useGetClientSchedulesQuery,
+  useGetSchedulesQuery,
   useGetScheduleQuery,
   usePreviewScheduleQuery,
   useCreateScheduleMutation,

@@ -17,7 +17,7 @@ it('lists each schedule with its next date, or as paused', async () => {
 
   await renderScreen(Section, { server });
 
-  expect(await screen.findByText('Every month · next due Apr 20')).toBeOnTheScreen();
+  expect(await screen.findByText('Every month · next new job due Apr 20')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Payroll, paused' })).toBeOnTheScreen();
 });
 

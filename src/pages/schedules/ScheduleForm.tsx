@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Formik, getIn } from 'formik';
+import { Formik } from 'formik';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Member } from '../../api/types';
@@ -8,10 +8,10 @@ import { DateField } from '../../components/form/DateField';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { DurationField } from '../../components/form/DurationField';
 import { SelectField } from '../../components/form/SelectField';
+import { StepListField } from '../../components/form/StepListField';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { StepListEditor } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useToday } from '../../redux/clock';
@@ -71,7 +71,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
       validationSchema={createScheduleSchema(isAdmin, initialValues)}
       onSubmit={withFormErrors(submit)}
     >
-      {({ values, errors, submitCount, setFieldValue }) => (
+      {({ values }) => (
         <Screen
           title="Recurring job"
           subtitle={schedule.clientName ?? 'The firm’s own work'}
@@ -131,15 +131,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
             />
             <DurationField name="budgetMinutes" label="Time budget" placeholder="None" />
           </Card>
-          <StepListEditor
-            steps={values.steps}
-            errors={
-              submitCount > 0
-                ? values.steps.map((_, index) => getIn(errors, `steps.${index}.title`))
-                : undefined
-            }
-            onChange={(steps) => void setFieldValue('steps', steps)}
-          />
+          <StepListField />
           <Text variant="caption" align="center">
             Changes apply to jobs that aren’t created yet.
           </Text>

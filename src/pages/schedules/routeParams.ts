@@ -1,3 +1,4 @@
 export type ScheduleRouteParams = {
+  Schedules: undefined;
   ScheduleEditor: { scheduleId: string };
 };

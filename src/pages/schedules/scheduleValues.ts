@@ -1,9 +1,10 @@
-import { array, object, type Schema } from 'yup';
+import { object, type Schema } from 'yup';
 
 import { budgetSchema } from '../../components/form/durationSchema';
+import { stepListSchema } from '../../components/form/StepListField';
 import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
 import { pickChangedFields } from '../../domain/changedFields';
-import { optionalText, shortText } from '../../domain/fieldRules';
+import { optionalText } from '../../domain/fieldRules';
 import {
   MAX_SCHEDULE_NAME_LENGTH,
   type Schedule,
@@ -50,6 +51,6 @@ export function createScheduleSchema(isAdmin: boolean, previous: PeopleValues): 
     name: optionalText(MAX_SCHEDULE_NAME_LENGTH).required('Enter a name.'),
     reviewerUid: createReviewerSchema(isAdmin, previous),
     budgetMinutes: budgetSchema,
-    steps: array(object({ title: shortText('Name this step, or remove it.') })),
+    steps: stepListSchema,
   });
 }

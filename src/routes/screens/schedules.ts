@@ -1,4 +1,7 @@
 import { ScheduleEditorScreen } from '../../pages/schedules/ScheduleEditorScreen';
+import { SchedulesScreen } from '../../pages/schedules/SchedulesScreen';
 import type { AreaScreens } from '../types';
 
-export const schedulesScreens: AreaScreens = { staff: { ScheduleEditor: ScheduleEditorScreen } };
+export const schedulesScreens: AreaScreens = {
+  staff: { Schedules: SchedulesScreen, ScheduleEditor: ScheduleEditorScreen },
+};

@@ -118,11 +118,13 @@ def format_title(period: Period, name: str) -> str:
 
 
 def _get_semimonthly_date(anchor_date: date, index: int) -> date:
-    """Pair the anchor's day with the one 15 days away, and the 15th with the month's last day."""
+    """Pair the 1st with the 15th, the 15th with the last day, and other days 15 days apart."""
     is_month_end = anchor_date == anchor_date + relativedelta(day=_LAST_DAY)
     is_second_half = anchor_date.day > _HALF_MONTH_DAYS
     if is_month_end or anchor_date.day == _HALF_MONTH_DAYS:
         days = (_HALF_MONTH_DAYS, _LAST_DAY)
+    elif anchor_date.day == 1:
+        days = (1, _HALF_MONTH_DAYS)
     elif is_second_half:
         days = (anchor_date.day - _HALF_MONTH_DAYS, anchor_date.day)
     else:

@@ -1,0 +1,45 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPage } from '../../../test/factories';
+import { pressButton } from '../../../test/formActions';
+import { buildSchedule, createPlanningServer, reviewer } from '../../../test/planning';
+import { renderScreen } from '../../../test/render';
+import { SchedulesScreen } from './SchedulesScreen';
+
+const firmSchedule = buildSchedule({
+  id: 'firm-schedule',
+  clientId: null,
+  clientName: null,
+  name: 'backup test',
+  assigneeUid: reviewer.uid,
+});
+
+async function openScreen(schedules = [buildSchedule(), firmSchedule]) {
+  const server = createPlanningServer();
+  server.on('GET /schedules', () => buildPage(schedules));
+  return renderScreen(SchedulesScreen, { server });
+}
+
+it('opens a schedule that has no client', async () => {
+  const { getCurrentRoute } = await openScreen();
+
+  await pressButton(/^Backup test/);
+
+  await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ scheduleId: firmSchedule.id }));
+});
+
+it('finds schedules by their assignee', async () => {
+  await openScreen();
+  await screen.findByText('Bookkeeping');
+
+  fireEvent.changeText(screen.getByLabelText('Search client, job or assignee'), 'maya');
+
+  expect(await screen.findByText('Backup test')).toBeOnTheScreen();
+  expect(screen.queryByText('Bookkeeping')).toBeNull();
+});
+
+it('offers to create a job when there is no schedule', async () => {
+  await openScreen([]);
+
+  expect(await screen.findByRole('button', { name: 'Create job' })).toBeOnTheScreen();
+});
