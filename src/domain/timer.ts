@@ -7,6 +7,8 @@ export interface Timer {
   job: { id: string; title: string; clientName: string | null };
   /** The firm's date when it was first started. */
   date: string;
+  /** The note that was typed before the timer was resumed. */
+  note: string;
   /** The time counted before `runningSinceMs`. */
   accumulatedMs: number;
   /** Null while it is stopped. */

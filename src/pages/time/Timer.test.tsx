@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJob, buildTimeEntry, NOW } from '../../../test/factories';
+import { buildJob, buildPage, buildTimeEntry, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/render';
 import { restartTestStore } from '../../../test/testStore';
@@ -82,6 +82,35 @@ it('does not count the time between stopping and resuming', async () => {
   await pressButton('Stop timer');
 
   expect(screen.getByLabelText('Time worked')).toHaveDisplayValue('15m');
+});
+
+it('keeps the typed note when the timer is resumed', async () => {
+  await startTimer();
+  await pressButton('Stop timer');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), 'Depreciation'));
+  await pressButton('Keep timing');
+
+  await pressButton('Stop timer');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Depreciation');
+});
+
+it('logs the time of a deleted job on another one', async () => {
+  const server = createServer();
+  server.fail('GET /jobs/:id', 404, 'not_found');
+  server.on('GET /jobs', () => ({ ...buildPage([otherJob]), audience: 'staff', totalCount: 1 }));
+  const app = await startTimer(server);
+  screen.unmount();
+  await renderScreen(TimerBar, { app });
+  advanceClock(20);
+  await pressButton('Stop timer');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose a job' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Alder Dental/ }));
+  await pressButton('Save');
+
+  await screen.findByText('Logged 20m');
+  expect(server.getRequests(LOG_TIME)[0].params.id).toBe(otherJob.id);
 });
 
 it('asks to log the running timer before it starts one on another job', async () => {

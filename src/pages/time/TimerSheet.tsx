@@ -1,5 +1,7 @@
+import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 
+import { isNotFoundError } from '../../api/apiError';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -7,8 +9,10 @@ import { Play, Trash } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { formatDuration } from '../../domain/duration';
 import { roundToMinutes } from '../../domain/timer';
+import { useJob } from '../../offline/jobs/jobHooks';
+import { JobPickerSheet } from './JobPickerSheet';
 import { LogTimeSheet } from './LogTimeSheet';
-import { MAX_ENTRY_MINUTES } from './timeEntryForm';
+import { MAX_ENTRY_MINUTES, type TimeEntryValues } from './timeEntryForm';
 import { useTimer } from './useTimer';
 
 interface TimerSheetProps {
@@ -17,9 +21,16 @@ interface TimerSheetProps {
   onFinished?(): void;
 }
 
+function ResumeButton({ onResume }: { onResume(note: string): void }): ReactElement {
+  const { note } = useFormikContext<TimeEntryValues>().values;
+  return <Button label="Keep timing" variant="text" icon={Play} onPress={() => onResume(note)} />;
+}
+
 /** Logs the stopped timer. Closing the sheet keeps the timer, so its time is not lost. */
 export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactElement | null {
-  const { timer, resume, clear } = useTimer();
+  const { timer, resume, moveToJob, clear } = useTimer();
+  const { error } = useJob(timer?.job.id);
+  const [isPickingJob, setIsPickingJob] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (timer === null) return null;
   const minutes = roundToMinutes(timer.accumulatedMs);
@@ -30,8 +41,8 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
     onFinished?.();
   }
 
-  function resumeTimer(): void {
-    resume();
+  function resumeTimer(note: string): void {
+    resume(note);
     onClose();
   }
 
@@ -41,15 +52,22 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
         visible
         job={timer.job}
         entryId={timer.entryId}
-        initialValues={{ minutes, date: timer.date }}
+        initialValues={{ minutes, date: timer.date, note: timer.note }}
         onClose={onClose}
         onLogged={finishTimer}
       >
+        {isNotFoundError(error) && (
+          <Notice
+            tone="danger"
+            message="This job was deleted. Log the time on another job, or discard it."
+            action={{ label: 'Choose a job', onPress: () => setIsPickingJob(true) }}
+          />
+        )}
         {minutes > MAX_ENTRY_MINUTES && (
           <Notice message="The timer ran for more than a day. Enter the time you really worked." />
         )}
         <ButtonRow>
-          <Button label="Keep timing" variant="text" icon={Play} onPress={resumeTimer} />
+          <ResumeButton onResume={resumeTimer} />
           <Button
             label="Discard timer"
             variant="text"
@@ -58,6 +76,15 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
           />
         </ButtonRow>
       </LogTimeSheet>
+      {isPickingJob && (
+        <JobPickerSheet
+          onSelect={(job) => {
+            moveToJob(job);
+            setIsPickingJob(false);
+          }}
+          onClose={() => setIsPickingJob(false)}
+        />
+      )}
       <ConfirmSheet
         visible={isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}

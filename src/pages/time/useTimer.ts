@@ -12,7 +12,8 @@ interface TimerControls {
   timer: Timer | null;
   start(job: JobReference): void;
   stop(): void;
-  resume(): void;
+  resume(note: string): void;
+  moveToJob(job: JobReference): void;
   clear(): void;
 }
 
@@ -27,11 +28,14 @@ export function useTimer(): TimerControls {
         entryId: createId(),
         job: { id, title, clientName },
         date: today,
+        note: '',
         accumulatedMs: 0,
         runningSinceMs: getNowMs(),
       }),
     stop: () => setTimer(timer && stopTimer(timer, getNowMs())),
-    resume: () => setTimer(timer && { ...timer, runningSinceMs: getNowMs() }),
+    resume: (note) => setTimer(timer && { ...timer, note, runningSinceMs: getNowMs() }),
+    moveToJob: ({ id, title, clientName }) =>
+      setTimer(timer && { ...timer, job: { id, title, clientName } }),
     clear: () => setTimer(null),
   };
 }
