@@ -56,6 +56,15 @@ async def test_duplicate_names_the_row_or_stored_client_that_it_repeats(factory,
     ]
 
 
+@pytest.mark.parametrize("stored_row", ["John Smith", "John Smith,,home@example.com"])
+async def test_stored_client_matches_only_one_of_two_namesakes(preparer, stored_row):
+    await count_created(preparer, stored_row)
+    rows = ("John Smith,1111,home@example.com", "John Smith,2222,home@example.com")
+
+    assert await count_created(preparer, *rows) == 1
+    assert await count_created(preparer, *reversed(rows)) == 0
+
+
 async def test_another_firms_client_is_not_a_duplicate(other_admin, client):
     assert await count_created(other_admin, client.name) == 1
 

@@ -70,10 +70,37 @@ def test_email_forms(text):
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("INDIVIDUAL", "individual"), ("1040-SR", "individual"), ("S-Corp", "business")],
+    [
+        ("INDIVIDUAL", "individual"),
+        ("1040-SR", "individual"),
+        ("Individual/sole proprietor", "individual"),
+        ("Schedule C", "individual"),
+        ("S-Corp", "business"),
+        ("S", "business"),
+        ("Personal service corp", "business"),
+        ("Joint venture", "business"),
+    ],
 )
 def test_stated_kind(text, expected):
     assert parse_clients(build_file("Type", text), "kind") == [expected]
+
+
+def test_kind_p_is_inferred_from_the_tax_id():
+    content = "Name,Entity,SSN/EIN\nAnn Alder,P,000-00-0042\nDunn & Elm,P,00-0000043\n"
+
+    assert parse_clients(content, "kind") == ["individual", "business"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("Fax: 555-010-0142 Mobile: 555-010-0143", "555-010-0143"), ("Fax: 555-010-0142", None)],
+)
+def test_fax_number_is_not_the_phone(text, expected):
+    assert parse_clients(build_file("Home Telephone", text), "phone") == [expected]
+
+
+def test_active_column_with_yes_and_no():
+    assert parse_clients("Name,Active\nAnn,Yes\nBob,No\n", "archived") == [False, True]
 
 
 def test_unknown_kind_refuses_its_row():
@@ -95,7 +122,16 @@ def test_kind_is_inferred_without_a_type_column(row, expected):
 
 @pytest.mark.parametrize(
     "name",
-    ["Nguyễn Thị Hà", "王小明", "Þórður Æsir", "SÃO JOÃO", "Smith\u2013Jones", "Got Junk? LLC"],
+    [
+        "Nguyễn Thị Hà",
+        "王小明",
+        "Þórður Æsir",
+        "SÃO JOÃO",
+        "Smith\u2013Jones",
+        "Got Junk? LLC",
+        "Ka\u2019iulani",
+        "Miloš Šťastný",
+    ],
 )
 def test_name_is_kept_exactly(name):
     assert parse_clients(f"Name\n{name}\n", "name") == [name]
@@ -108,6 +144,9 @@ def test_name_is_kept_exactly(name):
         "O\u2019Brien".encode().decode("cp1252"),
         "José".encode("mac_roman").decode("cp1252"),
         "Muñoz".encode("mac_roman").decode("cp1252"),
+        "Müller".encode("mac_roman").decode("cp1252"),
+        "Émile".encode("mac_roman").decode("cp1252"),
+        "O\u2019Brien".encode("mac_roman").decode("cp1252"),
         "Nguyễn".encode("cp1252", errors="replace").decode("cp1252"),
         "Jos\ufffd",
         "#REF!",
@@ -115,6 +154,12 @@ def test_name_is_kept_exactly(name):
 )
 def test_garbled_name_refuses_its_row(name):
     assert parse_errors(f"Name\nAnn Alder\n{name}\n") == [(3, "garbled_name")]
+
+
+def test_plausible_letter_is_refused_in_a_file_with_a_garbled_name():
+    content = "Name\nJosé\nGarcía\nRaúl\nAnn\n".encode("mac_roman").decode("cp1252")
+
+    assert parse_errors(content) == [(number, "garbled_name") for number in (2, 3, 4)]
 
 
 @pytest.mark.parametrize(

@@ -11,8 +11,7 @@ export const clientsWording: Record<string, string> = {
     'The text in this file can’t be read. Open it in Excel and save it as CSV UTF-8 or .xlsx.',
   unreadable_workbook:
     'This isn’t an Excel workbook, or it’s damaged. Save it again as .xlsx or CSV.',
-  legacy_workbook:
-    'This is an older .xls workbook, or it has a password. Save it as .xlsx without a password.',
+  protected_workbook: 'This workbook has a password. Save a copy without one, and import that.',
   unsupported_format: 'This kind of file can’t be imported. Save the list as CSV or .xlsx.',
   unbalanced_quote:
     'A quotation mark is out of place. Fix it, or open the file in Excel and save it as .xlsx.',

@@ -1,5 +1,6 @@
 """Assignment of a table's columns to fields."""
 
+import re
 from collections import defaultdict
 from collections.abc import Callable
 from contextlib import suppress
@@ -8,6 +9,7 @@ from itertools import islice
 from tickbook.client_import import values
 from tickbook.client_import.headings import match_heading
 from tickbook.client_import.layout import Table
+from tickbook.client_import.names import has_shared_word
 from tickbook.client_import.schemas import (
     ColumnMapping,
     ImportAmbiguity,
@@ -32,6 +34,8 @@ _PARSERS_BY_FIELD: dict[ImportField, Callable[[str], object]] = {
     ImportField.KIND: values.parse_kind,
     ImportField.STATUS: values.parse_archived,
 }
+# A "Client" column can hold client numbers, such as 1001 or ALDER01.
+_CLIENT_NUMBER_PATTERN = re.compile(r"[A-Z]*-?\d[\d.-]+[A-Z]?")
 _CHECKED_VALUE_COUNT = 200
 _SAMPLE_VALUE_COUNT = 3
 _MAX_DISPLAY_LENGTH = 200
@@ -56,10 +60,13 @@ def _count_columns(table: Table) -> int:
 
 
 def _holds_field_values(table: Table, index: int, field: ImportField) -> bool:
+    texts = _get_values(table, index, _CHECKED_VALUE_COUNT)
+    if field is ImportField.NAME:
+        number_count = sum(bool(_CLIENT_NUMBER_PATTERN.fullmatch(text)) for text in texts)
+        return number_count < 2 or number_count <= len(texts) / 2
     parse_value = _PARSERS_BY_FIELD.get(field)
     if parse_value is None:
         return True
-    texts = _get_values(table, index, _CHECKED_VALUE_COUNT)
     parsed_count = 0
     for text in texts:
         with suppress(values.RowError):
@@ -84,6 +91,24 @@ def index_columns(table: Table, mapping: ColumnMapping) -> ColumnIndexes:
     }
 
 
+def _remap_partial_name(table: Table, mapping: ColumnMapping) -> None:
+    """Map "Name" beside a lone "Surname" or "First name" to the other part, if it holds that."""
+    part_fields = {ImportField.FIRST_NAME, ImportField.LAST_NAME}
+    missing_fields = part_fields.difference(mapping)
+    if ImportField.NAME not in mapping or len(missing_fields) != 1:
+        return
+    (part_field,) = part_fields - missing_fields
+    name_index, part_index = mapping.index(ImportField.NAME), mapping.index(part_field)
+    pairs = [
+        (name, part)
+        for row in table.rows[:_CHECKED_VALUE_COUNT]
+        if (name := row.get_cell(name_index)) and (part := row.get_cell(part_index))
+    ]
+    partial_count = sum(" " not in name and not has_shared_word(name, part) for name, part in pairs)
+    if partial_count > len(pairs) / 2:
+        (mapping[name_index],) = missing_fields
+
+
 def match_columns(table: Table) -> tuple[ColumnMapping, ImportAmbiguity | None]:
     """Map the columns by their headings. Of two equal name headings, the first is proposed."""
     mapping: ColumnMapping = []
@@ -94,16 +119,18 @@ def match_columns(table: Table) -> tuple[ColumnMapping, ImportAmbiguity | None]:
 
     ambiguity = None
     for field, (first_index, *other_indexes) in index_columns(table, mapping).items():
-        if field in _REPEATABLE_FIELDS:
-            continue
         for index in other_indexes:
-            mapping[index] = None
+            # A heading repeats for the spouse in a list with a two-row header.
+            is_repeated = _get_heading(table, index) == _get_heading(table, first_index)
+            if field not in _REPEATABLE_FIELDS or (is_repeated and field is ImportField.TAX_ID):
+                mapping[index] = None
             if field in _NAME_FIELDS and _are_competing(table, field, first_index, index):
                 ambiguity = ImportAmbiguity(
                     code=ImportAmbiguityCode.AMBIGUOUS_COLUMNS,
                     message=f"Columns {first_index + 1} and {index + 1} both match {field}; "
                     "pass columnMapping",
                 )
+    _remap_partial_name(table, mapping)
     return mapping, ambiguity
 
 

@@ -9,12 +9,8 @@ from itertools import islice
 from charset_normalizer import from_bytes
 
 from tickbook.client_import.layout import count_recognized_fields, find_header
-from tickbook.client_import.limits import (
-    HEADER_SEARCH_ROW_COUNT,
-    MAX_READ_ROW_COUNT,
-    check_row_count,
-)
-from tickbook.client_import.rows import Row, Sheet, create_row
+from tickbook.client_import.limits import HEADER_SEARCH_ROW_COUNT, MAX_READ_ROW_COUNT
+from tickbook.client_import.rows import Row, Sheet, check_row_count, create_row
 from tickbook.core.errors import InvalidInputError
 
 _DELIMITERS = ",;\t|"

@@ -2,11 +2,11 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from tickbook.client_import.headings import match_heading
-from tickbook.client_import.limits import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, check_row_count
-from tickbook.client_import.rows import Row
+from tickbook.client_import.limits import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT
+from tickbook.client_import.rows import Row, check_row_count
 from tickbook.client_import.schemas import ImportField
 
 _DATA_PATTERN = re.compile(r"\w@\w|\d{3}-?\d{2}")
@@ -22,7 +22,8 @@ _REPORT_TEXT_PATTERN = re.compile(
     | page\ \d+ (?:\ of\ \d+)? | \W* end\ of\ (?:report|list|file|data) \W*
     | (?:report\ )? (?:printed|generated|exported|prepared|downloaded)
       (?: :|\ (?:on|by|at|from|date)\b|\ \d ) .* | (?:created|run\ date): .*
-    | (?:accrual|cash)\ basis .* | (?:source|notes?|filters?): .* | \#\ .* | confidential
+    | (?:accrual|cash)\ basis | \#\ .* | confidential
+    | (?:source|notes?|filters?|preparer|partner|manager|staff|office): .*
     | (?=.*\d{{4}}) .* \b\d{{1,2}}:\d{{2}} .*
     | individuals | businesses
     """,
@@ -125,3 +126,15 @@ def extract_table(rows: Sequence[Row], has_header: bool | None) -> Table:
         (table.ignored_rows if is_ignored else table.rows).append(row)
     check_row_count(len(table.rows), MAX_ROW_COUNT)
     return table
+
+
+def exclude_subcustomers(table: Table, name_index: int) -> Table:
+    """Ignore QuickBooks' "Customer:Job" rows whose customer has a row of its own."""
+    names = {row.get_cell(name_index) for row in table.rows}
+    rows: list[Row] = []
+    ignored_rows = list(table.ignored_rows)
+    for row in table.rows:
+        parent_name, _, job_name = row.get_cell(name_index).partition(":")
+        is_subcustomer = parent_name in names and parent_name and job_name[:1].strip()
+        (ignored_rows if is_subcustomer else rows).append(row)
+    return replace(table, rows=rows, ignored_rows=sorted(ignored_rows, key=lambda row: row.number))

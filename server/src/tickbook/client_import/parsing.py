@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from tickbook.client_import import columns
 from tickbook.client_import.csv_reader import read_csv
-from tickbook.client_import.layout import Table, extract_table
+from tickbook.client_import.layout import Table, exclude_subcustomers, extract_table
 from tickbook.client_import.records import Record, parse_records
 from tickbook.client_import.rows import Sheet
 from tickbook.client_import.schemas import (
@@ -12,6 +12,7 @@ from tickbook.client_import.schemas import (
     ImportAmbiguity,
     ImportAmbiguityCode,
     ImportColumn,
+    ImportField,
     ImportRowError,
 )
 from tickbook.client_import.workbook_reader import read_workbook
@@ -34,14 +35,10 @@ class ParsedFile:
 
 
 def _read_sheet(content: bytes, sheet_name: str | None) -> tuple[Sheet, list[str]]:
-    if content.startswith(_ZIP_SIGNATURE):
+    if content.startswith((_ZIP_SIGNATURE, _COMPOUND_FILE_SIGNATURE)):
         return read_workbook(content, sheet_name)
-    if content.startswith(_COMPOUND_FILE_SIGNATURE):
-        raise InvalidInputError(
-            "legacy_workbook", "file is an .xls or password-protected workbook; save it as .xlsx"
-        )
     if content.startswith(_DOCUMENT_SIGNATURES):
-        raise InvalidInputError("unsupported_format", "file is neither CSV nor .xlsx")
+        raise InvalidInputError("unsupported_format", "file is neither CSV nor a workbook")
     return read_csv(content), []
 
 
@@ -67,6 +64,8 @@ def parse_file(
         )
     missing_name = columns.check_name_column(mapping)
     column_indexes = columns.index_columns(table, mapping)
+    if name_indexes := column_indexes.get(ImportField.NAME):
+        table = exclude_subcustomers(table, name_indexes[0])
     records, errors = (
         ([], [])
         if missing_name

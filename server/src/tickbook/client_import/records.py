@@ -9,6 +9,7 @@ from pydantic import ValidationError
 from tickbook.client_import import names, values
 from tickbook.client_import.columns import ColumnIndexes, format_for_display
 from tickbook.client_import.emails import parse_first_email
+from tickbook.client_import.inference import Cells, choose_name, infer_kind
 from tickbook.client_import.layout import Table
 from tickbook.client_import.rows import Row
 from tickbook.client_import.schemas import ImportField, ImportRowError, ImportRowErrorCode
@@ -16,22 +17,14 @@ from tickbook.client_import.values import RowError
 from tickbook.clients.models import ClientKind
 from tickbook.clients.schemas import ClientCreate
 
-Cells = dict[ImportField, str]
-
-_PERSON_NAME_FIELDS = (
-    ImportField.FIRST_NAME,
-    ImportField.MIDDLE_NAME,
-    ImportField.LAST_NAME,
-    ImportField.SUFFIX,
-)
 # "Na" and "Null" are surnames, so these fields have no placeholder values.
 _VERBATIM_FIELDS = {ImportField.NAME, ImportField.FIRST_NAME, ImportField.LAST_NAME}
 _ERROR_CODES_BY_ATTRIBUTE = {
     "name": ImportRowErrorCode.INVALID_NAME,
     "phone": ImportRowErrorCode.INVALID_PHONE,
 }
-_EIN_PATTERN = re.compile(r"\w{2}-\w{7}")
-_SSN_PATTERN = re.compile(r"\w{3}-\w{2}-\d{4}")
+# QuickBooks Online appends this to the name of an inactive customer.
+_INACTIVE_NAME_SUFFIX = " (deleted)"
 # A tax ID column that is mapped to another field must not be stored.
 _UNLABELED_TAX_ID_PATTERN = re.compile(r"(?<![\d+])(?:\d{8,9}|\d{3}[ .]\d{2}[ .]\d{4})(?!\d)")
 
@@ -55,35 +48,12 @@ def _select_cells(row: Row, column_indexes: ColumnIndexes) -> Cells:
     return cells
 
 
-def _build_person_name(cells: Cells) -> str:
-    if ImportField.FIRST_NAME in cells or ImportField.LAST_NAME in cells:
-        joined_name = " ".join(cells[field] for field in _PERSON_NAME_FIELDS if field in cells)
-        return cells.get(ImportField.PERSON_NAME, joined_name)
-    return cells.get(ImportField.PERSON_NAME, "")
-
-
-def _choose_name(cells: Cells, stated_kind: ClientKind | None) -> str:
-    company, person = cells.get(ImportField.COMPANY, ""), _build_person_name(cells)
-    if stated_kind is ClientKind.INDIVIDUAL:
-        return cells.get(ImportField.NAME) or person or company
-    return cells.get(ImportField.NAME) or company or person
-
-
-def _infer_kind(cells: Cells, name: str) -> ClientKind:
-    tax_id = cells.get(ImportField.TAX_ID, "")
-    is_business = (
-        name.casefold() == cells.get(ImportField.COMPANY, "").casefold()
-        or _EIN_PATTERN.fullmatch(tax_id)
-        or (ImportField.EIN in cells and not tax_id)
-        or (names.is_business_name(name) and not _SSN_PATTERN.fullmatch(tax_id))
-    )
-    return ClientKind.BUSINESS if is_business else ClientKind.INDIVIDUAL
-
-
-def _check_name(name: str, kind: ClientKind) -> None:
+def _check_name(name: str, kind: ClientKind, *, is_file_damaged: bool) -> None:
     if not name:
         raise RowError(ImportRowErrorCode.NAME_MISSING, "name is empty")
-    if names.is_garbled(name, is_person=kind is ClientKind.INDIVIDUAL):
+    if names.is_garbled(
+        name, is_person=kind is ClientKind.INDIVIDUAL, is_file_damaged=is_file_damaged
+    ):
         raise RowError(
             ImportRowErrorCode.GARBLED_NAME,
             "name has damaged characters; correct it, and save the file as CSV UTF-8 or .xlsx",
@@ -124,12 +94,15 @@ def _create_tax_id_error(attribute: str) -> RowError:
     return RowError(ImportRowErrorCode.FULL_TAX_ID, f"{attribute} contains a full tax ID")
 
 
-def _parse_record(row_number: int, cells: Cells) -> Record:
+def _parse_record(row_number: int, cells: Cells, *, is_file_damaged: bool) -> Record:
     stated_kind = values.parse_kind(cells[ImportField.KIND]) if ImportField.KIND in cells else None
-    name = _choose_name(cells, stated_kind)
-    kind = stated_kind or _infer_kind(cells, name)
-    _check_name(name, kind)
-    client = _validate_client({"name": name, "kind": kind, **_parse_details(cells, kind)})
+    name = choose_name(cells, stated_kind)
+    kind = stated_kind or infer_kind(cells, name)
+    _check_name(name, kind, is_file_damaged=is_file_damaged)
+    fields = {"name": name, "kind": kind, **_parse_details(cells, kind)}
+    if name.endswith(_INACTIVE_NAME_SUFFIX):
+        fields |= {"name": name.removesuffix(_INACTIVE_NAME_SUFFIX), "archived": True}
+    client = _validate_client(fields)
     if text := cells.get(ImportField.EMAIL):
         client.email = parse_first_email(text)
     return Record(row_number, client, stated_kind)
@@ -157,18 +130,19 @@ def parse_records(
     table: Table, column_indexes: ColumnIndexes, *, is_delimited: bool
 ) -> tuple[list[Record], list[ImportRowError]]:
     shifted_numbers = _find_shifted_row_numbers(table, column_indexes) if is_delimited else set()
+    row_cells = [_select_cells(row, column_indexes) for row in table.rows]
+    is_file_damaged = any(names.has_encoding_damage(choose_name(cells)) for cells in row_cells)
     records, errors = [], []
-    for row in table.rows:
-        cells = _select_cells(row, column_indexes)
+    for row, cells in zip(table.rows, row_cells, strict=True):
         try:
             if row.number in shifted_numbers:
                 raise RowError(
                     ImportRowErrorCode.EXTRA_CELLS,
                     "The row has more cells than the header; quote values that hold the delimiter",
                 )
-            records.append(_parse_record(row.number, cells))
+            records.append(_parse_record(row.number, cells, is_file_damaged=is_file_damaged))
         except RowError as error:
-            name = format_for_display(_choose_name(cells, stated_kind=None))
+            name = format_for_display(choose_name(cells))
             errors.append(
                 ImportRowError(
                     row_number=row.number, name=name, code=error.code, message=error.message

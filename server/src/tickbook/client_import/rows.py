@@ -5,14 +5,14 @@ import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from tickbook.client_import.limits import MAX_COLUMN_COUNT
+from tickbook.client_import.limits import MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from tickbook.core.errors import TooLargeError
 from tickbook.exports.spreadsheet_text import unescape_text
 
 # Soft hyphen, zero-width space, direction marks, word joiner and byte order mark.
 _INVISIBLE_PATTERN = re.compile(r"[\xad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 _IN_WORD_MARK_PATTERN = re.compile(r"[\u0300-\u036f.'\u2019]")
 _PUNCTUATION_PATTERN = re.compile(r"[!-/:-@\[-`{-~\u2010-\u201f]")
-_MAX_CELL_LENGTH = 1000
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,8 +38,7 @@ class Sheet:
 
 
 def _clean_cell(text: str) -> str:
-    # No field accepts `_MAX_CELL_LENGTH` characters, so a truncated value is still refused.
-    text = text.strip()[:_MAX_CELL_LENGTH]
+    text = text.strip()[:MAX_CELL_LENGTH]
     if not text.isascii():
         text = unicodedata.normalize("NFC", _INVISIBLE_PATTERN.sub("", text))
     return unescape_text(" ".join(text.split()))
@@ -48,6 +47,11 @@ def _clean_cell(text: str) -> str:
 def create_row(number: int, texts: Iterable[str]) -> Row:
     cells = [text and _clean_cell(text) for text in texts]
     return Row(number, cells[:MAX_COLUMN_COUNT])
+
+
+def check_row_count(row_count: int, limit: int) -> None:
+    if row_count > limit:
+        raise TooLargeError("too_many_rows", f"file has more than {MAX_ROW_COUNT} rows")
 
 
 def fold_text(text: str) -> str:

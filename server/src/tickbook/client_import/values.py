@@ -13,17 +13,31 @@ _PLACEHOLDER_PATTERN = re.compile(
     r"[\W_]*|0|#?n[/.]?a\.?|none|null|nil|nan|unknown|tbd|pending|applied for|no e-?mail",
     re.IGNORECASE,
 )
-_INDIVIDUAL_PATTERN = re.compile(
-    r"i|ind|indiv|individuals?|person|personal|joint|mfj|household|residential|1040\w*"
-)
-_BUSINESS_PATTERN = re.compile(
-    r"b|biz|bus|business(?:es)?|company|commercial|entity|organi[sz]ation|[sc]?corp\w*|llc|llp"
-    r"|partnership|proprietor(?:ship)?|trust|estate|fiduciary|nonprofit|profit|exempt"
-    r"|1065|1120\w*|1041|990\w*"
+# The first match wins: "Individual/sole proprietor" is a person, "Personal service corp" is not.
+_KIND_PATTERNS = (
+    (ClientKind.INDIVIDUAL, re.compile(r"^i$|\b(?:ind|indiv|individuals?|1040\w*|709)\b")),
+    (
+        ClientKind.BUSINESS,
+        re.compile(
+            r"^[bcfsx]$|\b(?:biz|bus|business(?:es)?|company|commercial|entity|organi[sz]ation"
+            r"|[sc]?corp\w*|llc|llp|partnership|venture|proprietor(?:ship)?|trust|estate|fiduciary"
+            r"|nonprofit|profit|exempt|1065|1120\w*|1041|706|94[01]|990\w*|5500)\b"
+        ),
+    ),
+    (
+        ClientKind.INDIVIDUAL,
+        re.compile(r"\b(?:person|personal|joint|mfj|household|residential|sch(?:edule)? c)\b"),
+    ),
 )
 _ARCHIVED_BY_STATUS = {
     "active": False,
     "current": False,
+    "yes": False,
+    "y": False,
+    "true": False,
+    "no": True,
+    "n": True,
+    "false": True,
     "archived": True,
     "inactive": True,
     "not active": True,
@@ -36,7 +50,10 @@ _TAX_ID_PATTERN = re.compile(r"(?:[0-9]{5}|[x*#\u2022\u25cf]*|ending(?:in)?)([0-
 # A spreadsheet drops the leading zeros of a last 4 (up to three) and of a full ID (up to two).
 _NUMERIC_TAX_ID_PATTERN = re.compile(r"([0-9]{1,4}|[0-9]{7,9})(?:[.,]00?)?")
 _SCIENTIFIC_PATTERN = re.compile(r"\d(?:[.,]\d+)?e\+?\d+", re.IGNORECASE)
-_PHONE_LABEL_PATTERN = re.compile(r"\b(?:phone|mobile|cell|work|home|fax|other):", re.IGNORECASE)
+_PHONE_LABEL_PATTERN = re.compile(
+    r"\b(?:phone|mobile|cell|work|home|other):|\bfax:[\d\s().+-]*", re.IGNORECASE
+)
+_FLOAT_SUFFIX_PATTERN = re.compile(r"(?<=\d{7})\.0$")
 _DIGIT_RUN_PATTERN = re.compile(r"\d(?:[\W_]{0,3}\d){6,}")
 _PHONE_DIGIT_COUNTS = (10, 11)
 
@@ -64,15 +81,18 @@ def mask_tax_ids(text: str) -> str:
 
 
 @lru_cache(maxsize=64)
-def parse_kind(text: str) -> ClientKind:
-    words = fold_text(text).split()
-    if any(_INDIVIDUAL_PATTERN.fullmatch(word) for word in words):
-        return ClientKind.INDIVIDUAL
-    if any(_BUSINESS_PATTERN.fullmatch(word) for word in words):
-        return ClientKind.BUSINESS
+def parse_kind(text: str) -> ClientKind | None:
+    """Return None for "P", which is partnership in tax software and personal in other lists."""
+    words = fold_text(text)
+    if words == "p":
+        return None
+    for kind, pattern in _KIND_PATTERNS:
+        if pattern.search(words):
+            return kind
     raise RowError(ImportRowErrorCode.INVALID_KIND, "kind is neither individual nor business")
 
 
+@lru_cache(maxsize=64)
 def parse_archived(text: str) -> bool:
     archived = _ARCHIVED_BY_STATUS.get(fold_text(text))
     if archived is None:
@@ -80,6 +100,7 @@ def parse_archived(text: str) -> bool:
     return archived
 
 
+@lru_cache(maxsize=64)
 def parse_month(text: str) -> int:
     """Parse a month name, a month number, or a date whose month is unambiguous."""
     if name := re.search(r"[a-z]{3}", text.lower()):
@@ -108,9 +129,10 @@ def parse_tax_id_last4(text: str) -> str:
     )
 
 
-def parse_first_phone(text: str) -> str:
-    """Return the first number of a cell such as "Phone: 555-0142 Mobile: 555-0143"."""
+def parse_first_phone(text: str) -> str | None:
+    """Return the first voice number of a cell such as "Fax: 555-0142 Mobile: 555-0143"."""
     if _SCIENTIFIC_PATTERN.fullmatch(text):
         raise RowError(ImportRowErrorCode.INVALID_PHONE, "phone lost digits to scientific notation")
     numbers = (number.strip(" ,;") for number in _PHONE_LABEL_PATTERN.split(text))
-    return re.sub(r"^(\d{7,})\.0$", r"\1", next(filter(None, numbers), text))
+    first_number = next(filter(None, numbers), None)
+    return first_number and _FLOAT_SUFFIX_PATTERN.sub("", first_number)

@@ -31,7 +31,7 @@ export function FileStep({ flow }: { flow: ImportFlow }): ReactElement {
         <Row
           icon={DocumentText}
           tone="info"
-          title="CSV or Excel (.xlsx)"
+          title="CSV or Excel (.xlsx, .xls)"
           subtitle="Up to 20,000 rows and 5 MB. Only a name is required."
         />
         <Row

@@ -32,11 +32,13 @@ const JOB_OFFERS: { kind: Client['kind']; noun: [string, string]; subtitle: stri
     },
   ];
 
-function describeSkippedRows({ duplicateCount, errorCount }: ImportResult): string {
+function describeSkippedRows({ duplicateCount, errorCount, ignoredRows }: ImportResult): string {
   const sentences = [
     duplicateCount > 0 &&
       `${formatCount(duplicateCount, 'duplicate was', 'duplicates were')} skipped.`,
     errorCount > 0 && `${formatCount(errorCount, 'row was', 'rows were')} refused.`,
+    ignoredRows.length > 0 &&
+      `${formatCount(ignoredRows.length, 'row that isn’t a client was', 'rows that aren’t clients were')} left out.`,
   ];
   return sentences.filter(Boolean).join(' ') || 'Every row came in.';
 }

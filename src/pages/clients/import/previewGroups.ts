@@ -25,12 +25,14 @@ const REFUSAL_REASONS: Record<Schemas['ImportRowErrorCode'], string> = {
     'Some letters of the name were damaged. Correct it, and save the file as .xlsx or CSV UTF-8.',
   invalid_name: 'The name is over 200 characters or has hidden characters.',
   full_tax_id: 'A full tax ID is in a column other than Tax ID.',
-  invalid_kind: 'The type is neither individual nor business.',
+  invalid_kind:
+    'The type is neither individual nor business. Correct it, or set its column to “Not imported”.',
   invalid_tax_id: 'The tax ID is neither 9 digits nor the last 4.',
   invalid_email: 'The email address isn’t valid.',
   invalid_phone: 'The phone number is damaged or too long.',
   invalid_fiscal_year_end: 'The year end isn’t clear. Write the month’s name, such as June.',
-  invalid_status: 'The status is neither active nor archived.',
+  invalid_status:
+    'The status is neither active nor archived. Correct it, or set its column to “Not imported”.',
 };
 
 function describeNewRow(row: Schemas['ImportNewRow']): string {
@@ -94,7 +96,7 @@ export function buildPreviewGroups(result: ImportResult): PreviewGroup[] {
       rows: result.ignoredRows.map(({ rowNumber, text }) => ({
         rowNumber,
         title: text,
-        detail: 'A title, total or note',
+        detail: 'A title, total, note or QuickBooks sub-customer',
       })),
     },
   ];
