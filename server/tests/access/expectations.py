@@ -170,6 +170,7 @@ EXPECTATIONS = {
         Sample(
             {
                 "filters": JOB_FILTERS,
+                "excludedJobIds": [Id("job")],
                 "change": {"action": "changeReviewer", "reviewerUid": Id("admin")},
             }
         ),

@@ -21,7 +21,7 @@ ID_NAMES_BY_FIELD = {
     "memberUids": "staff",
     "uid": "staff",
     **dict.fromkeys(["client_id", "clientId", "clientIds", "jobClientId"], "client"),
-    **dict.fromkeys(["job_id", "jobId", "jobIds"], "job"),
+    **dict.fromkeys(["job_id", "jobId", "jobIds", "excludedJobIds"], "job"),
     **dict.fromkeys(["step_id", "stepId", "afterStepId"], "step"),
     **dict.fromkeys(["thread_id", "threadId"], "thread"),
     **dict.fromkeys(["template_id", "templateId"], "template"),
