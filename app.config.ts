@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidStyles, withGradleProperties } from 'expo/config-plugins';
 
 /** Read by index.ts through expo-constants. */
 export interface BuildSettings {
@@ -16,10 +17,17 @@ const ANDROID_FIREBASE_FILE = './google-services.json';
 const LIGHT_BACKGROUND = '#F4F2F0';
 const DARK_BACKGROUND = '#141210';
 const ICON_BACKGROUND = '#E97E1B';
+const ACCENT = '#DD6B00';
+
+const ANDROID_STORAGE_LIMIT_MB = 100;
 
 /** Unless APP_VARIANT is `development`, the build is a release and must be fit to ship. */
+function isReleaseBuild(): boolean {
+  return process.env.APP_VARIANT !== 'development';
+}
+
 function readBuildSettings(projectRoot: string): BuildSettings {
-  const isRelease = process.env.APP_VARIANT !== 'development';
+  const isRelease = isReleaseBuild();
   const apiUrl = process.env.API_URL ?? (isRelease ? '' : 'http://localhost:8000');
   const missingFiles = [IOS_FIREBASE_FILE, ANDROID_FIREBASE_FILE].filter(
     (path) => !existsSync(resolve(projectRoot, path)),
@@ -34,6 +42,31 @@ function readBuildSettings(projectRoot: string): BuildSettings {
   return { apiUrl, hasFirebase: missingFiles.length === 0 };
 }
 
+/** Android's date picker and text selection use `colorAccent`, which is teal by default. */
+function withAndroidAccent(config: ExpoConfig): ExpoConfig {
+  return withAndroidStyles(config, (modConfig) => {
+    modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return modConfig;
+  });
+}
+
+/** AsyncStorage holds 6 MB by default, which the response cache and the write queue share. */
+function withAndroidStorageLimit(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (modConfig) => {
+    modConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_LIMIT_MB),
+    );
+    return modConfig;
+  });
+}
+
 export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const settings = readBuildSettings(projectRoot);
   const applicationId = process.env.APPLICATION_ID ?? 'com.tickbook.app';
@@ -43,7 +76,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     '@react-native-firebase/crashlytics',
   ];
 
-  return {
+  const config: ExpoConfig = {
     name: 'Tickbook',
     slug: 'tickbook',
     version: '1.0.0',
@@ -52,6 +85,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    primaryColor: ACCENT,
     extra: settings,
     ios: {
       bundleIdentifier: applicationId,
@@ -61,7 +95,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       infoPlist: {
         NSAppTransportSecurity: {
           NSAllowsArbitraryLoads: usesCleartextTraffic,
-          NSAllowsLocalNetworking: true,
+          // A development build loads its bundle from Metro over plain HTTP.
+          NSAllowsLocalNetworking: !isReleaseBuild(),
         },
       },
     },
@@ -75,6 +110,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       },
       allowBackup: false,
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -105,4 +141,5 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ...(settings.hasFirebase ? firebasePlugins : []),
     ],
   };
+  return withAndroidStorageLimit(withAndroidAccent(config));
 }

@@ -42,6 +42,21 @@ it('refuses a release without the Firebase files', () => {
   );
 });
 
+it('allows a release no cleartext traffic', () => {
+  addFirebaseFiles();
+
+  const config = readConfig({ API_URL: 'https://api.example.com' });
+
+  expect(config.ios?.infoPlist?.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+  expect(config.plugins).toContainEqual([
+    'expo-build-properties',
+    expect.objectContaining({ android: { usesCleartextTraffic: false } }),
+  ]);
+});
+
 it('gives a release Crashlytics', () => {
   addFirebaseFiles();
 
