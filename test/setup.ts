@@ -5,6 +5,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: () => 'tickbook:///',
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(() => null),
 }));
 jest.mock('expo-network', () => ({

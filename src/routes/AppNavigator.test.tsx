@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { clearInitialURL } from 'expo-linking';
 import { Text } from 'react-native';
 
 import { buildClient, buildFirm, buildMember, buildPage } from '../../test/factories';
@@ -56,6 +57,14 @@ describe('a link that launches the app', () => {
 
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
     expect(navigation.canGoBack()).toBe(true);
+  });
+
+  it('is cleared, so that a restart after a crash does not open it again', async () => {
+    jest.mocked(clearInitialURL).mockClear();
+
+    await renderApp({ url: 'tickbook://job/job-id' });
+
+    expect(clearInitialURL).toHaveBeenCalled();
   });
 
   it('does not open a job for a client', async () => {

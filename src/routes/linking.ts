@@ -1,5 +1,5 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { clearInitialURL, createURL } from 'expo-linking';
 
 import { showToast } from '../components/toast';
 import { HOME_ROUTE_NAMES, type Audience } from './audience';
@@ -53,6 +53,8 @@ export function createLinking(
     },
     getInitialURL: () => deferredLink.take(),
     filter(url) {
+      // The native module keeps the last link, which would open again after each restart of the UI.
+      clearInitialURL();
       if (canOpenNow(url, audience)) return true;
       deferredLink.defer(url);
       // The first link is read while rendering, before the toast host has mounted.
