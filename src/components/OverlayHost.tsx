@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { ToastHost } from './toast';
+import { ToastClearanceContext } from './useToastClearance';
 
 /** Overlay content by id, in the order of opening. */
 type Overlays = ReadonlyMap<string, ReactNode>;
@@ -21,10 +22,11 @@ export const OverlayContext = createContext<Dispatch<SetStateAction<Overlays>> |
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
   return (
     <OverlayContext value={setOverlays}>
       <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>
-        {children}
+        <ToastClearanceContext value={setBottomBarHeight}>{children}</ToastClearanceContext>
       </View>
       {[...overlays].map(([id, overlay], index) => (
         <View
@@ -36,7 +38,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           {overlay}
         </View>
       ))}
-      <ToastHost />
+      <ToastHost bottomBarHeight={bottomBarHeight} />
     </OverlayContext>
   );
 }

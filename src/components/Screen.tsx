@@ -18,6 +18,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollViewContext } from './ScrollViewContext';
 import { HasFooterContext, useBottomInset, useScreenMargin } from './useContentInsets';
 import { useRefreshControl } from './useRefreshControl';
+import { useToastClearance } from './useToastClearance';
 
 interface ScreenProps extends ScreenHeaderProps {
   variant?: 'stack' | 'tab' | 'plain';
@@ -59,6 +60,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFooter = Boolean(footer);
   const inputClearance = hasInlineSubmit ? INLINE_SUBMIT_CLEARANCE : FOCUSED_INPUT_CLEARANCE;
+  useToastClearance(hasFooter ? footerHeight : bottomInset);
 
   const footerBar = hasFooter && (
     <View

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -18,8 +19,17 @@ interface ToastOptions {
 const ANIMATION_DURATION_MS = 200;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 96;
+/** Clears the main button of a sheet. */
+const MIN_BOTTOM_OFFSET = 96;
+
+const BottomBarHeightContext = createContext(0);
+
+function useBottomOffset(): number {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottomBarOffset = use(BottomBarHeightContext) - bottomInset + spacing.sm;
+  return Math.max(keyboardHeight, bottomInset) + Math.max(bottomBarOffset, MIN_BOTTOM_OFFSET);
+}
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
@@ -40,10 +50,11 @@ function ToastCard({
   hide,
 }: ToastConfigParams<ToastOptions>): ReactElement {
   const styles = useStyles();
+  const marginBottom = useBottomOffset();
   // The card is dark in both appearances.
   const { colors } = darkTheme;
   return (
-    <View aria-hidden={!isVisible} style={styles.card}>
+    <View testID="toast" aria-hidden={!isVisible} style={[styles.card, { marginBottom }]}>
       {type === 'error' ? (
         <Danger size={20} color={colors.danger} variant="Bold" />
       ) : (
@@ -76,16 +87,20 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) => <ToastCard {...params} />,
 };
 
-export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
+/** `bottomBarHeight` is that of the front screen's tab bar or footer, with the safe area inset. */
+export function ToastHost({ bottomBarHeight }: { bottomBarHeight: number }): ReactElement {
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  // The card has its own offset: Toast fixes one at each `show` and avoids only the iOS keyboard.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      animationConfig={{ type: 'timing', duration }}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <BottomBarHeightContext value={bottomBarHeight}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        animationConfig={{ type: 'timing', duration }}
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
+    </BottomBarHeightContext>
   );
 }
 
