@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { NativeDatePicker } from './components/NativeDatePicker';
 import { createNativeSocket } from './platform/createNativeSocket';
 import { nativeFilePicker, nativeFileSharer } from './platform/nativeFiles';
@@ -11,4 +13,5 @@ export const nativeModules: Omit<DeviceModules, 'crashReporter'> = {
   DatePicker: NativeDatePicker,
   filePicker: nativeFilePicker,
   fileSharer: nativeFileSharer,
+  moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
 };

@@ -16,5 +16,6 @@ export function createFakeDevice(
     DatePicker,
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileSharer: { shareTextFile: jest.fn().mockResolvedValue(undefined) },
+    moveScreenReaderFocus: jest.fn(),
   } satisfies DeviceModules;
 }

@@ -46,4 +46,5 @@ export const previewDevice: DeviceModules = {
   DatePicker: CalendarDatePicker,
   filePicker: { pickFile },
   fileSharer: { shareTextFile: downloadTextFile },
+  moveScreenReaderFocus: () => undefined,
 };

@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, useLayoutEffect, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { makeStyles } from '../theme/makeStyles';
 import { useTheme } from '../theme/theme';
@@ -31,6 +31,8 @@ export function BareTextInput({
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
+      // iOS takes the cursor's color from selectionColor; Android paints it opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}

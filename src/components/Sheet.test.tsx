@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { object, string } from 'yup';
 
 import { fillFields, pressButton } from '../../test/formActions';
@@ -57,6 +57,15 @@ describe('Sheet', () => {
     expect(screen.queryByText('Open first')).toBeNull();
   });
 
+  it('moves the screen reader to its title', async () => {
+    const { device } = await renderScreen(StackedSheets);
+
+    await pressButton('Open first');
+
+    await waitFor(() => expect(device.moveScreenReaderFocus).toHaveBeenCalled());
+    expect(device.moveScreenReaderFocus.mock.lastCall[0].props.children).toBe('First');
+  });
+
   it('returns to the sheet underneath when the top one closes', async () => {
     await openBothSheets();
 
@@ -84,6 +93,16 @@ describe('FormSheet', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a note.');
+  });
+
+  it('announces a field error to VoiceOver', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+    await renderScreen(NoteForm);
+
+    await pressButton('Save');
+
+    expect(announce.mock.calls).toEqual([['Enter a note.', { queue: true }]]);
   });
 
   it('closes without a question when nothing was edited', async () => {

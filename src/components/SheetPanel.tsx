@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Pressable, StyleSheet, type Text as NativeText, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDevice } from '../platform/DeviceContext';
 import { makeStyles } from '../theme/makeStyles';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { Close } from './icons';
@@ -37,7 +38,16 @@ function SheetLayout({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { moveScreenReaderFocus } = useDevice();
+  const titleRef = useRef<NativeText>(null);
   useAndroidBackButton(onClose);
+  // A screen reader cannot focus the title until it is on the screen.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (titleRef.current) moveScreenReaderFocus(titleRef.current);
+    }, ENTER_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [moveScreenReaderFocus]);
 
   return (
     <>
@@ -53,44 +63,50 @@ function SheetLayout({
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+      {/* A slide ends at the position measured when it began, so the animated view has a fixed
+          frame. The panel inside it moves when the keyboard opens or its content loads. */}
+      <Animated.View
+        entering={SlideInDown.duration(ENTER_DURATION_MS)}
+        exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
+        style={styles.slidingLayer}
       >
-        <Animated.View
-          role="dialog"
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
-          exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
-          style={[
-            styles.panel,
-            !scrollable && styles.fill,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + spacing.md }]}
         >
-          <View style={styles.header}>
-            <View style={styles.fill}>
-              <Text variant="title" role="heading" numberOfLines={3}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" numberOfLines={4} maxFontSizeMultiplier={1.5}>
-                  {subtitle}
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              !scrollable && styles.fill,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            <View style={styles.header}>
+              <View style={styles.fill}>
+                <Text ref={titleRef} variant="title" role="heading" numberOfLines={3}>
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="secondary" numberOfLines={4} maxFontSizeMultiplier={1.5}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <RoundButton icon={Close} label="Close" variant="filled" onPress={onClose} />
             </View>
-            <RoundButton icon={Close} label="Close" variant="filled" onPress={onClose} />
+            {scrollable ? (
+              <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
+            ) : (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
-          {scrollable ? (
-            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
-          ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </>
   );
 }
@@ -110,6 +126,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement | null {
 
 const useStyles = makeStyles(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  slidingLayer: { flex: 1, pointerEvents: 'box-none' },
   container: {
     flex: 1,
     alignItems: 'center',

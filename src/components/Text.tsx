@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { Colors } from '../theme/colors';
@@ -11,6 +11,7 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Uses digits of equal width, for numbers that align or change. */
   tabular?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, keyof Colors>> = {
@@ -43,10 +44,15 @@ export function Text({
         typography[variant],
         { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'text'], textAlign: align },
         tabular && styles.tabular,
+        props.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line height, so text that misses by rounding never fits.
+  shrinkable: { lineHeight: undefined },
+});

@@ -1,6 +1,8 @@
 import { makeStyles } from '../theme/makeStyles';
 import { DISABLED_OPACITY, radii, sizes, spacing } from '../theme/metrics';
 
+export const INPUT_BORDER_WIDTH = 2;
+
 /** The filled frame that text inputs and pickers share. */
 export const useInputStyles = makeStyles(({ colors }) => ({
   frame: {
@@ -9,7 +11,7 @@ export const useInputStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.md,
-    borderWidth: 2,
+    borderWidth: INPUT_BORDER_WIDTH,
     borderColor: colors.input,
     borderRadius: radii.card,
     backgroundColor: colors.input,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -46,4 +47,5 @@ export interface DeviceModules {
   DatePicker: ComponentType<DatePickerProps>;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  moveScreenReaderFocus(element: HostInstance): void;
 }

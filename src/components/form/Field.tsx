@@ -5,6 +5,7 @@ import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { TickCircle } from '../icons';
 import { Text } from '../Text';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 interface FieldTexts {
   label: string;
@@ -24,6 +25,7 @@ interface FieldProps extends FieldTexts {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useErrorAnnouncement(message);
   return (
     <Text variant="caption" color="danger" role="alert" aria-live="polite" style={styles.note}>
       {message}

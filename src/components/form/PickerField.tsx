@@ -17,7 +17,11 @@ interface PickerFieldProps extends FormFieldProps {
   /** Replaces the chevron; null removes it. */
   trailing?: ReactNode;
   onPress(): void;
+  /** Replaces `onPress` when a screen reader activates the field. */
+  onScreenReaderPress?(): void;
   disabled?: boolean;
+  /** Rendered inside the frame, beneath the value. */
+  children?: ReactNode;
 }
 
 /** A field whose value the caller's own picker sets. */
@@ -28,12 +32,21 @@ export function PickerField({
   icon: FieldIcon,
   trailing,
   onPress,
+  onScreenReaderPress,
   disabled = false,
+  children,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
   const { error } = useFormField(name);
+  // VoiceOver sends the tap, and TalkBack the action.
+  const screenReaderProps = onScreenReaderPress &&
+    !disabled && {
+      onAccessibilityTap: onScreenReaderPress,
+      accessibilityActions: [{ name: 'activate' }],
+      onAccessibilityAction: onScreenReaderPress,
+    };
   return (
     <Field {...fieldProps} error={error}>
       <View
@@ -43,9 +56,12 @@ export function PickerField({
           disabled && inputStyles.disabled,
         ]}
       >
+        {children}
         <ScalePressable
+          {...screenReaderProps}
           label={fieldProps.label}
           accessibilityValue={{ text: valueText || placeholder }}
+          accessibilityHint={error ?? fieldProps.hint}
           disabled={disabled}
           onPress={onPress}
           style={styles.button}

@@ -1,15 +1,16 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, StatusBar, useWindowDimensions, View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { typography } from '../../theme/typography';
-import { ArrowDown2, Check } from '../icons';
-import { useInputStyles } from '../inputStyles';
+import { Check } from '../icons';
+import { INPUT_BORDER_WIDTH } from '../inputStyles';
+import { OptionSheet } from '../OptionSheet';
 import { Text } from '../Text';
-import { Field, type FormFieldProps } from './Field';
+import type { FormFieldProps } from './Field';
+import { PickerField } from './PickerField';
 import { useFormField } from './useFormField';
 
 interface SelectFieldProps<Value> extends FormFieldProps {
@@ -21,21 +22,24 @@ interface SelectFieldProps<Value> extends FormFieldProps {
 
 const MENU_MAX_HEIGHT = 320;
 
+/**
+ * Dropdown draws only the menu, because its own trigger has no role or value. A screen reader gets
+ * a sheet instead, because VoiceOver treats the whole menu as one element.
+ */
 export function SelectField<Value extends string | number | null>({
-  name,
   options,
   placeholder = 'Choose',
-  disabled = false,
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const inputStyles = useInputStyles();
   const { height: windowHeight } = useWindowDimensions();
   const anchorRef = useRef<View>(null);
+  const dropdownRef = useRef<IDropdownRef>(null);
   const [menuPosition, setMenuPosition] = useState<'top' | 'bottom'>('bottom');
-  const { value, error, setValue } = useFormField<Value>(name);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { value, setValue } = useFormField<Value>(fieldProps.name);
   // Dropdown mutates its items and treats a null value as no selection, so it gets keyed copies.
   const items = options.map((option) => ({
     key: String(option.value),
@@ -43,65 +47,73 @@ export function SelectField<Value extends string | number | null>({
     value: option.value,
   }));
 
-  // Dropdown opens upward on its own only when about one option would fit below the field.
-  function prepareMenu(): void {
+  function openMenu(): void {
     Keyboard.dismiss();
+    // Dropdown opens upward on its own only when about one option would fit below the field.
     anchorRef.current?.measureInWindow((_x, top, _width, height) => {
       const spaceBelow = windowHeight - top - height;
       setMenuPosition(spaceBelow < Math.min(MENU_MAX_HEIGHT, top) ? 'top' : 'bottom');
     });
+    dropdownRef.current?.open();
+  }
+
+  function selectValue(selectedValue: Value): void {
+    setValue(selectedValue);
+    onChange?.(selectedValue);
   }
 
   return (
-    <Field {...fieldProps} error={error}>
-      <View ref={anchorRef} collapsable={false}>
+    <PickerField
+      {...fieldProps}
+      valueText={items.find((item) => item.key === String(value))?.label}
+      placeholder={placeholder}
+      onPress={openMenu}
+      onScreenReaderPress={() => setIsSheetVisible(true)}
+    >
+      <View ref={anchorRef} collapsable={false} style={styles.anchor}>
         <Dropdown
-          accessibilityLabel={fieldProps.label}
+          ref={dropdownRef}
           data={items}
           labelField="label"
           valueField="key"
           value={String(value)}
-          placeholder={placeholder}
-          disable={disabled}
+          placeholder=""
           mode="auto"
           inverted={false}
           autoScroll={false}
           maxHeight={MENU_MAX_HEIGHT}
           dropdownPosition={menuPosition}
           activeColor={colors.accentBackground}
-          onFocus={prepareMenu}
-          onChange={(item: (typeof items)[number]) => {
-            setValue(item.value);
-            onChange?.(item.value);
-          }}
-          renderRightIcon={() => <ArrowDown2 size={16} color={colors.textSecondary} />}
+          onChange={(item: (typeof items)[number]) => selectValue(item.value)}
+          renderRightIcon={() => null}
           renderItem={(item: (typeof items)[number], isSelected) => (
             <View style={styles.option}>
               <Text style={styles.optionLabel}>{item.label}</Text>
               {isSelected && <Check size={16} color={colors.accentText} />}
             </View>
           )}
-          selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
-          style={[
-            inputStyles.frame,
-            styles.frame,
-            Boolean(error) && inputStyles.invalid,
-            disabled && inputStyles.disabled,
-          ]}
-          selectedTextStyle={styles.selectedText}
-          placeholderStyle={[styles.selectedText, styles.placeholder]}
+          style={styles.dropdown}
+          selectedTextStyle={styles.triggerText}
+          placeholderStyle={styles.triggerText}
           containerStyle={styles.menu}
         />
       </View>
-    </Field>
+      <OptionSheet
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        onSelect={selectValue}
+      />
+    </PickerField>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { flexDirection: 'column', alignItems: 'stretch' },
-  // The padding stretches Dropdown's touchable over the whole frame.
-  selectedText: { ...typography.input, paddingVertical: spacing.card, color: colors.text },
-  placeholder: { color: colors.textSecondary },
+  anchor: { position: 'absolute', inset: -INPUT_BORDER_WIDTH },
+  dropdown: { flex: 1 },
+  triggerText: { display: 'none' },
   menu: {
     // Dropdown adds Android's status bar height, which edge-to-edge coordinates already include.
     top: -(StatusBar.currentHeight ?? 0),

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Formik } from 'formik';
+
+import { pressButton } from '../../../test/formActions';
+import { renderScreen } from '../../../test/render';
+import { settle } from '../../../test/renderStoreHook';
+import { SelectField } from './SelectField';
+
+const OPTIONS = [
+  { value: null, label: 'Nobody' },
+  { value: 'maya', label: 'Maya Chen' },
+];
+
+function AssigneeForm() {
+  return (
+    <Formik initialValues={{ assignee: null }} onSubmit={jest.fn()}>
+      <SelectField name="assignee" label="Assignee" options={OPTIONS} />
+    </Formik>
+  );
+}
+
+function getField() {
+  return screen.getByRole('button', { name: 'Assignee' });
+}
+
+it('announces the selected option as its value', async () => {
+  await renderScreen(AssigneeForm);
+
+  expect(getField()).toHaveAccessibilityValue({ text: 'Nobody' });
+});
+
+it('takes the option pressed in its menu', async () => {
+  await renderScreen(AssigneeForm);
+
+  await pressButton('Assignee');
+  await settle(() => fireEvent.press(screen.getByText('Maya Chen')));
+
+  expect(getField()).toHaveAccessibilityValue({ text: 'Maya Chen' });
+});
+
+it.each(['accessibilityTap', 'accessibilityAction'])(
+  'offers radio buttons after a screen reader’s %s',
+  async (eventName) => {
+    await renderScreen(AssigneeForm);
+
+    await settle(() => fireEvent(getField(), eventName));
+    await settle(() => fireEvent.press(screen.getByRole('radio', { name: 'Maya Chen' })));
+
+    expect(getField()).toHaveAccessibilityValue({ text: 'Maya Chen' });
+  },
+);
