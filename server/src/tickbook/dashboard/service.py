@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, exists, func, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 
 from tickbook.auth.context import Context
 from tickbook.dashboard.schemas import DashboardRead, DashboardScope, DueDayRead
@@ -52,7 +52,9 @@ async def read_dashboard(context: Context, scope: DashboardScope) -> DashboardRe
         select(func.count()).where(is_visible, condition).scalar_subquery()
         for condition in (is_mine, is_overdue, is_my_task, is_my_review)
     ]
-    result = await context.session.execute(select(exists().where(is_visible), *count_subqueries))
+    # MIN reads one index entry, where the planner answers EXISTS by scanning every firm's jobs.
+    first_due_date = select(func.min(Job.due_date)).where(is_visible).scalar_subquery()
+    result = await context.session.execute(select(first_due_date.is_not(None), *count_subqueries))
     has_jobs, open_count, overdue_count, task_count, review_count = result.one()
     due_by_day = await _count_due_by_day(context, assignee_uid)
     return DashboardRead(

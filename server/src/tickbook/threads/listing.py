@@ -28,6 +28,7 @@ from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
 from tickbook.clients.filters import match_client_name
 from tickbook.clients.models import Client
+from tickbook.clients.name_keys import match_name_key
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page
 from tickbook.jobs.filters import IS_OPEN, match_job_word
@@ -62,16 +63,15 @@ async def _build_job_conditions(context: Context, query: ThreadQuery) -> list[Co
         conditions.append(Job.client_id == query.job_client_id)
     if not query.search or query.kind is ThreadKind.CLIENT:
         return conditions
-    conditions += [match_job_word(word, firm_id) for word in _split_search(query)]
-    result = await context.session.scalars(
-        select(Job.id).where(*conditions).limit(_MAX_LISTED_JOB_COUNT + 1)
-    )
-    job_ids = result.all()
-    return (
-        conditions
-        if len(job_ids) > _MAX_LISTED_JOB_COUNT
-        else [Job.id == any_(literal(job_ids, ARRAY(Uuid)))]
-    )
+    words = _split_search(query)
+    matches = select(Job.id).where(*conditions, *(match_job_word(word, firm_id) for word in words))
+    job_ids = (await context.session.scalars(matches.limit(_MAX_LISTED_JOB_COUNT + 1))).all()
+    if len(job_ids) <= _MAX_LISTED_JOB_COUNT:
+        return [Job.id == any_(literal(job_ids, ARRAY(Uuid)))]
+    # Many matches fill a page after a few threads, each compared through its joined client.
+    return conditions + [
+        match_client_name(word) | match_name_key(Job.title_key, word) for word in words
+    ]
 
 
 def _select_filtered_ids(caller: Caller, query: ThreadQuery) -> IdSelect:

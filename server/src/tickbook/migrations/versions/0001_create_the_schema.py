@@ -506,7 +506,14 @@ def upgrade() -> None:
         "jobs",
         ["firm_id", "due_date", "id"],
         unique=False,
-        postgresql_include=["client_id", "title_key", "status", "job_type", "original_due_date"],
+        postgresql_include=[
+            "client_id",
+            "title_key",
+            "status",
+            "assignee_uid",
+            "job_type",
+            "original_due_date",
+        ],
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
     op.create_index(
@@ -932,7 +939,14 @@ def downgrade() -> None:
     op.drop_index(
         "ix_jobs_open",
         table_name="jobs",
-        postgresql_include=["client_id", "title_key", "status", "job_type", "original_due_date"],
+        postgresql_include=[
+            "client_id",
+            "title_key",
+            "status",
+            "assignee_uid",
+            "job_type",
+            "original_due_date",
+        ],
         postgresql_where=sa.text("status NOT IN ('complete', 'cancelled')"),
     )
     op.drop_index(
