@@ -1,4 +1,6 @@
-from asyncio import to_thread
+from asyncio import get_running_loop, to_thread
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -21,19 +23,22 @@ from tickbook.clients.service import insert_clients, select_visible_clients
 from tickbook.core.errors import InvalidInputError, TooLargeError
 
 _MAX_LISTED_ROW_COUNT = 1000
+# Each worker can start a process of up to MAX_WORKBOOK_MEMORY_BYTES.
+_PARSE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="client_import")
 
 
 async def _parse_upload(form: ImportForm) -> ParsedFile:
     content = await form.file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
         raise TooLargeError("file_too_large", f"file is larger than {MAX_FILE_BYTES} bytes")
-    return await to_thread(
+    parse_content = partial(
         parse_file,
         content,
         column_mapping=form.column_mapping,
         sheet_name=form.sheet_name,
         has_header=form.has_header,
     )
+    return await get_running_loop().run_in_executor(_PARSE_EXECUTOR, parse_content)
 
 
 async def _lock_firm_imports(context: Context) -> None:
@@ -91,6 +96,8 @@ def _build_result(
 
 
 async def import_clients(context: Context, form: ImportForm) -> ImportResult:
+    # Parsing takes seconds, so the connection that authenticated the caller returns to the pool.
+    await context.session.commit()
     parsed = await _parse_upload(form)
     if not form.dry_run:
         if parsed.ambiguity is not None:
