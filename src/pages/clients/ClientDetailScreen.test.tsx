@@ -12,7 +12,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 async function renderDetail(
   fields: Partial<Client> = {},
-  { jobs = [] as Job[], role = 'admin' as 'admin' | 'staff' } = {},
+  { jobs = [] as Job[], role = 'admin' as 'admin' | 'staff', closedPage = {} } = {},
 ) {
   let client = buildClient({ jobCount: jobs.length, ...fields });
   const clientJobs = jobs.map((job) => ({ ...job, clientId: client.id }));
@@ -22,9 +22,10 @@ async function renderDetail(
     'PATCH /clients/:id',
     ({ body }) => (client = { ...client, ...body, version: client.version + 1 }),
   );
-  server.on('GET /jobs', ({ query }) =>
-    buildPage(clientJobs.filter((job) => (job.status !== 'complete') === query.open)),
-  );
+  server.on('GET /jobs', ({ query }) => ({
+    ...buildPage(clientJobs.filter((job) => (job.status !== 'complete') === query.open)),
+    ...(query.open ? {} : closedPage),
+  }));
   server.on('GET /schedules', () => buildPage([]));
   server.on('GET /threads/:id', () => buildThread({ id: client.threadId }));
   server.on('GET /clients/:id/deletion-impact', () => ({
@@ -50,6 +51,18 @@ async function chooseMenuAction(label: string) {
   openMenu();
   fireEvent.press(await screen.findByText(label));
 }
+
+it('links to the closed jobs when they exceed a page', async () => {
+  const jobs = [buildJob({ status: 'complete', completedAt: NOW })];
+  const app = await renderDetail({}, { jobs, closedPage: { nextCursor: 'next', totalCount: 120 } });
+
+  fireEvent.press(await screen.findByText('120 past jobs'));
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'FilteredJobs',
+    params: { filters: { open: false } },
+  });
+});
 
 it('lists open jobs before completed ones', async () => {
   const completeJob = buildJob({

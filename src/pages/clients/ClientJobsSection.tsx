@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Client, Job } from '../../api/types';
 import { Badge } from '../../components/Badge';
-import { Add } from '../../components/icons';
+import { Add, TickCircle } from '../../components/icons';
 import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
 import { JobStatusBadge } from '../../components/JobStatusBadge';
 import { QueryContent } from '../../components/QueryContent';
@@ -14,6 +14,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { formatDate, getLocalDate } from '../../domain/calendarDate';
 import { isJobOverdue } from '../../domain/jobDates';
+import { formatCount } from '../../domain/plural';
 import { useToday } from '../../redux/clock';
 import type { ClientJobs } from './useClientJobs';
 
@@ -53,7 +54,7 @@ interface ClientJobsSectionProps {
 
 export function ClientJobsSection({
   client,
-  jobs: { items, totalCount, error, refetch },
+  jobs: { items, totalCount, unlistedClosedCount, error, refetch },
 }: ClientJobsSectionProps): ReactElement {
   const navigation = useNavigation();
   const seeAllAction = {
@@ -75,6 +76,20 @@ export function ClientJobsSection({
             {jobs.slice(0, MAX_SHOWN_JOB_COUNT).map((job) => (
               <ClientJobRow key={job.id} job={job} />
             ))}
+            {unlistedClosedCount > 0 && (
+              <Row
+                title={formatCount(unlistedClosedCount, 'past job')}
+                subtitle="Complete or cancelled"
+                icon={TickCircle}
+                tone="success"
+                onPress={() =>
+                  navigation.navigate('FilteredJobs', {
+                    title: client.name,
+                    filters: { clientId: client.id, open: false },
+                  })
+                }
+              />
+            )}
             {totalCount === 0 && (
               <Row
                 title="No jobs yet"

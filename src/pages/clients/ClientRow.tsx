@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Client } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
@@ -13,9 +13,12 @@ import { useWriteState } from '../../offline/queueHooks';
 import { spacing } from '../../theme/metrics';
 import { describeClient, summarizeClient } from './describeClient';
 
+const MIN_TEXT_WIDTH = 120;
+
 export const ClientRow = memo(function ClientRow({ client }: { client: Client }): ReactElement {
   const navigation = useNavigation();
   const writeState = useWriteState(client.id);
+  const { fontScale } = useWindowDimensions();
   const { id, name, openJobCount } = client;
   const label = [
     name,
@@ -33,7 +36,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
     >
       <Avatar name={name} />
       <View style={styles.line}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
@@ -54,5 +57,5 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

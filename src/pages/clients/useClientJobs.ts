@@ -6,6 +6,8 @@ export interface ClientJobs {
   items: Job[] | undefined;
   /** Includes jobs that are still queued. */
   totalCount: number;
+  /** How many closed jobs `items` omits, because they exceed one page. */
+  unlistedClosedCount: number;
   error: unknown;
   refetch(): Promise<unknown>;
 }
@@ -19,6 +21,7 @@ export function useClientJobs(clientId: string): ClientJobs {
   return {
     items: open.jobs && closedJobs && [...open.jobs, ...closedJobs],
     totalCount: (open.totalCount ?? 0) + (closed.totalCount ?? 0),
+    unlistedClosedCount: closed.hasNextPage ? (closed.totalCount ?? 0) : 0,
     error: open.error ?? closed.error,
     refetch: () => Promise.all([open.refetch(), closed.refetch()]),
   };
