@@ -4,6 +4,9 @@ import { api, JOB_DEPENDENT_TAGS } from './base';
 
 export type TimeZone = Schemas['TimeZoneRead'];
 
+// Deleting a firm with 50,000 jobs takes about as long as the default timeout.
+const DELETION_TIMEOUT_MS = 120_000;
+
 export const {
   useCreateFirmMutation,
   useUpdateFirmMutation,
@@ -21,7 +24,12 @@ export const {
       onQueryStarted: storeAccount,
     }),
     deleteFirm: build.mutation<void, Schemas['FirmDeletion']>({
-      query: (data) => ({ url: '/firm/delete', method: 'POST', data }),
+      query: (data) => ({
+        url: '/firm/delete',
+        method: 'POST',
+        data,
+        timeout: DELETION_TIMEOUT_MS,
+      }),
     }),
     listTimeZones: build.query<TimeZone[], void>({
       query: () => ({ url: '/time-zones' }),

@@ -4,6 +4,7 @@ import { fillFields, pressButton } from '../../../test/formActions';
 import { renderApp, renderScreen } from '../../../test/render';
 import { updateJob } from '../../offline/jobs/jobWrites';
 import { enqueueWrite } from '../../offline/queueThunks';
+import { preferenceChanged } from '../../redux/preferencesSlice';
 import { SettingsScreen } from './SettingsScreen';
 
 async function renderSettings() {
@@ -71,6 +72,16 @@ it('signs out at once when everything is sent', async () => {
   const app = await renderSettings();
   await pressButton('Sign out');
   expect(app.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+it('stores a running timer as stopped when signing out', async () => {
+  const app = await renderSettings();
+  const timer = { job: buildJob(), accumulatedMs: 0, runningSinceMs: Date.now() };
+  await act(async () => app.store.dispatch(preferenceChanged({ key: 'timer', value: timer })));
+  await pressButton('Sign out');
+  await waitFor(() =>
+    expect([...app.storage.values.values()].join()).toContain('"runningSinceMs":null'),
+  );
 });
 
 it('warns about unsent changes before signing out', async () => {

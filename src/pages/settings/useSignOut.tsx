@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { formatCount } from '../../domain/plural';
 import { useUnsentCount } from '../../offline/queueHooks';
+import { saveState } from '../../offline/saveState';
 import { signOut } from '../../offline/sessionLifecycle';
 import { useAppDispatch } from '../../redux/hooks';
+import { useTimer } from '../time/useTimer';
 
 interface SignOut {
   /** Signs out, or opens `signOutSheet` while changes are unsent. */
@@ -14,9 +16,18 @@ interface SignOut {
 export function useSignOut(): SignOut {
   const dispatch = useAppDispatch();
   const unsentCount = useUnsentCount();
+  const { stop: stopTimer } = useTimer();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function endSession(): void {
+    stopTimer();
+    // Queues the stopped timer for storage before the sign-out closes it.
+    void dispatch(saveState());
+    dispatch(signOut());
+  }
+
   return {
-    requestSignOut: () => (unsentCount > 0 ? setIsConfirming(true) : dispatch(signOut())),
+    requestSignOut: () => (unsentCount > 0 ? setIsConfirming(true) : endSession()),
     signOutSheet: (
       <ConfirmSheet
         visible={isConfirming}
@@ -26,7 +37,7 @@ export function useSignOut(): SignOut {
         confirmLabel="Sign out anyway"
         cancelLabel="Stay signed in"
         destructive
-        onConfirm={() => dispatch(signOut())}
+        onConfirm={endSession}
       />
     ),
   };
