@@ -10,9 +10,9 @@ interface DonutChartProps {
   children: ReactNode;
 }
 
-const SIZE = 140;
+const SIZE = 120;
 const CENTER = SIZE / 2;
-const STROKE_WIDTH = 17;
+const STROKE_WIDTH = 15;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP_LENGTH = 3;

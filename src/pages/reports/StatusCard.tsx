@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { JobStatus } from '../../api/types';
 import { Card } from '../../components/Card';
@@ -13,15 +13,18 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { DonutChart } from './DonutChart';
 
+const MIN_LEGEND_WIDTH = 164;
+
 export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElement {
   const navigation = useNavigation();
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const totalCount = rows.reduce((total, row) => total + row.count, 0);
   const shownRows = rows.filter((row) => row.status !== 'cancelled' || row.count > 0);
 
   // Cancelled shares its tone with Not started, and the chart has to tell them apart.
   const getColor = (status: JobStatus): string =>
-    status === 'cancelled' ? colors.border : tones[JOB_STATUS_APPEARANCE[status].tone].graphic;
+    status === 'cancelled' ? colors.text : tones[JOB_STATUS_APPEARANCE[status].tone].graphic;
 
   return (
     <Card variant="summary" style={styles.card}>
@@ -43,8 +46,8 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
             {totalCount === 1 ? 'job' : 'jobs'}
           </Text>
         </DonutChart>
-        <View style={styles.legend}>
-          {shownRows.map(({ status, count }) => {
+        <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
+          {shownRows.map(({ status, count }, index) => {
             const { label } = JOB_STATUS_APPEARANCE[status];
             return (
               <ScalePressable
@@ -56,15 +59,15 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
                     filters: { status: [status] },
                   })
                 }
-                style={styles.row}
+                style={[styles.cell, index % 2 === 0 ? styles.leftCell : styles.rightCell]}
               >
-                <View style={[styles.dot, { backgroundColor: getColor(status) }]} />
-                <Text variant="secondary" style={styles.label}>
-                  {label}
-                </Text>
-                <Text variant="label" tabular>
-                  {count.toLocaleString('en-US')}
-                </Text>
+                <View style={styles.count}>
+                  <View style={[styles.dot, { backgroundColor: getColor(status) }]} />
+                  <Text variant="heading" tabular>
+                    {count.toLocaleString('en-US')}
+                  </Text>
+                </View>
+                <Text variant="caption">{label}</Text>
               </ScalePressable>
             );
           })}
@@ -75,21 +78,20 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: spacing.sm },
+  card: { gap: spacing.sm, paddingBottom: spacing.md },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xl,
+    gap: spacing.lg,
   },
-  legend: { flexGrow: 1, flexBasis: 150 },
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  // Two columns, because six rows of touch-target height would be twice as tall as the chart.
+  legend: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { minHeight: sizes.touchTarget + spacing.xs, justifyContent: 'center' },
+  // The left column holds the longest label.
+  leftCell: { width: '57%' },
+  rightCell: { width: '43%' },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: 9, height: 9, borderRadius: radii.pill },
-  label: { flex: 1 },
 });
