@@ -98,12 +98,10 @@ async def test_workload_counts_reviews_for_reviewer(factory, client, admin, prep
     assert items[reviewer.uid]["waitingForReviewCount"] == 1
 
 
-async def test_job_over_budget_does_not_reduce_remaining_budget(
-    factory, client, admin, preparer, log_time
-):
+async def test_job_over_budget_does_not_reduce_remaining_budget(factory, client, admin, preparer):
     for budget_minutes in (240, 60, None):
         job = await factory.create_job(client, preparer, admin, budget_minutes=budget_minutes)
-        await log_time(preparer, job, 100)
+        await preparer.post(f"/jobs/{job.id}/time-entries", json={"minutes": 100})
 
     item = (await read_items_by_uid(admin, "/reports/workload"))[preparer.uid]
 

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -27,6 +28,18 @@ async def test_logging_time_returns_job_with_new_total(preparer, job):
     response = await log_time(preparer, job, minutes=45)
 
     assert response.json()["job"]["loggedMinutes"] == 135
+
+
+async def test_concurrent_writes_keep_the_total_equal_to_the_entries(preparer, job, entry_path):
+    await asyncio.gather(
+        *(log_time(preparer, job, minutes=minutes) for minutes in (10, 20, 30)),
+        *(preparer.patch(entry_path, json={"minutes": minutes}) for minutes in (100, 200)),
+    )
+
+    entries = (await preparer.get(f"/jobs/{job.id}/time-entries")).json()["items"]
+    stored_job = (await preparer.get(f"/jobs/{job.id}")).json()
+    assert len(entries) == 4
+    assert stored_job["loggedMinutes"] == sum(entry["minutes"] for entry in entries)
 
 
 async def test_date_defaults_to_today_in_firm_time_zone(factory, clock):

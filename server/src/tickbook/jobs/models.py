@@ -78,6 +78,8 @@ class Job(Base):
     original_due_date: Mapped[date | None]
     """The due date before an extension was filed; null while the job is not extended."""
     budget_minutes: Mapped[int | None]
+    logged_minutes: Mapped[int] = mapped_column(server_default="0")
+    """The sum of the job's time entries. Each write of an entry updates it under the job's lock."""
     schedule_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("schedules.id", ondelete="SET NULL")
     )

@@ -32,7 +32,6 @@ from tickbook.jobs.models import Job, Step
 from tickbook.jobs.schemas import ClientJobPage, ClientJobRead, JobListQuery, JobPage, JobRead
 from tickbook.members.models import Role
 from tickbook.threads.models import Thread
-from tickbook.time_entries.models import TimeEntry
 
 # The sort key and the first page's total, which later pages repeat instead of counting again.
 _CURSOR_ADAPTER = TypeAdapter(tuple[date, UUID, NonNegativeInt])
@@ -57,9 +56,6 @@ _SELECT_JOB_READS = select(
     _build_subquery("client_name", Client.name, Client.id == Job.client_id),
     _build_subquery("thread_id", Thread.id, Thread.job_id == Job.id),
     _build_subquery("client_thread_id", Thread.id, Thread.client_id == Job.client_id),
-    _build_subquery(
-        "logged_minutes", func.coalesce(func.sum(TimeEntry.minutes), 0), TimeEntry.job_id == Job.id
-    ),
     _build_subquery(
         "steps",
         func.json_agg(aggregate_order_by(literal_column(Step.__tablename__), Step.order)),

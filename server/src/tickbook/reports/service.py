@@ -88,12 +88,7 @@ async def read_workload_report(context: Context) -> WorkloadReportRead:
     is_visible = build_visibility_condition(context.caller)
     is_due_soon = build_filter_condition(context, build_due_soon_filters(context.today))
     is_overdue = build_filter_condition(context, JobFilters(overdue=True))
-    logged_minutes = (
-        select(func.coalesce(func.sum(TimeEntry.minutes), 0))
-        .where(TimeEntry.job_id == Job.id)
-        .scalar_subquery()
-    )
-    remaining_minutes = func.greatest(Job.budget_minutes - logged_minutes, 0)
+    remaining_minutes = func.greatest(Job.budget_minutes - Job.logged_minutes, 0)
     assigned = (
         select(
             Job.assignee_uid,

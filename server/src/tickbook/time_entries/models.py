@@ -11,7 +11,7 @@ class TimeEntry(Base):
     __tablename__ = "time_entries"
     __table_args__ = (
         CheckConstraint("minutes BETWEEN 1 AND 1440", name="minutes"),
-        Index(None, "job_id", postgresql_include=["minutes"]),
+        Index(None, "job_id"),
         Index(None, "uid", "date", postgresql_include=["minutes"]),
     )
 

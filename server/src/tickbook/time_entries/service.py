@@ -66,6 +66,7 @@ async def create_time_entry(
     )
     _check_date(entry.date, context.today)
     context.session.add(entry)
+    job.logged_minutes += entry.minutes
     return _build_result(
         entry, await save_job(context, job, [_describe_entry("timeLogged", entry)])
     )
@@ -83,6 +84,7 @@ async def update_time_entry(
     previous_date, previous_minutes = entry.date, entry.minutes
     for name, value in changes.items():
         setattr(entry, name, value)
+    job.logged_minutes += entry.minutes - previous_minutes
     activity = _describe_entry("timeEdited", entry)
     activity.previous_date, activity.previous_minutes = previous_date, previous_minutes
     return _build_result(entry, await save_job(context, job, [activity] if changes else []))
@@ -91,6 +93,7 @@ async def update_time_entry(
 async def delete_time_entry(context: Context, entry_id: UUID) -> JobRead:
     job, entry = await _lock_editable_entry(context, entry_id)
     await context.session.delete(entry)
+    job.logged_minutes -= entry.minutes
     return await save_job(context, job, [_describe_entry("timeDeleted", entry)])
 
 

@@ -427,6 +427,7 @@ def upgrade() -> None:
         sa.Column("due_date", sa.Date(), nullable=False),
         sa.Column("original_due_date", sa.Date(), nullable=True),
         sa.Column("budget_minutes", sa.Integer(), nullable=True),
+        sa.Column("logged_minutes", sa.Integer(), server_default="0", nullable=False),
         sa.Column("schedule_id", sa.Uuid(), nullable=True),
         sa.Column("period", sa.Date(), nullable=True),
         sa.Column(
@@ -678,13 +679,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["uid"], ["members.uid"], name=op.f("fk_time_entries_uid")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entries")),
     )
-    op.create_index(
-        op.f("ix_time_entries_job_id"),
-        "time_entries",
-        ["job_id"],
-        unique=False,
-        postgresql_include=["minutes"],
-    )
+    op.create_index(op.f("ix_time_entries_job_id"), "time_entries", ["job_id"], unique=False)
     op.create_index(
         op.f("ix_time_entries_uid_date"),
         "time_entries",
@@ -892,9 +887,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_time_entries_uid_date"), table_name="time_entries", postgresql_include=["minutes"]
     )
-    op.drop_index(
-        op.f("ix_time_entries_job_id"), table_name="time_entries", postgresql_include=["minutes"]
-    )
+    op.drop_index(op.f("ix_time_entries_job_id"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_index(
         op.f("ix_threads_firm_id_last_message_at_id"),
