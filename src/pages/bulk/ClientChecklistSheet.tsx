@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { ClientFilters } from '../../api/types';
 import { Button } from '../../components/Button';
+import { ListCell } from '../../components/ListCell';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryContent } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
@@ -56,6 +57,7 @@ export function ClientChecklistSheet({
         {(items) => (
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             extraData={markedIds}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"

@@ -21,6 +21,8 @@ interface LogTimeSheetProps {
   onLogged?(): void;
   entryId?: string;
   initialValues?: Partial<TimeEntryValues>;
+  /** Shown above the fields. */
+  notice?: ReactNode;
   /** Shown below the fields. */
   children?: ReactNode;
 }
@@ -32,6 +34,7 @@ export function LogTimeSheet({
   onLogged,
   entryId,
   initialValues,
+  notice,
   children,
 }: LogTimeSheetProps): ReactElement {
   const today = useToday();
@@ -55,6 +58,7 @@ export function LogTimeSheet({
       validationSchema={timeEntrySchema}
       onSubmit={withFormErrors(submitEntry)}
     >
+      {notice}
       <TimeEntryFields jobId={job.id} />
       {children}
     </FormSheet>

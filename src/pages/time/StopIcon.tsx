@@ -1,8 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
+import Svg, { Rect } from 'react-native-svg';
 
-import { type Icon, Stop } from '../../components/icons';
+import type { Icon } from '../../components/icons';
 
-/** Filled, because the outline reads as an unticked checkbox. */
+/** A solid square. The icon set's outline reads as a checkbox, and its bold variant has a slash. */
 export function StopIcon({ color }: ComponentProps<Icon>): ReactElement {
-  return <Stop size={14} color={color} variant="Bold" />;
+  return (
+    <Svg width={12} height={12} viewBox="0 0 12 12">
+      <Rect width={12} height={12} rx={3} fill={color} />
+    </Svg>
+  );
 }

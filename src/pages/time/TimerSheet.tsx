@@ -55,17 +55,21 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
         initialValues={{ minutes, date: timer.date, note: timer.note }}
         onClose={onClose}
         onLogged={finishTimer}
+        notice={
+          <>
+            {isNotFoundError(error) && (
+              <Notice
+                tone="danger"
+                message="This job was deleted. The time can go on another one."
+                action={{ label: 'Choose a job', onPress: () => setIsPickingJob(true) }}
+              />
+            )}
+            {minutes > MAX_ENTRY_MINUTES && (
+              <Notice message="The timer ran for more than a day. Enter the time you really worked." />
+            )}
+          </>
+        }
       >
-        {isNotFoundError(error) && (
-          <Notice
-            tone="danger"
-            message="This job was deleted. Log the time on another job, or discard it."
-            action={{ label: 'Choose a job', onPress: () => setIsPickingJob(true) }}
-          />
-        )}
-        {minutes > MAX_ENTRY_MINUTES && (
-          <Notice message="The timer ran for more than a day. Enter the time you really worked." />
-        )}
         <ButtonRow>
           <ResumeButton onResume={resumeTimer} />
           <Button
