@@ -1,5 +1,7 @@
 import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
 
+const LONG_CLIENT_NAME = 'Greater Lakeshore Veterinary Hospital and Boarding Group LLC';
+
 scenario('job editor', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.manager);
   await app.openTab('Jobs');
@@ -48,6 +50,47 @@ scenario('recurring job and job changes', async ({ app, capture }) => {
   await app.pressButton(/^File extension/);
   await expect(app.getText(/^Automatic extension/)).toBeVisible();
   await capture('job-extension');
+});
+
+scenario('all recurring jobs', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.preparer);
+  await app.openTab('More');
+  await app.pressButton(/^Recurring jobs/);
+  await expect(app.getText('Harbor Light Bakery')).toBeVisible();
+  await capture('schedules');
+});
+
+scenario('recurring jobs and bulk results of a new firm', async ({ app, capture, firm }) => {
+  await firm.createClient({ name: LONG_CLIENT_NAME, kind: 'individual' });
+  await app.signIn(firm.admin);
+  await app.openTab('More');
+  await app.pressButton(/^Recurring jobs/);
+  await expect(app.getText('No recurring jobs yet')).toBeVisible();
+  await capture('schedules-empty');
+
+  await app.pressButton('Back');
+  await app.openTab('Jobs');
+  await app.pressButton('Bulk actions');
+  await app.pressButton(/^Create jobs for many clients/);
+  await app.pressButton('Continue');
+  await expect(app.getButton('Create 1 job')).toBeVisible();
+  await firm.createClient({ name: 'Ada Lindqvist', kind: 'individual' });
+  await app.pressButton('Create 1 job');
+  await expect(app.getButton('Create 2 jobs')).toBeVisible();
+  await capture('bulk-count-changed');
+
+  await app.pressButton('Create 2 jobs');
+  await expect(app.getText('2 jobs created')).toBeVisible();
+  await capture('bulk-result');
+
+  await app.pressButton('Done');
+  await app.pressButton('New job');
+  await app.pressButton('Client');
+  await expect(app.getText(LONG_CLIENT_NAME).last()).toBeVisible();
+  await app.goOffline();
+  await app.page.getByRole('radio', { name: LONG_CLIENT_NAME }).click();
+  await expect(app.getText(/^Federal deadline/)).toBeVisible();
+  await capture('job-editor-offline');
 });
 
 scenario('bulk actions', async ({ app, capture }) => {

@@ -26,6 +26,19 @@ scenario('time and the timer', async ({ app, capture }) => {
   await capture('time-timer-sheet');
 });
 
+scenario('timer of a deleted job', async ({ app, capture, firm }) => {
+  const client = await firm.createClient({ name: 'Ada Lindqvist' });
+  const job = await firm.createJob({ clientId: client.id });
+  await app.signIn(firm.admin);
+  await openJob(app, client.name);
+  await app.pressButton('Start timer');
+  await app.pressButton('Back');
+  await firm.admin.api.delete(`/jobs/${job.id}`);
+  await app.pressButton('Stop timer');
+  await expect(app.getText(/^This job was deleted/)).toBeVisible();
+  await capture('time-timer-job-deleted');
+});
+
 scenario('reports and workload', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.admin);
   await app.openTab('More');
