@@ -28,6 +28,7 @@ export class AppDriver {
   private readonly pendingRequests = new Set<Request>();
   private readonly sockets = new Set<WebSocketRoute>();
   private isServerBlocked = false;
+  private stall?: { ended: Promise<void>; end(): void };
 
   private constructor(readonly page: Page) {}
 
@@ -120,8 +121,16 @@ export class AppDriver {
     this.sockets.clear();
   }
 
-  /** Ends `goOffline` or `blockServer`. */
+  /** Holds requests and outgoing socket frames, with no error, until `goOnline`. */
+  stallServer(): void {
+    let end = (): void => undefined;
+    const ended = new Promise<void>((resolve) => (end = resolve));
+    this.stall = { ended, end };
+  }
+
+  /** Ends `goOffline`, `blockServer` or `stallServer`. */
   async goOnline(): Promise<void> {
+    this.stall?.end();
     this.isServerBlocked = false;
     await this.page.context().setOffline(false);
   }
@@ -144,13 +153,19 @@ export class AppDriver {
     page.on('requestfinished', (request) => pendingRequests.delete(request));
     page.on('requestfailed', (request) => pendingRequests.delete(request));
     page.on('domcontentloaded', () => pendingRequests.clear());
-    await page.route(`${this.proxyUrl}/**`, (route) =>
-      this.isServerBlocked ? route.abort('internetdisconnected') : route.fallback(),
-    );
+    await page.route(`${this.proxyUrl}/**`, async (route) => {
+      await this.stall?.ended;
+      await (this.isServerBlocked ? route.abort('internetdisconnected') : route.fallback());
+    });
     // `setOffline` leaves an open socket connected.
     await page.routeWebSocket(/\/ws\?/, async (socket) => {
       if (this.isServerBlocked) return socket.close();
-      this.sockets.add(socket).add(socket.connectToServer());
+      const server = socket.connectToServer();
+      this.sockets.add(socket).add(server);
+      socket.onMessage(async (frame) => {
+        await this.stall?.ended;
+        server.send(frame);
+      });
     });
   }
 }
