@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../redux/hooks';
@@ -12,12 +13,23 @@ export function selectRefusedEntries(state: RootState): QueueEntry[] {
   return state.writeQueue.entries.filter((entry) => entry.error !== null);
 }
 
+// Every mounted row reads this on every action, so the queue is walked once per change.
+const selectWriteStates = createSelector(
+  [(state: RootState) => state.writeQueue.entries],
+  (entries) => {
+    const statesByItemId = new Map<string, WriteState>();
+    for (const entry of entries) {
+      for (const itemId of getDefinition(entry).getItemIds(entry.payload)) {
+        if (entry.error) statesByItemId.set(itemId, 'notSaved');
+        else if (!statesByItemId.has(itemId)) statesByItemId.set(itemId, 'pending');
+      }
+    }
+    return statesByItemId;
+  },
+);
+
 export function useWriteState(itemId: string): WriteState {
-  return useAppSelector((state) => {
-    const entries = state.writeQueue.entries.filter((entry) => isEntryForItem(entry, itemId));
-    if (entries.length === 0) return 'saved';
-    return entries.some((entry) => entry.error !== null) ? 'notSaved' : 'pending';
-  });
+  return useAppSelector((state) => selectWriteStates(state).get(itemId) ?? 'saved');
 }
 
 /** Counts the pending and refused writes that hold something the user entered. */

@@ -1,14 +1,17 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import type { Member } from '../../api/types';
 import { useMember } from '../../redux/sessionHooks';
 import type { Message } from '../../services/messageHistory';
 import { useGetMessagesQuery, useLoadOlderMessagesMutation } from '../../services/threads';
 import { useIsCreationQueued, useQueryState, type QueryState } from '../queryState';
 import { useEntries } from '../queueHooks';
-import { sendMessage } from './messageWrites';
+import type { QueueEntry } from '../writeQueueSlice';
+import { sendMessage, type SendMessagePayload } from './messageWrites';
 import { predictCreatedRequest, useRequestPrediction } from './requestHooks';
-import { createRequest } from './requestWrites';
+import { createRequest, type CreateRequestPayload } from './requestWrites';
 
 /** A saved message, or a queued one, which has no position in the thread yet. */
 export type ShownMessage = Omit<Message, 'sequence'>;
@@ -23,23 +26,36 @@ export interface ThreadMessages extends QueryState {
   hasOlderFailed: boolean;
 }
 
+// Memoized so that a queued message keeps its identity while others are queued.
+const predictMessage = weakMapMemoize(
+  (
+    { payload, ...entry }: QueueEntry<SendMessagePayload | CreateRequestPayload>,
+    member: Member,
+  ): ShownMessage => {
+    const common = {
+      authorUid: member.uid,
+      authorName: member.displayName,
+      sentAt: entry.createdAt,
+    };
+    if ('body' in payload) return { ...common, ...payload, kind: 'text', request: null };
+    const request = predictCreatedRequest({ ...entry, payload }, member);
+    const { id, question: body } = request;
+    return { ...common, id, threadId: request.threadId, kind: 'request', body, request };
+  },
+);
+
 function useQueuedMessages(threadId: string): ShownMessage[] {
   const member = useMember();
   const messageEntries = useEntries(sendMessage);
   const requestEntries = useEntries(createRequest);
-  return useMemo(() => {
-    const author = { authorUid: member.uid, authorName: member.displayName };
-    return [...messageEntries, ...requestEntries]
-      .sort((a, b) => b.sequence - a.sequence)
-      .map(({ payload, ...entry }): ShownMessage => {
-        const common = { ...author, sentAt: entry.createdAt };
-        if ('body' in payload) return { ...common, ...payload, kind: 'text', request: null };
-        const request = predictCreatedRequest({ ...entry, payload }, member);
-        const { id, question: body } = request;
-        return { ...common, id, threadId: request.threadId, kind: 'request', body, request };
-      })
-      .filter((message) => message.threadId === threadId);
-  }, [member, messageEntries, requestEntries, threadId]);
+  return useMemo(
+    () =>
+      [...messageEntries, ...requestEntries]
+        .sort((a, b) => b.sequence - a.sequence)
+        .map((entry) => predictMessage(entry, member))
+        .filter((message) => message.threadId === threadId),
+    [member, messageEntries, requestEntries, threadId],
+  );
 }
 
 export function useThreadMessages(threadId: string): ThreadMessages {

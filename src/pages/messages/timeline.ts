@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { formatTime, getLocalDate } from '../../domain/calendarDate';
 import type { ShownMessage } from '../../offline/messages/messageHooks';
 
@@ -20,13 +22,16 @@ function removeEarlierRequestMessages(messages: ShownMessage[]): ShownMessage[] 
   });
 }
 
+// Memoized, because formatting the dates of a long thread takes several frames.
+const toRow = weakMapMemoize((message: ShownMessage) => {
+  const date = getLocalDate(message.sentAt);
+  const captionKey = [message.kind, message.authorUid, date, formatTime(message.sentAt)].join();
+  return { message, date, captionKey };
+});
+
 /** Both `messages` and the result are newest first. */
 export function buildTimeline(messages: ShownMessage[]): TimelineItem[] {
-  const rows = removeEarlierRequestMessages(messages).map((message) => {
-    const date = getLocalDate(message.sentAt);
-    const captionKey = [message.kind, message.authorUid, date, formatTime(message.sentAt)].join();
-    return { message, date, captionKey };
-  });
+  const rows = removeEarlierRequestMessages(messages).map((message) => toRow(message));
   return rows.map(({ message, date, captionKey }, index) => ({
     message,
     separatorDate: rows[index + 1]?.date === date ? undefined : date,
