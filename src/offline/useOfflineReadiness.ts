@@ -8,6 +8,7 @@ import { jobsApi } from '../services/jobs';
 import { useListMembersQuery } from '../services/members';
 import { useGetTemplatesQuery } from '../services/templates';
 import { threadsApi } from '../services/threads';
+import { useDeadlinePrefetch } from './useDeadlinePrefetch';
 
 const NO_RESULT = { selectFromResult: () => ({}) };
 const ONCE = { subscribe: false };
@@ -23,6 +24,7 @@ export function useOfflineReadiness(): void {
   // A job cannot be created without these two, so they stay subscribed and therefore current.
   useGetTemplatesQuery(undefined, NO_RESULT);
   useListMembersQuery({}, NO_RESULT);
+  useDeadlinePrefetch();
 
   // Runs again on reconnect, on resume, and after a change of `role` has emptied the cache.
   useEffect(() => {
