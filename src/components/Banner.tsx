@@ -15,6 +15,9 @@ interface BannerProps {
   onPress?(): void;
 }
 
+/** A banner is pinned, so its height is taken from the content. */
+const MAX_FONT_SCALE = 1.4;
+
 const TONE_COLORS = {
   neutral: { background: 'tabBar', title: 'onTabBar', message: 'onTabBarInactive' },
   danger: { background: 'dangerBackground', title: 'danger', message: 'danger' },
@@ -34,11 +37,16 @@ export function Banner({
     <>
       <BannerIcon size={18} color={colors[colorNames.title]} />
       <View style={styles.texts}>
-        <Text variant="section" color={colorNames.title}>
+        <Text variant="section" color={colorNames.title} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
         {message ? (
-          <Text variant="secondary" color={colorNames.message} style={styles.message}>
+          <Text
+            variant="secondary"
+            color={colorNames.message}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </Text>
         ) : null}

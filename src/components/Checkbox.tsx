@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { DISABLED_OPACITY, sizes } from '../theme/metrics';
 import { CHECK_MARK_SIZE, CheckMark, type CheckMarkProps } from './CheckMark';
-import { playTickHaptic } from './haptics';
 import { ScalePressable } from './ScalePressable';
 
 interface CheckboxProps extends CheckMarkProps {
@@ -24,10 +23,7 @@ export function Checkbox({
       label={label}
       aria-checked={markProps.checked}
       disabled={disabled}
-      onPress={() => {
-        playTickHaptic();
-        onChange(!markProps.checked);
-      }}
+      onPress={() => onChange(!markProps.checked)}
       style={[styles.touchTarget, disabled && styles.disabled]}
     >
       <CheckMark {...markProps} />

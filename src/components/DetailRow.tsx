@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 export function DetailRow({
   label,
@@ -11,11 +12,12 @@ export function DetailRow({
   label: string;
   children: ReactNode;
 }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.column : styles.row}>
       <Text color="textSecondary">{label}</Text>
       {typeof children === 'string' ? (
-        <Text variant="bodyMedium" align="right" selectable style={styles.value}>
+        <Text variant="bodyMedium" selectable style={!hasLargeText && styles.value}>
           {children}
         </Text>
       ) : (
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  value: { flex: 1 },
+  column: { alignItems: 'flex-start', paddingVertical: spacing.sm },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -17,10 +17,13 @@ interface NoticeProps {
 const TONE_ICONS: Partial<Record<Tone, Icon>> = { danger: Danger, success: TickCircle };
 
 export function Notice({ message, tone = 'info', title, action }: NoticeProps): ReactElement {
-  const { background, text: color } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { background, text: color } = tones[tone];
+  // The neutral background is nearly the screen's.
+  const borderColor = tone === 'neutral' ? colors.border : background;
   const NoticeIcon = TONE_ICONS[tone] ?? InfoCircle;
   return (
-    <View style={[styles.notice, { backgroundColor: background }]}>
+    <View style={[styles.notice, { backgroundColor: background, borderColor }]}>
       <NoticeIcon size={18} color={color} />
       <View
         accessible
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
     borderRadius: radii.tile,
   },
   texts: { flex: 1, paddingVertical: spacing.md },

@@ -7,6 +7,7 @@ import { ArrowRight2, type Icon } from './icons';
 import { IconTile } from './IconTile';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
 interface RowProps {
   title: string;
@@ -44,6 +45,7 @@ export function Row({
   checked,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isDisabled = Boolean(disabledReason);
   const description = disabledReason || subtitle;
   const hasChevron = onPress !== undefined && trailing === undefined && !destructive && !isDisabled;
@@ -69,8 +71,9 @@ export function Row({
           {title}
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
+        {value && hasLargeText ? <Text variant="secondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <Text variant="secondary" align="right" style={styles.value}>
           {value}
         </Text>

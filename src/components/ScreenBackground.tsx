@@ -1,12 +1,12 @@
 import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../theme/theme';
 
 const GRADIENTS = [
-  { cx: '95%', cy: '2%', r: '62%', opacity: 0.38 },
-  { cx: '5%', cy: '88%', r: '58%', opacity: 0.17 },
+  { ellipse: { cx: 95, cy: 2, rx: 98, ry: 50 }, opacity: 0.36 },
+  { ellipse: { cx: 5, cy: 88, rx: 96, ry: 43 }, opacity: 0.16 },
 ];
 
 export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
@@ -16,8 +16,8 @@ export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
     <View aria-hidden style={[styles.background, { backgroundColor: colors.background }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
-          {GRADIENTS.map(({ opacity, ...geometry }, index) => (
-            <RadialGradient key={index} id={`${id}${index}`} {...geometry}>
+          {GRADIENTS.map(({ opacity }, index) => (
+            <RadialGradient key={index} id={`${id}${index}`}>
               <Stop
                 offset="0"
                 stopColor={colors.backgroundGradient}
@@ -27,8 +27,8 @@ export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
             </RadialGradient>
           ))}
         </Defs>
-        {GRADIENTS.map((_, index) => (
-          <Rect key={index} width={100} height={100} fill={`url(#${id}${index})`} />
+        {GRADIENTS.map(({ ellipse }, index) => (
+          <Ellipse key={index} {...ellipse} fill={`url(#${id}${index})`} />
         ))}
       </Svg>
     </View>

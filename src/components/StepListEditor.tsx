@@ -1,5 +1,5 @@
 import { type ReactElement, use, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { createId } from '../domain/ids';
@@ -106,15 +106,17 @@ export function StepListEditor({
             />
           )}
         />
-        <Button
-          label="Add step"
-          variant="text"
-          icon={AddCircle}
-          disabledReason={
-            steps.length >= maxStepCount ? `The limit is ${maxStepCount} steps.` : undefined
-          }
-          onPress={addStep}
-        />
+        <View style={styles.addStep}>
+          <Button
+            label="Add step"
+            variant="text"
+            icon={AddCircle}
+            disabledReason={
+              steps.length >= maxStepCount ? `The limit is ${maxStepCount} steps.` : undefined
+            }
+            onPress={addStep}
+          />
+        </View>
       </Card>
       {menuStep && (
         <ActionSheet
@@ -128,4 +130,7 @@ export function StepListEditor({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xs, padding: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.xs },
+  addStep: { alignItems: 'flex-start', paddingLeft: spacing.sm },
+});

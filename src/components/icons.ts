@@ -64,7 +64,6 @@ export { default as Setting4 } from 'iconsax-react-nativejs/dist/cjs/Setting4';
 export { default as ShieldTick } from 'iconsax-react-nativejs/dist/cjs/ShieldTick';
 export { default as Sms } from 'iconsax-react-nativejs/dist/cjs/Sms';
 export { default as Speedometer } from 'iconsax-react-nativejs/dist/cjs/Speedometer';
-export { default as Stop } from 'iconsax-react-nativejs/dist/cjs/Stop';
 export { default as TaskSquare } from 'iconsax-react-nativejs/dist/cjs/TaskSquare';
 export { default as TickCircle } from 'iconsax-react-nativejs/dist/cjs/TickCircle';
 export { default as TickSquare } from 'iconsax-react-nativejs/dist/cjs/TickSquare';
