@@ -55,26 +55,25 @@ function SheetLayout({
         entering={FadeIn.duration(ENTER_DURATION_MS)}
         exiting={FadeOut.duration(EXIT_DURATION_MS)}
         style={styles.scrim}
-      >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
+      />
       {/* A slide ends at the position measured when it began, so the animated view has a fixed
           frame. The panel inside it moves when the keyboard opens or its content loads. */}
       <Animated.View
         entering={SlideInDown.duration(ENTER_DURATION_MS)}
         exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
-        style={styles.slidingLayer}
+        style={styles.fill}
       >
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.md }]}
         >
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <View
             role="dialog"
             aria-label={title}
@@ -126,12 +125,10 @@ export function SheetPanel(props: SheetPanelProps): ReactElement | null {
 
 const useStyles = makeStyles(({ colors }) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  slidingLayer: { flex: 1, pointerEvents: 'box-none' },
   container: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   panel: {
     width: '100%',
