@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { PickerField } from '../../components/form/PickerField';
 import { useFormField } from '../../components/form/useFormField';
 import { Global } from '../../components/icons';
+import { ListCell } from '../../components/ListCell';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryContent } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
@@ -42,6 +43,7 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps): ReactElement {
       <QueryContent data={data} error={error} onRetry={refetch}>
         {(timeZones) => (
           <FlashList
+            CellRendererComponent={ListCell}
             data={filterTimeZones(timeZones, search)}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"

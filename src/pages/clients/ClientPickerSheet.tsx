@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Add, Buildings, Check } from '../../components/icons';
+import { ListCell } from '../../components/ListCell';
 import { QueryContent } from '../../components/QueryContent';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
@@ -83,6 +84,7 @@ export function ClientPickerSheet({
         <QueryContent data={clients} error={error} onRetry={refetch}>
           {(items) => (
             <FlashList
+              CellRendererComponent={ListCell}
               data={items}
               extraData={selectedId}
               keyExtractor={({ id }) => id}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { DocumentUpload } from '../../../components/icons';
+import { ListCell } from '../../../components/ListCell';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -49,6 +50,7 @@ function PreviewList({
   const unlistedCount = group.rowCount - group.rows.length;
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={group.rows}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
       renderItem={({ item }) => (
