@@ -89,9 +89,6 @@ async def export_clients(context: Context) -> bytes:
 
 async def export_jobs(context: Context, filters: JobFilters) -> bytes:
     member_names = await _read_escaped_member_names(context)
-    logged_minutes = select(func.coalesce(func.sum(TimeEntry.minutes), 0)).where(
-        TimeEntry.job_id == Job.id
-    )
     statement = (
         select_visible_jobs(context.caller)
         .with_only_columns(
@@ -107,7 +104,7 @@ async def export_jobs(context: Context, filters: JobFilters) -> bytes:
             Job.original_due_date,
             Job.completed_at,
             Job.budget_minutes,
-            logged_minutes.label("logged_minutes"),
+            Job.logged_minutes,
         )
         .outerjoin_from(Job, Client)
         .where(*build_job_conditions(filters, context.caller.firm_id, context.today))
