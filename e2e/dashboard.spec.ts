@@ -12,6 +12,32 @@ test('a task ticked on the Dashboard gives way to the next step', async ({ app, 
     .toMatchObject({ status: 'inProgress' });
 });
 
+test('a bulk action on a count’s list skips the deselected job', async ({ app, firm, page }) => {
+  const [includedJob, excludedJob] = await Promise.all([
+    firm.createJob({ title: 'Included return', dueDate: getDateFromToday(-1) }),
+    firm.createJob({ title: 'Excluded return', dueDate: getDateFromToday(-1) }),
+  ]);
+  const colleague = await firm.addMember('Sam Patel');
+  await app.signIn(firm.admin);
+  await app.pressButton('Overdue, 2');
+  await app.pressButton('Bulk actions');
+  await app.pressButton(/^Select jobs/);
+  await app.pressButton('Select all 2');
+
+  await page.getByRole('checkbox', { name: /Excluded return/ }).click();
+  await app.pressButton('Actions');
+  await app.pressButton('Reassign');
+  await app.pressButton(/^Sam Patel/);
+  await app.pressButton('Reassign 1 job');
+
+  await expect
+    .poll(() => firm.admin.api.get(`/jobs/${includedJob.id}`))
+    .toMatchObject({ assigneeUid: colleague.uid });
+  expect(await firm.admin.api.get(`/jobs/${excludedJob.id}`)).toMatchObject({
+    assigneeUid: firm.admin.uid,
+  });
+});
+
 test('a count opens a list of the same length', async ({ app, firm }) => {
   await Promise.all(
     [-1, 0, 7, 8].map((offset) => firm.createJob({ dueDate: getDateFromToday(offset) })),

@@ -76,9 +76,14 @@ scenario('job detail for the reviewer', async ({ app, firm, capture }) => {
 
   await app.pressButton('Request changes');
   await capture('job-detail-request-changes');
+});
 
-  await app.pressButton('Close');
+scenario('job detail of a closed job', async ({ app, firm, capture }) => {
+  const job = await createReturn(firm, {});
   await completeSteps(firm.admin, job, STEPS.length);
+  await firm.admin.api.post(`/jobs/${job.id}/time-entries`, { minutes: 190 });
+  await app.signIn(firm.admin);
+  await app.open(`/job/${job.id}`);
   await expect(app.getText('All done')).toBeVisible();
   await capture('job-detail-complete');
 

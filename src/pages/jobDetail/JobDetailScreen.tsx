@@ -58,10 +58,7 @@ function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): Re
       <NotSavedNotice itemId={job.id} />
       <JobSummaryCard job={job} />
       {job.status === 'cancelled' && (
-        <Notice
-          tone="neutral"
-          message="This job is cancelled. You can still log time and add notes."
-        />
+        <Notice message="This job is cancelled. You can still log time and add notes." />
       )}
       <SegmentedControl
         label="Job sections"

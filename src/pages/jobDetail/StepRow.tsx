@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
-import type { Job, Step } from '../../api/types';
+import type { Step } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { CHECK_MARK_SIZE, CheckMark } from '../../components/CheckMark';
 import { Lock } from '../../components/icons';
@@ -18,10 +19,11 @@ import { useNames } from './useNames';
 import { useVisibleWriteState } from './useVisibleWriteState';
 
 interface StepRowProps {
-  job: Job;
   step: Step;
+  reviewerUid: string | null;
   isCurrent: boolean;
-  onPress(): void;
+  isJobCancelled: boolean;
+  onPress(step: Step): void;
 }
 
 const ROUND_NAMES = ['Second round', 'Third round', 'Fourth round'];
@@ -33,7 +35,21 @@ function formatStepTime(instant: string, nowMs: number): string {
   return date === today ? formatTimestamp(instant, nowMs) : formatDate(date, today);
 }
 
-export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactElement {
+/** Compares `step` by value, because every response holds a new object for each step. */
+function arePropsEqual(previous: StepRowProps, next: StepRowProps): boolean {
+  return (
+    shallowEqual(previous.step, next.step) &&
+    shallowEqual(previous, { ...next, step: previous.step })
+  );
+}
+
+export const StepRow = memo(function StepRow({
+  step,
+  reviewerUid,
+  isCurrent,
+  isJobCancelled,
+  onPress,
+}: StepRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const actor = useActor();
@@ -41,7 +57,7 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
   const getNow = useServerClock();
   const writeState = useVisibleWriteState(step.id);
   const isDone = step.doneAt !== null;
-  const isLocked = step.needsReview && actor.uid !== job.reviewerUid;
+  const isLocked = step.needsReview && actor.uid !== reviewerUid;
   const currentTone = step.needsReview ? 'info' : 'accent';
 
   function getCaption(): string {
@@ -50,7 +66,7 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
     }
     const count = step.changeRequestCount;
     const round = count > 0 && (ROUND_NAMES[count - 1] ?? `Round ${count + 1}`);
-    const lock = isLocked && `Only ${getShortName(job.reviewerUid)} can approve`;
+    const lock = isLocked && `Only ${getShortName(reviewerUid)} can approve`;
     const position = isCurrent && (step.needsReview ? 'Ready for your review' : 'Up next');
     return [lock, round].filter(Boolean).join(' · ') || position || '';
   }
@@ -63,8 +79,8 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
         label={step.title}
         accessibilityHint={caption}
         aria-checked={isDone}
-        disabled={isLocked || job.status === 'cancelled'}
-        onPress={onPress}
+        disabled={isLocked || isJobCancelled}
+        onPress={() => onPress(step)}
         style={styles.row}
       >
         {isLocked && !isDone ? (
@@ -102,7 +118,7 @@ export function StepRow({ job, step, isCurrent, onPress }: StepRowProps): ReactE
       ) : null}
     </View>
   );
-}
+}, arePropsEqual);
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { Job, Step } from '../../api/types';
 import { RowGroup } from '../../components/RowGroup';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { getCurrentStep } from '../../domain/jobDates';
 import { findRefusal } from '../../domain/jobRules';
 import { CompletionCard } from './CompletionCard';
@@ -16,9 +17,10 @@ export function StepsTab({ job }: { job: Job }): ReactElement {
   const { completeSteps } = useStepCompletion(job);
   const [confirmation, setConfirmation] = useState<{ type: 'untick' | 'approve'; step: Step }>();
   const closeConfirmation = (): void => setConfirmation(undefined);
-  const currentStep = job.status === 'cancelled' ? undefined : getCurrentStep(job);
+  const isJobCancelled = job.status === 'cancelled';
+  const currentStep = isJobCancelled ? undefined : getCurrentStep(job);
 
-  function toggleStep(step: Step): void {
+  const toggleStep = useLatestCallback((step: Step) => {
     const action = { type: 'setStepDone', stepId: step.id, done: true } as const;
     if (step.doneAt) {
       setConfirmation({ type: 'untick', step });
@@ -27,7 +29,7 @@ export function StepsTab({ job }: { job: Job }): ReactElement {
     } else {
       void completeSteps([step]);
     }
-  }
+  });
 
   return (
     <>
@@ -36,10 +38,11 @@ export function StepsTab({ job }: { job: Job }): ReactElement {
         {job.steps.map((step) => (
           <StepRow
             key={step.id}
-            job={job}
             step={step}
+            reviewerUid={job.reviewerUid}
             isCurrent={step === currentStep}
-            onPress={() => toggleStep(step)}
+            isJobCancelled={isJobCancelled}
+            onPress={toggleStep}
           />
         ))}
       </RowGroup>
