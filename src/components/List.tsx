@@ -8,6 +8,7 @@ import { useTheme } from '../theme/theme';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Refresh, SearchNormal1 } from './icons';
+import { ListCell } from './ListCell';
 import { QueryContent } from './QueryContent';
 import { useContentInsets } from './useContentInsets';
 import { useRefreshControl } from './useRefreshControl';
@@ -75,6 +76,7 @@ export function List<Item>({
     <FlashList
       {...listProps}
       ref={listRef}
+      CellRendererComponent={ListCell}
       data={items}
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
       onEndReached={onEndReached}

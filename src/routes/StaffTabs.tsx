@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useUnreadCounts } from '../offline/messages/threadHooks';
 import { useOfflineReadiness } from '../offline/useOfflineReadiness';
 import { TimerBar } from '../pages/time/TimerBar';
+import { ScreenStoreProvider } from '../redux/ScreenStoreProvider';
 import { collectScreens } from './collectScreens';
 import { TabBar } from './tabBar/TabBar';
 import type { TabParamList } from './types';
@@ -24,6 +25,7 @@ export function StaffTabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <StaffTabBar {...props} />}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
     >
       {TAB_NAMES.map((name) => {
         const component = screens[name];
