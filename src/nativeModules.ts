@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { NativeDatePicker } from './components/NativeDatePicker';
 import { createNativeSocket } from './platform/createNativeSocket';
-import { nativeFilePicker, nativeFileSharer } from './platform/nativeFiles';
+import { deleteTemporaryFiles, nativeFilePicker, nativeFileSharer } from './platform/nativeFiles';
 import { secureTokenStorage } from './platform/secureTokenStorage';
 import type { DeviceModules } from './platform/types';
 
@@ -13,5 +13,6 @@ export const nativeModules: Omit<DeviceModules, 'crashReporter'> = {
   DatePicker: NativeDatePicker,
   filePicker: nativeFilePicker,
   fileSharer: nativeFileSharer,
+  deleteTemporaryFiles,
   moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
 };

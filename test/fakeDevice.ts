@@ -16,6 +16,7 @@ export function createFakeDevice(
     DatePicker,
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     fileSharer: { shareTextFile: jest.fn().mockResolvedValue(undefined) },
+    deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
     moveScreenReaderFocus: jest.fn(),
   } satisfies DeviceModules;
 }

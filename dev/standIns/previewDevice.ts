@@ -46,5 +46,6 @@ export const previewDevice: DeviceModules = {
   DatePicker: CalendarDatePicker,
   filePicker: { pickFile },
   fileSharer: { shareTextFile: downloadTextFile },
+  deleteTemporaryFiles: async () => undefined,
   moveScreenReaderFocus: () => undefined,
 };

@@ -43,6 +43,15 @@ it('revokes the session on sign-out', async () => {
   ]);
 });
 
+it('deletes exported files on sign-out', async () => {
+  const { store, device } = await createTestStore();
+
+  store.dispatch(signOut());
+  await flushPromises();
+
+  expect(device.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
 it('keeps nothing of a deleted account', async () => {
   const { store, storage, goOffline } = await createTestStore();
   await goOffline();

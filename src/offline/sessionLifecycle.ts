@@ -65,15 +65,17 @@ export function signOutAndErase(uid: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Deletes the token and the cache. The stored queue stays for the same member's next session. */
+/** Deletes the token, the cache and files. The queue stays for the same member's next session. */
 export function clearSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, deviceStorage }) => {
     dispatch(api.util.resetApiState());
     dispatch(responsesReplaced({}));
     dispatch(queueLoaded([]));
     dispatch(preferencesLoaded({}));
-    await Promise.all([device.tokenStorage.deleteToken(), deviceStorage.closeMember()]).catch(() =>
-      dispatch(storageWriteFailed()),
-    );
+    await Promise.all([
+      device.tokenStorage.deleteToken(),
+      deviceStorage.closeMember(),
+      device.deleteTemporaryFiles(),
+    ]).catch(() => dispatch(storageWriteFailed()));
   };
 }

@@ -1,8 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FilePicker, FileSharer } from './types';
+
+// Both are in the cache directory. expo-document-picker copies each picked file to the first.
+const PICKED_DIRECTORY_NAME = 'DocumentPicker';
+const SHARED_DIRECTORY_NAME = 'Exports';
 
 export const nativeFilePicker: FilePicker = {
   async pickFile(mimeTypes) {
@@ -24,10 +28,17 @@ export const nativeFilePicker: FilePicker = {
 
 export const nativeFileSharer: FileSharer = {
   async shareTextFile({ name, mimeType, text }) {
-    // The file stays in the cache directory: on Android the receiving app reads it later.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // The file outlives this call: on Android the receiving app reads it later.
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 };
+
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const name of [PICKED_DIRECTORY_NAME, SHARED_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}

@@ -47,5 +47,7 @@ export interface DeviceModules {
   DatePicker: ComponentType<DatePickerProps>;
   filePicker: FilePicker;
   fileSharer: FileSharer;
+  /** Deletes the app's copies of picked and shared files. A picked file can hold full tax IDs. */
+  deleteTemporaryFiles(): Promise<void>;
   moveScreenReaderFocus(element: HostInstance): void;
 }

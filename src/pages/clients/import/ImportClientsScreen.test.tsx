@@ -183,3 +183,11 @@ it('is disabled offline, with the reason', async () => {
 
   expect(screen.getByText(/Connect to import clients/)).toBeVisible();
 });
+
+it('deletes the copy of the picked file when the screen closes', async () => {
+  const { device } = await renderScreen(ImportClientsScreen);
+
+  screen.unmount();
+
+  expect(device.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});

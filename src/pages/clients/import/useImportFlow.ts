@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { isApiError } from '../../../api/apiError';
 import { describeError, describeErrorCode } from '../../../api/errorWording';
@@ -64,12 +64,14 @@ export function getColumnMapping(preview: ImportResult): ColumnMapping {
 }
 
 export function useImportFlow(): ImportFlow {
-  const { filePicker } = useDevice();
+  const { filePicker, deleteTemporaryFiles } = useDevice();
   const [requestPreview] = usePreviewImportMutation();
   const [requestImport] = useImportClientsMutation();
   const [state, setState] = useState<ImportState>({ step: 'file' });
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  useEffect(() => () => void deleteTemporaryFiles(), [deleteTemporaryFiles]);
 
   /** Moves to the state that `loadState` resolves with, or stays and shows its error. */
   async function runTransition(loadState: () => Promise<ImportState | undefined>): Promise<void> {
