@@ -4,6 +4,7 @@ import { selectIsOnline } from '../redux/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { useMember } from '../redux/sessionHooks';
 import { clientsApi } from '../services/clients';
+import { dashboardApi } from '../services/dashboard';
 import { jobsApi } from '../services/jobs';
 import { useListMembersQuery } from '../services/members';
 import { useGetTemplatesQuery } from '../services/templates';
@@ -29,6 +30,8 @@ export function useOfflineReadiness(): void {
   // Runs again on reconnect, on resume, and after a change of `role` has emptied the cache.
   useEffect(() => {
     if (!isActive) return;
+    void dispatch(dashboardApi.endpoints.getDashboard.initiate('firm', ONCE));
+    void dispatch(dashboardApi.endpoints.getDashboard.initiate('mine', ONCE));
     void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true }, ONCE));
     void dispatch(jobsApi.endpoints.getJobs.initiate({ open: true, assigneeUid: uid }, ONCE));
     void dispatch(clientsApi.endpoints.getClients.initiate({ archived: false }, ONCE));

@@ -4,7 +4,7 @@ import { api } from './base';
 export type Dashboard = Schemas['DashboardRead'];
 export type DashboardScope = Schemas['DashboardScope'];
 
-const dashboardApi = api.injectEndpoints({
+export const dashboardApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDashboard: build.query<Dashboard, DashboardScope>({
       query: (scope) => ({ url: '/dashboard', params: { scope } }),
