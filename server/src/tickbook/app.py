@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn --factory tickbook.app:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -22,6 +23,10 @@ from tickbook.routers import ROUTERS
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Full collections would otherwise traverse every imported object, which pauses about one list
+    # request in 50 for several times its usual duration.
+    gc.collect()
+    gc.freeze()
     async with run_event_tasks(app.state.settings, app.state.event_dispatcher):
         yield
     await app.state.engine.dispose()
