@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Job, Step } from '../../api/types';
@@ -15,16 +15,21 @@ interface TaskRowProps {
   job: Job;
   step: Step;
   isDone: boolean;
-  onComplete(): void;
+  onComplete(jobId: string): void;
 }
 
-export function TaskRow({ job, step, isDone, onComplete }: TaskRowProps): ReactElement {
+export const TaskRow = memo(function TaskRow({
+  job,
+  step,
+  isDone,
+  onComplete,
+}: TaskRowProps): ReactElement {
   const { completeSteps } = useStepCompletion(job);
   const writeState = useVisibleWriteState(job.id);
 
   function completeStep(): void {
     if (isDone) return;
-    onComplete();
+    onComplete(job.id);
     void completeSteps([step]);
   }
 
@@ -52,7 +57,7 @@ export function TaskRow({ job, step, isDone, onComplete }: TaskRowProps): ReactE
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   task: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

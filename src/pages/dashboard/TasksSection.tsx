@@ -4,6 +4,7 @@ import { TickCircle } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useLatestCallback } from '../../components/useLatestCallback';
 import { getCurrentStep } from '../../domain/jobDates';
 import type { Dashboard } from '../../services/dashboard';
 import { TaskRow } from './TaskRow';
@@ -14,6 +15,7 @@ const COLLAPSED_TASK_COUNT = 5;
 export function TasksSection({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { jobs: tasksDueToday, doneJobIds, holdJobs } = useHeldTasks(dashboard.tasksDueToday);
+  const completeTask = useLatestCallback(holdJobs);
   const { taskCount } = dashboard;
   const jobs = isExpanded ? tasksDueToday : tasksDueToday.slice(0, COLLAPSED_TASK_COUNT);
   return (
@@ -51,7 +53,7 @@ export function TasksSection({ dashboard }: { dashboard: Dashboard }): ReactElem
                 job={job}
                 step={step}
                 isDone={doneJobIds.includes(job.id)}
-                onComplete={() => holdJobs(job.id)}
+                onComplete={completeTask}
               />
             )
           );
