@@ -6,7 +6,13 @@ test('dragging a step reorders the template', async ({ app, firm, page }) => {
   await app.pressButton(/^Look over your templates/);
   await app.pressButton(/^Three steps/);
 
-  await page.getByTestId('step-handle-1').hover();
+  // The list accepts a drag once it has measured its rows and positioned them absolutely.
+  const handle = page.getByTestId('step-handle-1');
+  await expect(handle.locator('xpath=ancestor::*[contains(@style, "position:")][1]')).toHaveCSS(
+    'position',
+    'absolute',
+  );
+  await handle.hover();
   await page.mouse.down();
   await expect(async () => {
     const target = await page.getByTestId('step-handle-3').boundingBox();

@@ -85,6 +85,8 @@ export function StepListEditor({
           columns={1}
           customHandle
           dragActivationDelay={0}
+          // A drag starts one frame after the touch. By default, moving 5 pt before that cancels it.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           overDrag="vertical"
