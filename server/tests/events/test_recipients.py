@@ -111,6 +111,15 @@ async def test_job_update_reaches_staff_whole_and_its_client_reduced(collect_fra
     }
 
 
+@pytest.mark.parametrize(
+    ("path", "body"), [("time-entries", {"minutes": 30}), ("notes", {"body": "Check the basis"})]
+)
+async def test_internal_job_write_reaches_staff_only(collect_frames, admin, job, path, body):
+    await admin.post(f"/jobs/{job.id}/{path}", json=body)
+
+    assert set(await collect_frames("job.updated")) == {"admin", "staff"}
+
+
 async def test_firms_own_job_reaches_staff_only(collect_frames, factory, firm, admin):
     template = await factory.create_template(firm)
     body = {"templateId": str(template.id), "assigneeUid": admin.uid, "reviewerUid": admin.uid}

@@ -21,10 +21,10 @@ from tickbook.bulk.schemas import (
 )
 from tickbook.clients.models import Client
 from tickbook.core.errors import ApiError, ConflictError
-from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import DueDateActivity, PersonActivity
 from tickbook.jobs.enums import JobStatus
+from tickbook.jobs.events import publish_job_changes
 from tickbook.jobs.extensions import apply_extension
 from tickbook.jobs.filters import build_job_conditions
 from tickbook.jobs.models import Job
@@ -137,7 +137,7 @@ async def _apply_changes(
         )
     await insert_activity(context.session, entries, context.caller.uid, context.now)
     job_ids = [job_id for job_id, _ in entries]
-    await publish_event(context.session, EventType.JOB_UPDATED, context.caller.firm_id, job_ids)
+    await publish_job_changes(context, job_ids, [details for _, details in entries])
 
 
 def _build_values(change: JobChange, value: UUID | date | None) -> dict[str, object]:

@@ -124,12 +124,13 @@ async def deliver_events(
     if message_ids := _collect_ids(events, EventType.MESSAGE_NEW):
         await _deliver_messages(session, audience, message_ids)
     await _deliver_requests(session, audience, _collect_ids(events, EventType.REQUEST_UPDATED))
-    if job_ids := _collect_ids(events, EventType.JOB_UPDATED):
-        if audience.staff:
-            staff_context = Context(session, audience.staff[0].caller, now)
-            await _deliver_jobs_to_staff(staff_context, audience, job_ids)
-        if audience.by_client_id:
-            await _deliver_jobs_to_clients(session, audience, job_ids)
+    client_job_ids = _collect_ids(events, EventType.JOB_UPDATED)
+    staff_job_ids = client_job_ids | _collect_ids(events, EventType.JOB_UPDATED_INTERNALLY)
+    if staff_job_ids and audience.staff:
+        staff_context = Context(session, audience.staff[0].caller, now)
+        await _deliver_jobs_to_staff(staff_context, audience, staff_job_ids)
+    if client_job_ids and audience.by_client_id:
+        await _deliver_jobs_to_clients(session, audience, client_job_ids)
     for event in events:
         if event.type is EventType.THREAD_READ:
             await _deliver_read_marks(session, audience, event, now)

@@ -16,6 +16,8 @@ _MAX_IDS_PER_NOTIFICATION = 150
 
 class EventType(StrEnum):
     JOB_UPDATED = "job.updated"
+    JOB_UPDATED_INTERNALLY = "job.updated_internally"
+    """Nothing that a client sees changed, so only staff get `job.updated`."""
     JOB_DELETED = "job.deleted"
     """`owner_id` is the job's client, if it had one."""
     MESSAGE_NEW = "message.new"

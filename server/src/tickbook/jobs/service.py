@@ -20,6 +20,7 @@ from tickbook.jobs.activity_schemas import (
 )
 from tickbook.jobs.creation import build_default_title
 from tickbook.jobs.enums import JobStatus
+from tickbook.jobs.events import publish_job_changes
 from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import build_visibility_condition, lock_job, lock_jobs, read_job
@@ -36,24 +37,25 @@ from tickbook.notifications.review_ready import notify_review_ready
 from tickbook.requests.models import ClientRequest, RequestState
 
 
-async def touch_jobs(context: Context, jobs: Sequence[Job]) -> None:
+async def touch_jobs(
+    context: Context, jobs: Sequence[Job], details: Sequence[ActivityDetails]
+) -> None:
     """Advance the version of locked `jobs`, flush them and publish `job.updated`."""
     for job in jobs:
         job.version += 1
         job.updated_at = context.now
     await context.session.flush()
-    job_ids = [job.id for job in jobs]
-    await publish_event(context.session, EventType.JOB_UPDATED, context.caller.firm_id, job_ids)
+    await publish_job_changes(context, [job.id for job in jobs], details)
 
 
-async def touch_job(context: Context, job: Job) -> None:
-    await touch_jobs(context, [job])
+async def touch_job(context: Context, job: Job, details: Sequence[ActivityDetails] = ()) -> None:
+    await touch_jobs(context, [job], details)
 
 
 async def save_job(context: Context, job: Job, details: Sequence[ActivityDetails]) -> JobRead:
     """Finish a write whose changes `details` describes. Without changes the version stays."""
     if details:
-        await touch_job(context, job)
+        await touch_job(context, job, details)
         await record_activity(context, job.id, *details)
         await _notify_reviewer(context, job, details)
     return await read_job(context, job.id)
@@ -142,7 +144,7 @@ async def resume_awaiting_jobs(context: Context, request: ClientRequest) -> None
         details = apply_job_state(context, job, rules.resume_job(get_job_state(job)))
         entries += [(job.id, item) for item in details]
         await _notify_reviewer(context, job, details)
-    await touch_jobs(context, resumed_jobs)
+    await touch_jobs(context, resumed_jobs, [item for _, item in entries])
     await insert_activity(context.session, entries, context.caller.uid, context.now)
 
 
