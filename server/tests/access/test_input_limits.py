@@ -56,7 +56,7 @@ def test_every_request_value_has_a_stated_limit():
     assert {path for path, schema in schemas if not has_limit(schema)} == set()
 
 
-@pytest.mark.parametrize("operation_name", filter(list_free_text_paths, EXPECTATIONS))
+@pytest.mark.parametrize("operation_name", list(filter(list_free_text_paths, EXPECTATIONS)))
 async def test_no_text_field_stores_or_repeats_a_tax_id(operation_name, tenant, roll_back_after):
     actor = tenant.actors[get_permitted_role(operation_name)]
     text_paths, tried_paths = list_free_text_paths(operation_name), set()
