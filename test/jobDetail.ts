@@ -6,7 +6,7 @@ import { JobDetailScreen } from '../src/pages/jobDetail/JobDetailScreen';
 import { buildJob, buildMember, buildPage, buildStep, NOW } from './factories';
 import { createFakeServer } from './fakeServer';
 import { renderScreen } from './render';
-import { settle } from './renderStoreHook';
+import { actAndFlush } from './renderStoreHook';
 
 export const ADMIN = buildMember();
 export const PREPARER = buildMember({ uid: 'sam', role: 'staff', displayName: 'Sam Patel' });
@@ -73,7 +73,7 @@ export async function renderJobDetail(
 
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
+  await actAndFlush();
 }
 
 export function findStatus(label: string) {

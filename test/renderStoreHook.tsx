@@ -5,7 +5,7 @@ import { Provider } from 'react-redux';
 import { flushPromises, type TestStore } from './testStore';
 
 /** Runs `action` and everything that follows from it without a timer. */
-export function settle(action: () => unknown = () => undefined) {
+export function actAndFlush(action: () => unknown = () => undefined) {
   return act(async () => {
     void action();
     await flushPromises();
@@ -17,6 +17,6 @@ export async function renderStoreHook<Result>({ store }: TestStore, useHook: () 
     <Provider store={store}>{children}</Provider>
   );
   const rendered = renderHook(useHook, { wrapper });
-  await settle();
+  await actAndFlush();
   return rendered;
 }

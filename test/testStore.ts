@@ -33,7 +33,7 @@ export function flushPromises() {
   return new Promise<void>((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
 }
 
-function launch(
+function launchStore(
   server: FakeServer,
   socket: FakeSocket,
   device: ReturnType<typeof createFakeDevice>,
@@ -70,7 +70,7 @@ export async function createTestStore({
   firm = buildFirm(),
 }: TestStoreOptions = {}): Promise<TestStore> {
   const socket = new FakeSocket(() => server.isOffline);
-  const app = launch(
+  const app = launchStore(
     server,
     socket,
     createFakeDevice(socket.createSocket, FakeDatePicker),
@@ -95,7 +95,7 @@ export async function restartTestStore(previous: TestStore): Promise<TestStore> 
   previous.store.dispatch(appUnmounted());
   await flushPromises();
   const { server, socket, device, storage } = previous;
-  const app = launch(server, socket, device, new MemoryStorage(storage.values));
+  const app = launchStore(server, socket, device, new MemoryStorage(storage.values));
   await app.store.dispatch(restoreSession());
   await flushPromises();
   return app;

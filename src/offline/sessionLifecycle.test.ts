@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildFirm, buildJob, buildMember, MEMBER_UID, NOW } from '../../test/factories';
 import { advanceTime, installFakeTimers } from '../../test/fakeTimers';
-import { renderStoreHook, settle } from '../../test/renderStoreHook';
+import { renderStoreHook, actAndFlush } from '../../test/renderStoreHook';
 import { createTestStore, flushPromises, restartTestStore } from '../../test/testStore';
 import { useServerClock, useToday } from '../redux/clock';
 import { foregroundChanged, selectIsOnline } from '../redux/connectivitySlice';
@@ -95,10 +95,10 @@ describe('today', () => {
     const app = await createTestStore({ firm });
     await app.goOffline();
     const { result } = await renderStoreHook(app, useToday);
-    await settle(() => app.store.dispatch(foregroundChanged({ isForeground: false })));
+    await actAndFlush(() => app.store.dispatch(foregroundChanged({ isForeground: false })));
 
     jest.setSystemTime(Date.now() + 8 * 3_600_000);
-    await settle(() => app.store.dispatch(foregroundChanged({ isForeground: true })));
+    await actAndFlush(() => app.store.dispatch(foregroundChanged({ isForeground: true })));
 
     expect(result.current).toBe('2027-04-01');
   });
@@ -119,7 +119,7 @@ describe('a preference', () => {
   async function createAppWithPreference() {
     const app = await createTestStore();
     const { result, unmount } = await renderStoreHook(app, useScope);
-    await settle(() => result.current[1]('mine'));
+    await actAndFlush(() => result.current[1]('mine'));
     unmount();
     return app;
   }
@@ -134,7 +134,7 @@ describe('a preference', () => {
     const app = await createTestStore();
     const { result } = await renderStoreHook(app, useScope);
 
-    await settle(() => result.current[1]('SSN 123-45-6789'));
+    await actAndFlush(() => result.current[1]('SSN 123-45-6789'));
 
     expect(result.current[0]).toBe('SSN 123-45-6789');
     expect([...app.storage.values.values()].join()).not.toContain('123-45-6789');

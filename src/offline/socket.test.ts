@@ -33,7 +33,7 @@ function acknowledgeMessages() {
   };
 }
 
-async function send(body: string, threadId = 'thread-id') {
+async function queueMessage(body: string, threadId = 'thread-id') {
   await app.store.dispatch(enqueueWrite(sendMessage, { id: `id-${body}`, threadId, body }));
   await flushPromises();
 }
@@ -50,7 +50,7 @@ const getSentBodies = () =>
 it('keeps an offline message pending through a restart, then sends it once', async () => {
   acknowledgeMessages();
   await app.goOffline();
-  await send('1');
+  await queueMessage('1');
 
   app = await restartTestStore(app);
   expect(getEntries()).toHaveLength(1);
@@ -61,7 +61,7 @@ it('keeps an offline message pending through a restart, then sends it once', asy
 });
 
 it('delivers messages in order when the first times out once', async () => {
-  for (const body of ['1', '2', '3']) await send(body);
+  for (const body of ['1', '2', '3']) await queueMessage(body);
   acknowledgeMessages();
 
   await advanceTime(16_000);
@@ -74,14 +74,14 @@ it('lists a message that the server refuses as not saved', async () => {
   app.socket.onFrame = ({ data }) =>
     app.socket.emit('message.error', { id: data.id, code: 'not_found', message: '' });
 
-  await send('1');
+  await queueMessage('1');
 
   expect(getEntries()).toMatchObject([{ error: { code: 'not_found' } }]);
 });
 
 it('saves a job edit while a message waits for its acknowledgement', async () => {
   app.server.on('PATCH /jobs/:id', () => job);
-  await send('1');
+  await queueMessage('1');
 
   await expect(
     app.store.dispatch(submitWrite(updateJob, { job, changes: { title: 'A' } })),
@@ -92,7 +92,7 @@ it('holds a message until the queued create of its thread is saved', async () =>
   const { id, threadId, name, kind } = buildClient();
   app.server.fail('POST /clients', 503, 'unavailable');
   await app.store.dispatch(enqueueWrite(createClient, { body: { id, threadId, name, kind } }));
-  await send('1', threadId);
+  await queueMessage('1', threadId);
   expect(getSentBodies()).toEqual([]);
 
   app.server.on('POST /clients', () => buildClient({ id }));

@@ -1,5 +1,5 @@
 import { buildPage } from '../../test/factories';
-import { renderStoreHook, settle } from '../../test/renderStoreHook';
+import { renderStoreHook, actAndFlush } from '../../test/renderStoreHook';
 import { createTestStore } from '../../test/testStore';
 import { useOfflineReadiness } from './useOfflineReadiness';
 
@@ -9,7 +9,7 @@ it('loads the lists on reconnect when the app was launched offline', async () =>
   await app.goOffline();
   await renderStoreHook(app, useOfflineReadiness);
 
-  await settle(app.goOnline);
+  await actAndFlush(app.goOnline);
 
   expect(app.server.getRequests('GET /clients')).toHaveLength(1);
 });

@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { buildClient, buildFirm, buildMember, buildPage } from '../../test/factories';
 import { createFakeServer } from '../../test/fakeServer';
 import { renderApp } from '../../test/render';
-import { settle } from '../../test/renderStoreHook';
+import { actAndFlush } from '../../test/renderStoreHook';
 import { signOut, startSession } from '../offline/sessionLifecycle';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -31,7 +31,7 @@ it('gives staff no admin screen', async () => {
 it('returns to Sign in when the session ends', async () => {
   const { store, getCurrentRoute } = await renderApp({ url: 'tickbook://job/job-id' });
 
-  await settle(() => store.dispatch(signOut()));
+  await actAndFlush(() => store.dispatch(signOut()));
 
   expect(getCurrentRoute()?.name).toBe('SignIn');
 });
@@ -42,7 +42,7 @@ it('shows clients offline before their tab was ever opened', async () => {
   const { goOffline } = await renderApp({ server });
   await goOffline();
 
-  await settle(() => fireEvent.press(screen.getByRole('tab', { name: 'Clients' })));
+  await actAndFlush(() => fireEvent.press(screen.getByRole('tab', { name: 'Clients' })));
 
   expect(await screen.findByText('Elena Vasquez')).toBeOnTheScreen();
 });
@@ -79,7 +79,7 @@ describe('a link that launches the app', () => {
       url: 'tickbook://job/job-id',
     });
 
-    await settle(() =>
+    await actAndFlush(() =>
       store.dispatch(startSession({ token: 'token', member: buildMember(), firm: buildFirm() })),
     );
 
@@ -90,7 +90,7 @@ describe('a link that launches the app', () => {
     const { store, getCurrentRoute } = await renderApp({ url: 'tickbook://invite/ABCD2345' });
     expect(await screen.findByText('Sign out to accept this invite.')).toBeOnTheScreen();
 
-    await settle(() => store.dispatch(signOut()));
+    await actAndFlush(() => store.dispatch(signOut()));
 
     expect(getCurrentRoute()?.name).toBe('AcceptInvite');
   });

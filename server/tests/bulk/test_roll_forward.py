@@ -7,7 +7,7 @@ from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
 @pytest.fixture
 def create_return(factory, client, preparer, reviewer):
-    async def create(assignee=preparer, **fields):
+    async def insert_job(assignee=preparer, **fields):
         defaults = {
             "title": "2025 Individual return",
             "tax_year": 2025,
@@ -17,7 +17,7 @@ def create_return(factory, client, preparer, reviewer):
         }
         return await factory.create_job(client, assignee, reviewer, **defaults | fields)
 
-    return create
+    return insert_job
 
 
 async def roll_forward(actor, **fields):

@@ -12,11 +12,11 @@ EXTEND = {"action": "extend"}
 
 @pytest.fixture
 def create_job(factory, client, preparer, reviewer):
-    async def create(assignee=preparer, **fields):
+    async def insert_job(assignee=preparer, **fields):
         fields.setdefault("tax_form", TaxForm.FORM_1040)
         return await factory.create_job(client, assignee, reviewer, **fields)
 
-    return create
+    return insert_job
 
 
 def reassign_to(actor):

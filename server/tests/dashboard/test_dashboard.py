@@ -9,11 +9,11 @@ TODAY = date(2027, 3, 10)
 
 @pytest.fixture
 def create_job(factory, client, preparer, reviewer):
-    async def create(day_offset=0, assignee=preparer, **fields):
+    async def insert_job(day_offset=0, assignee=preparer, **fields):
         due_date = TODAY + timedelta(days=day_offset)
         return await factory.create_job(client, assignee, reviewer, due_date=due_date, **fields)
 
-    return create
+    return insert_job
 
 
 async def read_dashboard(actor, **params):

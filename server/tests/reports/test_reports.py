@@ -9,11 +9,11 @@ from tickbook.time_entries.models import TimeEntry
 
 @pytest.fixture
 def log_time(factory):
-    async def log(actor, job, minutes, entry_date=date(2027, 3, 1)):
+    async def insert_time_entry(actor, job, minutes, entry_date=date(2027, 3, 1)):
         fields = {"date": entry_date, "minutes": minutes, "note": "", "created_at": factory.now}
         await factory.insert(TimeEntry(job_id=job.id, uid=actor.member.uid, **fields))
 
-    return log
+    return insert_time_entry
 
 
 @pytest.fixture

@@ -39,38 +39,38 @@ def body(client, template, preparer, reviewer):
 
 @pytest.fixture
 def create_schedule(admin, body):
-    async def create(**fields):
+    async def post_schedule(**fields):
         response = await admin.post("/schedules", json=body | fields)
         assert response.status_code == 201, response.text
         return f"/schedules/{response.json()['schedule']['id']}"
 
-    return create
+    return post_schedule
 
 
 @pytest.fixture
 def run_task(session_factory):
     """Run the periodic task on `day`, at 15:00 UTC unless `time` is given."""
 
-    async def run(day, time="15:00"):
+    async def run_periodic_task(day, time="15:00"):
         async with session_factory.begin() as session:
             await create_scheduled_jobs(session, datetime.fromisoformat(f"{day}T{time}Z"))
 
-    return run
+    return run_periodic_task
 
 
 @pytest.fixture
 def get_jobs(session_factory, firm):
-    async def get():
+    async def load_jobs():
         async with session_factory() as session:
             statement = select(Job).where(Job.firm_id == firm.id).order_by(Job.due_date)
             return (await session.scalars(statement)).all()
 
-    return get
+    return load_jobs
 
 
 @pytest.fixture
 def get_due_dates(get_jobs):
-    async def get():
+    async def load_due_dates():
         return [job.due_date.isoformat() for job in await get_jobs()]
 
-    return get
+    return load_due_dates

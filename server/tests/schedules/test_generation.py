@@ -10,12 +10,12 @@ from tickbook.members.models import Member
 
 @pytest.fixture
 def disable_member(session_factory):
-    async def disable(actor):
+    async def set_inactive(actor):
         async with session_factory.begin() as session:
             statement = update(Member).where(Member.uid == actor.member.uid)
             await session.execute(statement.values(active=False))
 
-    return disable
+    return set_inactive
 
 
 async def test_every_period_gets_one_job_through_a_year_with_downtime_and_concurrent_runs(

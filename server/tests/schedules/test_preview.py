@@ -1,7 +1,7 @@
 import pytest
 
 
-async def preview(actor, **body):
+async def request_preview(actor, **body):
     response = await actor.post("/schedules/preview", json={"occurrenceCount": 4} | body)
     assert response.status_code == 200, response.text
     return response.json()
@@ -23,7 +23,7 @@ async def preview(actor, **body):
     ],
 )
 async def test_dates_come_from_the_anchor(preparer, frequency, expected_dates):
-    result = await preview(
+    result = await request_preview(
         preparer,
         frequency=frequency,
         firstDueDate=expected_dates[0],
@@ -34,7 +34,7 @@ async def test_dates_come_from_the_anchor(preparer, frequency, expected_dates):
 
 
 async def test_form_941_takes_each_quarters_deadline(preparer):
-    result = await preview(
+    result = await request_preview(
         preparer,
         frequency="quarterly",
         firstDueDate="2027-04-20",
@@ -47,7 +47,7 @@ async def test_form_941_takes_each_quarters_deadline(preparer):
 
 
 async def test_return_follows_the_clients_fiscal_year(preparer):
-    result = await preview(
+    result = await request_preview(
         preparer,
         frequency="yearly",
         firstDueDate="2026-09-15",
@@ -72,7 +72,7 @@ async def test_return_follows_the_clients_fiscal_year(preparer):
 async def test_title_and_tax_year_name_the_period(
     preparer, job_type, frequency, expected_title, expected_tax_year
 ):
-    result = await preview(
+    result = await request_preview(
         preparer, frequency=frequency, firstDueDate="2028-01-20", jobType=job_type, taxYear=2026
     )
 

@@ -3,7 +3,7 @@ import { Formik } from 'formik';
 
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import { SelectField } from './SelectField';
 
 const OPTIONS = [
@@ -33,7 +33,7 @@ it('takes the option pressed in its menu', async () => {
   await renderScreen(AssigneeForm);
 
   await pressButton('Assignee');
-  await settle(() => fireEvent.press(screen.getByText('Maya Chen')));
+  await actAndFlush(() => fireEvent.press(screen.getByText('Maya Chen')));
 
   expect(getField()).toHaveAccessibilityValue({ text: 'Maya Chen' });
 });
@@ -43,8 +43,8 @@ it.each(['accessibilityTap', 'accessibilityAction'])(
   async (eventName) => {
     await renderScreen(AssigneeForm);
 
-    await settle(() => fireEvent(getField(), eventName));
-    await settle(() => fireEvent.press(screen.getByRole('radio', { name: 'Maya Chen' })));
+    await actAndFlush(() => fireEvent(getField(), eventName));
+    await actAndFlush(() => fireEvent.press(screen.getByRole('radio', { name: 'Maya Chen' })));
 
     expect(getField()).toHaveAccessibilityValue({ text: 'Maya Chen' });
   },

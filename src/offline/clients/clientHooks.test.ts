@@ -1,5 +1,5 @@
 import { buildClient, buildPage } from '../../../test/factories';
-import { renderStoreHook, settle } from '../../../test/renderStoreHook';
+import { renderStoreHook, actAndFlush } from '../../../test/renderStoreHook';
 import { createTestStore, restartTestStore, type TestStore } from '../../../test/testStore';
 import type { ClientFilters } from '../../api/types';
 import { enqueueWrite } from '../queueThunks';
@@ -41,7 +41,7 @@ it('lists a client that was added offline in name order', async () => {
     kind: 'business' as const,
   };
 
-  await settle(() => app.store.dispatch(enqueueWrite(createClient, { body })));
+  await actAndFlush(() => app.store.dispatch(enqueueWrite(createClient, { body })));
 
   expect(getNames()).toEqual([cafe.name, 'elm Street', obrien.name]);
 });

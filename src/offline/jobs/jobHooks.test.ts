@@ -1,5 +1,5 @@
 import { buildJob, buildPage, buildTimeEntry, MEMBER_UID, TODAY } from '../../../test/factories';
-import { renderStoreHook, settle } from '../../../test/renderStoreHook';
+import { renderStoreHook, actAndFlush } from '../../../test/renderStoreHook';
 import { createTestStore, restartTestStore, type TestStore } from '../../../test/testStore';
 import type { JobFilters } from '../../api/types';
 import { enqueueWrite } from '../queueThunks';
@@ -20,8 +20,8 @@ beforeEach(async () => {
   app.server.on('GET /jobs/:id', () => early);
 });
 
-function write<Payload>(definition: WriteDefinition<Payload>, payload: Payload) {
-  return settle(() => app.store.dispatch(enqueueWrite(definition, payload)));
+function queueWrite<Payload>(definition: WriteDefinition<Payload>, payload: Payload) {
+  return actAndFlush(() => app.store.dispatch(enqueueWrite(definition, payload)));
 }
 
 async function renderList(filters: JobFilters = {}) {
@@ -37,9 +37,9 @@ describe('the list', () => {
   it('shows a tick at once and keeps the identity of other jobs', async () => {
     const { result } = await renderList();
     const otherJob = result.current.jobs?.[1];
-    await settle(app.goOffline);
+    await actAndFlush(app.goOffline);
 
-    await write(setStepDone, tick);
+    await queueWrite(setStepDone, tick);
 
     expect(result.current.jobs?.[0].status).toBe('inProgress');
     expect(result.current.jobs?.[1]).toBe(otherJob);
@@ -47,29 +47,29 @@ describe('the list', () => {
 
   it('keeps the identity of a predicted job while another job changes', async () => {
     const { result } = await renderList();
-    await settle(app.goOffline);
-    await write(setStepDone, tick);
+    await actAndFlush(app.goOffline);
+    await queueWrite(setStepDone, tick);
     const predictedJob = result.current.jobs?.[0];
 
-    await write(updateJob, { job: late, changes: { title: 'Renamed' } });
+    await queueWrite(updateJob, { job: late, changes: { title: 'Renamed' } });
 
     expect(result.current.jobs?.[0]).toBe(predictedJob);
   });
 
   it('moves a job whose due date changed', async () => {
     const { getTitles } = await renderList();
-    await settle(app.goOffline);
+    await actAndFlush(app.goOffline);
 
-    await write(updateJob, { job: early, changes: { dueDate: '2027-10-15' } });
+    await queueWrite(updateJob, { job: early, changes: { dueDate: '2027-10-15' } });
 
     expect(getTitles()).toEqual(['Late', 'Early']);
   });
 
   it('drops and uncounts a job that no longer matches', async () => {
     const { result, getTitles } = await renderList({ assigneeUid: MEMBER_UID });
-    await settle(app.goOffline);
+    await actAndFlush(app.goOffline);
 
-    await write(updateJob, { job: early, changes: { assigneeUid: 'other-uid' } });
+    await queueWrite(updateJob, { job: early, changes: { assigneeUid: 'other-uid' } });
 
     expect(getTitles()).toEqual(['Late']);
     expect(result.current.totalCount).toBe(1);
@@ -77,7 +77,7 @@ describe('the list', () => {
 
   it('shows a job that was created offline in its position, and opens it', async () => {
     const { getTitles } = await renderList();
-    await settle(app.goOffline);
+    await actAndFlush(app.goOffline);
     const body = {
       ...{ id: 'new-id', threadId: 'thread-id', stepIds: ['step-id'], title: 'New' },
       ...{
@@ -88,7 +88,7 @@ describe('the list', () => {
       },
     };
 
-    await write(createJob, {
+    await queueWrite(createJob, {
       body,
       steps: [{ title: 'File' }],
       clientName: null,
@@ -122,7 +122,7 @@ describe('the list', () => {
     );
     const { result, getTitles } = await renderList();
 
-    await settle(result.current.fetchNextPage);
+    await actAndFlush(result.current.fetchNextPage);
 
     expect(getTitles()).toEqual(['Early', 'Late']);
   });
@@ -140,10 +140,10 @@ describe('a job', () => {
   it('keeps a pending edit through a refetch', async () => {
     app.server.fail('PATCH /jobs/:id', 503, 'unavailable');
     const result = await renderJob();
-    await write(updateJob, { job: early, changes: { title: 'Renamed' } });
+    await queueWrite(updateJob, { job: early, changes: { title: 'Renamed' } });
 
     app.server.on('GET /jobs/:id', () => ({ ...early, dueDate: '2027-05-01', version: 2 }));
-    await settle(result.current.refetch);
+    await actAndFlush(result.current.refetch);
 
     expect(result.current.job).toMatchObject({ title: 'Renamed', dueDate: '2027-05-01' });
   });
@@ -154,7 +154,7 @@ describe('a job', () => {
     const result = await renderJob();
     app.server.on('GET /jobs/:id', () => new Promise(() => undefined));
 
-    await write(updateJob, { job: early, changes: { dueDate: '2027-05-01' } });
+    await queueWrite(updateJob, { job: early, changes: { dueDate: '2027-05-01' } });
 
     expect(result.current.job?.dueDate).toBe('2027-06-01');
   });
@@ -163,7 +163,7 @@ describe('a job', () => {
     app.server.fail('PATCH /jobs/:id/steps/:stepId', 409, 'job_cancelled');
     const result = await renderJob();
 
-    await write(setStepDone, tick);
+    await queueWrite(setStepDone, tick);
 
     expect(result.current.job).toEqual(early);
   });
@@ -172,7 +172,7 @@ describe('a job', () => {
     const result = await renderJob();
     app.server.fail('GET /jobs/:id', 404, 'not_found');
 
-    await settle(result.current.refetch);
+    await actAndFlush(result.current.refetch);
 
     expect(result.current).toMatchObject({ job: undefined, error: { status: 404 } });
   });
@@ -181,7 +181,7 @@ describe('a job', () => {
     await app.goOffline();
     const { result } = await renderStoreHook(app, () => useJobNotes(early.id));
 
-    await write(addJobNote, { job: early, id: 'note-id', body: 'Ask about the van' });
+    await queueWrite(addJobNote, { job: early, id: 'note-id', body: 'Ask about the van' });
 
     expect(result.current.notes).toMatchObject([
       { body: 'Ask about the van', authorName: 'Dan Okafor' },
@@ -196,11 +196,11 @@ describe('logged time', () => {
 
   it('shows at once in the total and the entries, with a later edit', async () => {
     const jobResult = await renderJob();
-    await settle(app.goOffline);
+    await actAndFlush(app.goOffline);
     const { result } = await renderStoreHook(app, () => useJobTimeEntries(early.id));
 
-    await write(logTime, creation);
-    await write(updateTimeEntry, { entry, changes: { minutes: 60 } });
+    await queueWrite(logTime, creation);
+    await queueWrite(updateTimeEntry, { entry, changes: { minutes: 60 } });
 
     expect(jobResult.current.job?.loggedMinutes).toBe(60);
     expect(result.current.entries).toMatchObject([{ id: entry.id, minutes: 60 }]);
@@ -210,8 +210,8 @@ describe('logged time', () => {
     const result = await renderJob();
     app.server.on('POST /jobs/:id/time-entries', () => Promise.reject(new Error('timeout')));
     app.server.on('GET /jobs/:id', () => loggedJob);
-    await write(logTime, creation);
-    await settle(result.current.refetch);
+    await queueWrite(logTime, creation);
+    await actAndFlush(result.current.refetch);
     expect(result.current.job?.loggedMinutes).toBe(45);
 
     app.server.on('POST /jobs/:id/time-entries', () => ({ ...entry, job: loggedJob }));
@@ -220,8 +220,8 @@ describe('logged time', () => {
       status: 'inProgress',
       version: 3,
     }));
-    await settle(app.goOnline);
-    await write(setStepDone, tick);
+    await actAndFlush(app.goOnline);
+    await queueWrite(setStepDone, tick);
 
     expect(result.current.job).toMatchObject({ loggedMinutes: 45, status: 'inProgress' });
     expect(app.store.getState().writeQueue.entries).toEqual([]);
@@ -233,7 +233,7 @@ describe('logged time', () => {
     app.server.on('GET /jobs/:id/time-entries', () => new Promise(() => undefined));
     app.server.on('POST /jobs/:id/time-entries', () => ({ ...entry, job: loggedJob }));
 
-    await write(logTime, creation);
+    await queueWrite(logTime, creation);
 
     expect(result.current.entries).toEqual([entry]);
   });

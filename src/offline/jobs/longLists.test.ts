@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import { buildJob, buildPage } from '../../../test/factories';
 import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
-import { renderStoreHook, settle } from '../../../test/renderStoreHook';
+import { renderStoreHook, actAndFlush } from '../../../test/renderStoreHook';
 import { createTestStore, type TestStore } from '../../../test/testStore';
 import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
 import { enqueueWrite } from '../queueThunks';
@@ -27,14 +27,14 @@ beforeEach(async () => {
 
 async function renderList(pageCount: number) {
   const { result } = await renderStoreHook(app, () => useJobList({}));
-  for (let count = 1; count < pageCount; count++) await settle(result.current.fetchNextPage);
+  for (let count = 1; count < pageCount; count++) await actAndFlush(result.current.fetchNextPage);
   const countRefetchedPages = () => app.server.getRequests('GET /jobs').length - pageCount;
   return { result, countRefetchedPages };
 }
 
 function renameJob() {
   const write = enqueueWrite(updateJob, { job: jobs[0], changes: { title: 'Renamed' } });
-  return settle(() => app.store.dispatch(write));
+  return actAndFlush(() => app.store.dispatch(write));
 }
 
 it('refetches a short list at once after a write', async () => {
@@ -69,7 +69,7 @@ it("refetches a long list once for a minute of colleagues' changes", async () =>
 it('refetches a long list at once after a change to many jobs', async () => {
   const { countRefetchedPages } = await renderList(3);
 
-  await settle(() => app.store.dispatch(api.util.invalidateTags(JOB_DEPENDENT_TAGS)));
+  await actAndFlush(() => app.store.dispatch(api.util.invalidateTags(JOB_DEPENDENT_TAGS)));
 
   expect(countRefetchedPages()).toBe(3);
 });
@@ -77,9 +77,9 @@ it('refetches a long list at once after a change to many jobs', async () => {
 it('keeps a job that is newer than the first page when another page loads', async () => {
   const { result } = await renderList(3);
   const newJob = buildJob({ dueDate: '2027-03-01' });
-  await settle(() => app.store.dispatch(saveResponse('getJob', newJob.id, newJob)));
+  await actAndFlush(() => app.store.dispatch(saveResponse('getJob', newJob.id, newJob)));
 
-  await settle(result.current.fetchNextPage);
+  await actAndFlush(result.current.fetchNextPage);
 
   expect(result.current.jobs).toEqual([newJob, ...jobs]);
 });

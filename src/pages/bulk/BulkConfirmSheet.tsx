@@ -56,13 +56,13 @@ export function BulkConfirmSheet({
   const offlineReason = useOfflineReason('change many jobs at once');
   const jobCount = preview.currentData?.jobCount;
 
-  async function confirm(): Promise<void> {
+  async function applyAction(): Promise<void> {
     const response = await runAction({ request, expectedCount: jobCount, idempotencyKey });
     if (response.data) playSuccessHaptic();
     else if (isCountChangedError(response.error)) await preview.refetch();
   }
 
-  function close(): void {
+  function closeSheet(): void {
     if (result) onDone();
     else if (!isLoading) onCancel();
   }
@@ -78,13 +78,13 @@ export function BulkConfirmSheet({
         label={jobCount ? `${verb} ${formatCount(jobCount, 'job')}` : verb}
         disabled={!canConfirm}
         disabledReason={offlineReason}
-        onPress={confirm}
+        onPress={applyAction}
       />
     </>
   );
 
   return (
-    <Sheet visible title={title} subtitle={subtitle} footer={footer} onClose={close}>
+    <Sheet visible title={title} subtitle={subtitle} footer={footer} onClose={closeSheet}>
       <QueryContent
         data={result ?? preview.currentData}
         error={preview.error}

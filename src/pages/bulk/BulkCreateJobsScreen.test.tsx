@@ -10,7 +10,7 @@ async function openScreen(params?: object) {
   server.on('POST /jobs/bulk', () => ({ createdCount: 1200, skipped: [] }));
   const app = await renderScreen(BulkCreateJobsScreen, { server, member: preparer, params });
 
-  async function create() {
+  async function createJobs() {
     await pressButton('Continue');
     await pressButton('Create 1,200 jobs');
     await screen.findByText('1,200 jobs created');
@@ -22,7 +22,7 @@ async function openScreen(params?: object) {
 it('defaults to a return for every individual, due on each one’s deadline', async () => {
   const { create } = await openScreen();
 
-  expect(await create()).toMatchObject({
+  expect(await createJobs()).toMatchObject({
     clientFilters: { kind: 'individual' },
     templateId: 'Form 1040 return',
     taxYear: 2026,
@@ -36,20 +36,20 @@ it('leaves out the clients that the user marks', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: /Elena Vasquez/ }));
   await pressButton('Done');
 
-  expect((await create()).excludedClientIds).toEqual([individual.id]);
+  expect((await createJobs()).excludedClientIds).toEqual([individual.id]);
 });
 
 it('takes preselected clients', async () => {
   const { create } = await openScreen({ clientIds: [individual.id], clientKind: 'individual' });
 
-  expect((await create()).clientIds).toEqual([individual.id]);
+  expect((await createJobs()).clientIds).toEqual([individual.id]);
 });
 
 it('sends exactly the preselected clients when there are thousands', async () => {
   const clientIds = Array.from({ length: 5000 }, (_, index) => `client-${index}`);
   const { create } = await openScreen({ clientIds, clientKind: 'individual' });
 
-  expect((await create()).clientIds).toEqual(clientIds);
+  expect((await createJobs()).clientIds).toEqual(clientIds);
 });
 
 it('refuses more than 5,000 preselected clients', async () => {
@@ -74,7 +74,7 @@ it('asks for clients and a date for a template without a form', async () => {
 it('closes without a prompt once the edited form is applied', async () => {
   const { create, getCurrentRoute } = await openScreen();
   await selectOption('Tax year', '2025');
-  await create();
+  await createJobs();
 
   await pressButton('Done');
 

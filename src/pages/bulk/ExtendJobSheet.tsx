@@ -60,7 +60,7 @@ export function ExtendJobSheet({ job, visible, onClose }: ExtendJobSheetProps): 
   const saveExtension = useFormWrite(extendJob);
   const undoExtension = useQueuedWrite(removeExtension);
 
-  async function submit(body: ExtensionValues): Promise<void> {
+  async function submitExtension(body: ExtensionValues): Promise<void> {
     await saveExtension({ job, body });
     showToast(`Extended to ${formatDate(body.dueDate)}`, {
       onUndo: () => void undoExtension({ job }),
@@ -76,7 +76,7 @@ export function ExtendJobSheet({ job, visible, onClose }: ExtendJobSheetProps): 
       submitLabel="Extend due date"
       initialValues={INITIAL_VALUES}
       validationSchema={extensionSchema}
-      onSubmit={withFormErrors(submit)}
+      onSubmit={withFormErrors(submitExtension)}
       onClose={onClose}
     >
       <ExtendedDateField job={job} />

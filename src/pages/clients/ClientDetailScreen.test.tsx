@@ -5,7 +5,7 @@ import { buildClient, buildJob, buildMember, buildPage, NOW } from '../../../tes
 import { createFakeServer } from '../../../test/fakeServer';
 import { buildThread } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import type { Client, Job } from '../../api/types';
 import { ClientDetailScreen } from './ClientDetailScreen';
 
@@ -58,7 +58,7 @@ it('links to the closed jobs when they exceed a page', async () => {
   const app = await renderDetail({}, { jobs, closedPage: { nextCursor: 'next', totalCount: 120 } });
 
   fireEvent.press(await screen.findByText('120 past jobs'));
-  await settle();
+  await actAndFlush();
 
   expect(app.getCurrentRoute()).toMatchObject({
     name: 'FilteredJobs',

@@ -12,7 +12,7 @@ import { createFakeServer } from '../../../test/fakeServer';
 import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import { flushPromises, restartTestStore } from '../../../test/testStore';
 import { addDays } from '../../domain/calendarDate';
 import { jobSelectors } from '../../offline/jobs/jobSelectors';
@@ -98,9 +98,9 @@ describe('counts', () => {
     const job = buildJob({ dueDate: '2027-03-01' });
     const changes = { dueDate: '2027-06-01' };
     const { server, store, goOffline, goOnline } = await renderDashboard();
-    await settle(() => store.dispatch(saveResponse('getJob', job.id, job)));
+    await actAndFlush(() => store.dispatch(saveResponse('getJob', job.id, job)));
     await goOffline();
-    await settle(() => store.dispatch(enqueueWrite(updateJob, { job, changes })));
+    await actAndFlush(() => store.dispatch(enqueueWrite(updateJob, { job, changes })));
     server.on('GET /dashboard', getDashboard);
     server.on('PATCH /jobs/:id', () => ({ ...job, ...changes, version: 2 }));
     await goOnline();
@@ -192,7 +192,7 @@ describe('tasks', () => {
     const { server, socket } = await renderDashboard();
     server.on('GET /dashboard', () => new Promise(() => undefined));
 
-    await settle(() => socket.emit('job.deleted', { id: taskJob.id }));
+    await actAndFlush(() => socket.emit('job.deleted', { id: taskJob.id }));
 
     expect(await screen.findByText('Nothing due today')).toBeVisible();
   });

@@ -18,36 +18,36 @@ export interface StatusContext {
   hasOpenRequest: boolean;
 }
 
-function refuse(reason: string): StatusChoice {
+function buildRefusal(reason: string): StatusChoice {
   return { type: 'refused', reason };
 }
 
 export function getStatusChoice(job: Job, status: JobStatus, context: StatusContext): StatusChoice {
   if (status === job.status) return { type: 'set' };
-  if (job.status === 'cancelled') return refuse('A cancelled job stays cancelled.');
+  if (job.status === 'cancelled') return buildRefusal('A cancelled job stays cancelled.');
   const { actor, hasOpenRequest } = context;
   const refusal = findRefusal(job, { type: 'setStatus', status, hasOpenRequest }, actor);
   switch (status) {
     case 'notStarted':
-      return refusal ? refuse(describeErrorCode(refusal)) : { type: 'set' };
+      return refusal ? buildRefusal(describeErrorCode(refusal)) : { type: 'set' };
     case 'inProgress':
       return getInProgressChoice(job);
     case 'awaitingClient':
-      if (!job.clientId) return refuse('This job has no client.');
-      if (refusal === 'job_closed') return refuse('Reopen the job first.');
+      if (!job.clientId) return buildRefusal('This job has no client.');
+      if (refusal === 'job_closed') return buildRefusal('Reopen the job first.');
       return refusal ? { type: 'sendRequest', description: 'Send a request' } : { type: 'set' };
     case 'inReview':
       return refusal ? getInReviewChoice(job) : { type: 'set' };
     case 'complete':
       return getCompleteChoice(job, context);
     case 'cancelled':
-      return refusal ? refuse('Only an admin can cancel a job.') : { type: 'cancel' };
+      return refusal ? buildRefusal('Only an admin can cancel a job.') : { type: 'cancel' };
   }
 }
 
 function getInProgressChoice(job: Job): StatusChoice {
   if (job.status === 'inReview') {
-    return refuse('The next step is a review. Untick an earlier step to go back.');
+    return buildRefusal('The next step is a review. Untick an earlier step to go back.');
   }
   if (job.status === 'complete') return { type: 'reopen', description: 'Reopen this job' };
   const isReviewNext = getCurrentStep(job)?.needsReview;
@@ -56,7 +56,7 @@ function getInProgressChoice(job: Job): StatusChoice {
 
 function getInReviewChoice(job: Job): StatusChoice {
   const reviewStep = job.steps.find(({ needsReview, doneAt }) => needsReview && !doneAt);
-  if (!reviewStep) return refuse('No step is waiting for review.');
+  if (!reviewStep) return buildRefusal('No step is waiting for review.');
   const steps = getEarlierSteps(job, reviewStep.id).filter(({ doneAt }) => !doneAt);
   const description = `Tick ${formatCount(steps.length, 'step')} before the review`;
   return { type: 'completeSteps', steps, description };
@@ -67,7 +67,7 @@ function getCompleteChoice(job: Job, { actor, reviewerName }: StatusContext): St
   const steps = openSteps.filter(
     ({ needsReview }) => !needsReview || actor.uid === job.reviewerUid,
   );
-  if (steps.length === 0) return refuse(`${reviewerName} has to approve first.`);
+  if (steps.length === 0) return buildRefusal(`${reviewerName} has to approve first.`);
   const description =
     steps.length === openSteps.length
       ? `Tick ${formatCount(steps.length, 'remaining step')}`

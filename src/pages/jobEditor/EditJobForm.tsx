@@ -44,7 +44,7 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
   const [initialValues] = useState(() => createInitialValues(job));
   const { scheduleId } = job;
 
-  async function submit(values: EditJobValues): Promise<void> {
+  async function submitChanges(values: EditJobValues): Promise<void> {
     const changes = toJobChanges(values, initialValues);
     if (Object.keys(changes).length > 0) {
       await saveChanges({ job, changes });
@@ -57,7 +57,7 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
     <Formik
       initialValues={initialValues}
       validationSchema={createEditJobSchema(isAdmin, initialValues)}
-      onSubmit={withFormErrors(submit)}
+      onSubmit={withFormErrors(submitChanges)}
     >
       <Screen
         title="Edit job"

@@ -44,7 +44,7 @@ async function openReturnEditor() {
   return app;
 }
 
-async function submit(route = 'POST /jobs') {
+async function submitForm(route = 'POST /jobs') {
   await pressButton('Create job');
   await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
   return server.getRequests(route)[0]?.body;
@@ -53,7 +53,7 @@ async function submit(route = 'POST /jobs') {
 it('creates an individual’s return from the defaults alone', async () => {
   const app = await openReturnEditor();
 
-  const body = await submit();
+  const body = await submitForm();
 
   expect(body).toMatchObject({
     clientId: individual.id,
@@ -85,7 +85,7 @@ it('keeps a due date that the user chose', async () => {
   await selectOption('Tax year', '2025');
 
   await screen.findByText('Federal deadline for Form 1040: Apr 15, 2026');
-  expect((await submit()).dueDate).toBe('2027-05-03');
+  expect((await submitForm()).dueDate).toBe('2027-05-03');
 });
 
 it('asks for the deadline of the client’s fiscal year', async () => {
@@ -107,7 +107,7 @@ it('defaults a Form 941 to the quarter that ended last', async () => {
   await selectOption('Template', 'Quarterly payroll');
 
   await screen.findByText('Federal deadline for Form 941');
-  expect(await submit()).toMatchObject({
+  expect(await submitForm()).toMatchObject({
     jobType: 'payroll',
     quarter: 4,
     title: '2026 Q4 Payroll',
@@ -121,7 +121,7 @@ it('creates the firm’s own work as type Other', async () => {
   await selectOption('Template', 'Monthly close');
   await selectDate('Due date', '2027-03-31');
 
-  expect(await submit()).toMatchObject({
+  expect(await submitForm()).toMatchObject({
     clientId: null,
     jobType: 'other',
     title: '2027 Monthly close',
@@ -153,7 +153,7 @@ it('keeps the form and shows the reason when the server refuses', async () => {
   await openReturnEditor();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Amended return');
 
-  await submit();
+  await submitForm();
 
   expect(await screen.findByText(/last 4/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Amended return')).toBeOnTheScreen();
@@ -186,7 +186,7 @@ it('previews a repeating job and creates its schedule', async () => {
   await selectOption('Repeat', 'Every month');
 
   expect(await screen.findByText('March 2027 bookkeeping')).toBeOnTheScreen();
-  expect(await submit('POST /schedules')).toMatchObject({
+  expect(await submitForm('POST /schedules')).toMatchObject({
     frequency: 'monthly',
     leadDays: 21,
     dueDate: '2027-03-20',

@@ -38,7 +38,7 @@ export function NewJobForm({ options, client }: NewJobFormProps): ReactElement {
     createInitialValues(client, defaultPeople, options.templates, today),
   );
 
-  async function submit(values: NewJobValues): Promise<void> {
+  async function submitJob(values: NewJobValues): Promise<void> {
     if (values.dueDate === null) return;
     const jobId = await createJob(values, values.dueDate);
     rememberPeople(values);
@@ -50,7 +50,7 @@ export function NewJobForm({ options, client }: NewJobFormProps): ReactElement {
     <Formik
       initialValues={initialValues}
       validationSchema={createNewJobSchema(isAdmin)}
-      onSubmit={withFormErrors(submit)}
+      onSubmit={withFormErrors(submitJob)}
     >
       {({ values, isSubmitting }) => (
         <Screen

@@ -12,7 +12,7 @@ import {
   THREAD_ID,
 } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import { restartTestStore } from '../../../test/testStore';
 import type { Message } from '../../services/messageHistory';
 import { ThreadScreen } from './ThreadScreen';
@@ -104,7 +104,7 @@ describe('reading', () => {
 
     act(() => socket.emit('message.new', buildMessage(2)));
     await screen.findByText('Message 2');
-    await settle(() => undefined);
+    await actAndFlush(() => undefined);
     expect(screen.getByLabelText('Go to the newest message')).toBeOnTheScreen();
     expect(server.getRequests('PUT /threads/:id/read-mark')).toEqual([]);
 
@@ -220,10 +220,10 @@ describe('writing', () => {
   it('clears a draft that was sent from a second screen of the thread', async () => {
     const { navigation } = await renderScreen(ThreadScreen, { server: createServer(), params });
     fireEvent.changeText(screen.getByLabelText(CLIENT_FIELD), 'Half a thought');
-    await settle(() => navigation.dispatch(StackActions.push('Thread', params)));
+    await actAndFlush(() => navigation.dispatch(StackActions.push('Thread', params)));
 
     await sendText('A whole thought');
-    await settle(() => navigation.goBack());
+    await actAndFlush(() => navigation.goBack());
 
     expect(screen.getByLabelText(CLIENT_FIELD).props.value).toBe('');
   });

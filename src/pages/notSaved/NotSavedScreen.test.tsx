@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/factories';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import { createTestStore, flushPromises } from '../../../test/testStore';
 import { Screen } from '../../components/Screen';
 import { addJobNote } from '../../offline/jobs/jobWrites';
@@ -41,7 +41,7 @@ it('sends the write again on Retry', async () => {
   const { server } = await renderScreen(NotSavedScreen, { app: await createAppWithRefusedNote() });
   server.on('POST /jobs/:id/notes', ({ body }) => ({ ...body, job }));
 
-  await settle(() => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
+  await actAndFlush(() => fireEvent.press(screen.getByRole('button', { name: 'Retry' })));
 
   expect(screen.getByText('Every change you made has been saved.')).toBeVisible();
   expect(server.getRequests('POST /jobs/:id/notes')).toHaveLength(2);
@@ -51,7 +51,7 @@ it('discards the write after a confirmation', async () => {
   const { store } = await renderScreen(NotSavedScreen, { app: await createAppWithRefusedNote() });
 
   fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
-  await settle(() => fireEvent.press(screen.getByRole('button', { name: 'Discard change' })));
+  await actAndFlush(() => fireEvent.press(screen.getByRole('button', { name: 'Discard change' })));
 
   expect(store.getState().writeQueue.entries).toEqual([]);
 });
@@ -79,7 +79,9 @@ it('opens the list from the banner', async () => {
     app: await createAppWithRefusedNote(),
   });
 
-  await settle(() => fireEvent.press(screen.getByRole('button', { name: '1 change not saved' })));
+  await actAndFlush(() =>
+    fireEvent.press(screen.getByRole('button', { name: '1 change not saved' })),
+  );
 
   expect(getCurrentRoute()?.name).toBe('NotSaved');
 });
@@ -88,7 +90,7 @@ it('shows the Offline banner with the number of pending writes', async () => {
   const { store, goOffline } = await renderScreen(JobScreen);
 
   await goOffline();
-  await settle(() => store.dispatch(enqueueWrite(addJobNote, note)));
+  await actAndFlush(() => store.dispatch(enqueueWrite(addJobNote, note)));
 
   expect(screen.getByText('Offline')).toBeVisible();
   expect(screen.getByText('1 change waiting to send')).toBeVisible();
@@ -98,7 +100,7 @@ it('reports a storage failure', async () => {
   const { store, storage } = await renderScreen(JobScreen);
   storage.isFull = true;
 
-  await settle(() => store.dispatch(enqueueWrite(addJobNote, note)).catch(() => undefined));
+  await actAndFlush(() => store.dispatch(enqueueWrite(addJobNote, note)).catch(() => undefined));
 
   expect(screen.getByText("Can't save on this phone")).toBeVisible();
 });

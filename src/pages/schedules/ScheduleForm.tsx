@@ -56,7 +56,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
   const { name, jobType, taxForm, nextPeriods } = schedule;
   const isPaused = schedule.state === 'paused';
 
-  async function submit(values: ScheduleValues): Promise<void> {
+  async function submitSchedule(values: ScheduleValues): Promise<void> {
     const changes = toScheduleChanges(values, initialValues);
     await updateSchedule({ id: schedule.id, changes }).unwrap();
     showToast('Recurring job saved');
@@ -69,7 +69,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
       enableReinitialize
       innerRef={(formik) => void (formik && setIsEdited(formik.dirty))}
       validationSchema={createScheduleSchema(isAdmin, initialValues)}
-      onSubmit={withFormErrors(submit)}
+      onSubmit={withFormErrors(submitSchedule)}
     >
       {({ values }) => (
         <Screen

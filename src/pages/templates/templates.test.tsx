@@ -4,7 +4,7 @@ import { buildPage, FIRM_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { settle } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/renderStoreHook';
 import { flushPromises } from '../../../test/testStore';
 import { FULL_TAX_ID_MESSAGE } from '../../domain/taxId';
 import { api } from '../../services/base';
@@ -197,7 +197,7 @@ describe('TemplateEditorScreen', () => {
     await fillFields({ Name: 'Quarterly close' });
     server.on('GET /templates', () => buildPage([]));
 
-    await settle(() => store.dispatch(api.util.invalidateTags(['Template'])));
+    await actAndFlush(() => store.dispatch(api.util.invalidateTags(['Template'])));
 
     await waitFor(() => expect(server.getRequests('GET /templates')).toHaveLength(2));
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Quarterly close');
