@@ -61,7 +61,7 @@ function launchStore(
   };
 }
 
-export type TestStore = ReturnType<typeof launch>;
+export type TestStore = ReturnType<typeof launchStore>;
 
 /** Creates the app's real store over a fake server, socket and device, with a session started. */
 export async function createTestStore({

@@ -16,11 +16,11 @@ async function openScreen(params?: object) {
     await screen.findByText('1,200 jobs created');
     return server.getRequests('POST /jobs/bulk').at(-1)?.body;
   }
-  return { ...app, create };
+  return { ...app, createJobs };
 }
 
 it('defaults to a return for every individual, due on each one’s deadline', async () => {
-  const { create } = await openScreen();
+  const { createJobs } = await openScreen();
 
   expect(await createJobs()).toMatchObject({
     clientFilters: { kind: 'individual' },
@@ -31,7 +31,7 @@ it('defaults to a return for every individual, due on each one’s deadline', as
 });
 
 it('leaves out the clients that the user marks', async () => {
-  const { create } = await openScreen();
+  const { createJobs } = await openScreen();
   fireEvent.press(await screen.findByLabelText('Except'));
   fireEvent.press(await screen.findByRole('checkbox', { name: /Elena Vasquez/ }));
   await pressButton('Done');
@@ -40,14 +40,14 @@ it('leaves out the clients that the user marks', async () => {
 });
 
 it('takes preselected clients', async () => {
-  const { create } = await openScreen({ clientIds: [individual.id], clientKind: 'individual' });
+  const { createJobs } = await openScreen({ clientIds: [individual.id], clientKind: 'individual' });
 
   expect((await createJobs()).clientIds).toEqual([individual.id]);
 });
 
 it('sends exactly the preselected clients when there are thousands', async () => {
   const clientIds = Array.from({ length: 5000 }, (_, index) => `client-${index}`);
-  const { create } = await openScreen({ clientIds, clientKind: 'individual' });
+  const { createJobs } = await openScreen({ clientIds, clientKind: 'individual' });
 
   expect((await createJobs()).clientIds).toEqual(clientIds);
 });
@@ -72,7 +72,7 @@ it('asks for clients and a date for a template without a form', async () => {
 });
 
 it('closes without a prompt once the edited form is applied', async () => {
-  const { create, getCurrentRoute } = await openScreen();
+  const { createJobs, getCurrentRoute } = await openScreen();
   await selectOption('Tax year', '2025');
   await createJobs();
 
