@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_DELAY_MS = 200;
+export const DEBOUNCE_DELAY_MS = 200;
 
 export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);

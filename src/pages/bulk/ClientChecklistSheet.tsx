@@ -3,13 +3,12 @@ import { type ReactElement, useState } from 'react';
 
 import type { ClientFilters } from '../../api/types';
 import { Button } from '../../components/Button';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { ListCell } from '../../components/ListCell';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryContent } from '../../components/QueryContent';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useClientList } from '../../offline/clients/clientHooks';
 import { summarizeClient } from '../clients/describeClient';
 
@@ -29,7 +28,7 @@ export function ClientChecklistSheet({
   ...sheetProps
 }: ClientChecklistSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const { clients, error, refetch, fetchNextPage } = useClientList({ ...filters, search });
 
   function toggleClient(clientId: string): void {
@@ -47,7 +46,7 @@ export function ClientChecklistSheet({
       scrollable={false}
       footer={<Button label="Done" onPress={sheetProps.onClose} />}
     >
-      <SearchField
+      <DebouncedSearchField
         value={searchText}
         onChangeText={setSearchText}
         placeholder="Search clients"

@@ -5,13 +5,12 @@ import type { ClientFilters } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { Add, Archive, DocumentUpload, Profile2User } from '../../components/icons';
 import { List } from '../../components/List';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { formatCount } from '../../domain/plural';
 import { useClientList } from '../../offline/clients/clientHooks';
 import { ClientRow } from './ClientRow';
@@ -41,7 +40,7 @@ export function ClientsScreen(): ReactElement {
   const navigation = useNavigation();
   const [scope, setScope] = useState(ALL_SCOPE);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const { clients, totalCount, ...query } = useClientList({ ...scope.filters, search });
   const isFiltered = search !== '' || scope.filters.kind !== undefined;
   const isFirmEmpty = scope === ALL_SCOPE && !isFiltered && clients?.length === 0;
@@ -78,7 +77,7 @@ export function ClientsScreen(): ReactElement {
       }
       toolbar={
         <>
-          <SearchField
+          <DebouncedSearchField
             placeholder="Search clients"
             value={searchText}
             onChangeText={setSearchText}

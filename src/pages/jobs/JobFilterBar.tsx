@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { CalendarAdd, Setting4 } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Switch } from '../../components/Switch';
 import { useMember } from '../../redux/sessionHooks';
@@ -47,7 +47,7 @@ export function JobFilterBar({
     <>
       <View style={styles.searchRow}>
         <View style={styles.search}>
-          <SearchField
+          <DebouncedSearchField
             placeholder="Search client or job"
             value={search}
             onChangeText={onSearchChange}

@@ -12,7 +12,6 @@ import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAndroidBackButton } from '../../components/useAndroidBackButton';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useLatestCallback } from '../../components/useLatestCallback';
 import { formatCount } from '../../domain/plural';
 import { useJobList } from '../../offline/jobs/jobHooks';
@@ -46,18 +45,17 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
   const getMemberName = useMemberName();
   const [search, setSearch] = useState('');
   const [refinements, setRefinements] = useState(NO_REFINEMENTS);
-  const debouncedSearch = useDebouncedValue(search);
   const isTab = fixedFilters === undefined;
   const hidesClosedJobs = isTab && refinements.statuses.length === 0;
-  const isRefined = debouncedSearch.trim() !== '' || countRefinements(refinements) > 0;
+  const isRefined = search.trim() !== '' || countRefinements(refinements) > 0;
 
   const filters = useMemo(
     () => ({
-      ...buildJobFilters(refinements, debouncedSearch, today),
+      ...buildJobFilters(refinements, search, today),
       open: hidesClosedJobs || undefined,
       ...fixedFilters,
     }),
-    [refinements, debouncedSearch, today, hidesClosedJobs, fixedFilters],
+    [refinements, search, today, hidesClosedJobs, fixedFilters],
   );
   const {
     jobs,

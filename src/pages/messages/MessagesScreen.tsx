@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import { Add, Edit, MessageQuestion, Messages2, Profile2User } from '../../components/icons';
 import { List } from '../../components/List';
@@ -10,9 +11,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useUnreadCounts } from '../../offline/messages/threadHooks';
 import { definePreference, usePreference } from '../../redux/preferencesSlice';
@@ -46,7 +45,7 @@ export function MessagesScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const [isCreating, setIsCreating] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const counts = useUnreadCounts();
   const { threads, ...query } = useThreadSearch(kind, search, isUnreadOnly);
   const isFiltered = search !== '' || isUnreadOnly;
@@ -107,7 +106,7 @@ export function MessagesScreen(): ReactElement {
           />
           <View style={styles.filters}>
             <View style={styles.search}>
-              <SearchField
+              <DebouncedSearchField
                 value={searchText}
                 onChangeText={setSearchText}
                 placeholder="Search threads"

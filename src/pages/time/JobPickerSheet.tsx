@@ -2,15 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Job } from '../../api/types';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchNormal1 } from '../../components/icons';
 import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
 import { QueryContent } from '../../components/QueryContent';
 import { Row } from '../../components/Row';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useJobList } from '../../offline/jobs/jobHooks';
 import { useMember } from '../../redux/sessionHooks';
 
@@ -23,7 +22,7 @@ interface JobPickerSheetProps {
 export function JobPickerSheet({ onSelect, onClose }: JobPickerSheetProps): ReactElement {
   const { uid } = useMember();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = searchText.trim();
   const list = useJobList(search ? { search } : { open: true, assigneeUid: uid });
 
   function renderJobs(jobs: Job[]): ReactElement {
@@ -54,7 +53,7 @@ export function JobPickerSheet({ onSelect, onClose }: JobPickerSheetProps): Reac
 
   return (
     <Sheet visible onClose={onClose} title="Which job?">
-      <SearchField
+      <DebouncedSearchField
         value={searchText}
         onChangeText={setSearchText}
         placeholder="Search client or job"
