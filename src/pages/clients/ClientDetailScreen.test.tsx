@@ -25,7 +25,7 @@ async function renderDetail(
   );
   server.on('GET /jobs', ({ query }) => ({
     ...buildPage(clientJobs.filter((job) => (job.status !== 'complete') === query.open)),
-    ...(query.open ? {} : closedPage),
+    ...(query.open || query.cursor ? {} : closedPage),
   }));
   server.on('GET /schedules', () => buildPage([]));
   server.on('GET /threads/:id', () => buildThread({ id: client.threadId }));
