@@ -13,6 +13,7 @@ import { Portal } from './Portal';
 import { RoundButton } from './RoundButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { hideToast } from './toast';
 import { useAndroidBackButton } from './useAndroidBackButton';
 
 export interface SheetPanelProps {
@@ -115,6 +116,8 @@ export function SheetPanel(props: SheetPanelProps): ReactElement | null {
   const isScreenFocused = useIsFocused();
   // Runs before the content mounts, so an input with autoFocus still opens the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would cover the sheet's controls.
+  useLayoutEffect(hideToast, []);
   if (!isScreenFocused) return null;
   return (
     <Portal>

@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { renderScreen } from '../../test/render';
+import { Button } from './Button';
 import { Screen } from './Screen';
+import { Sheet } from './Sheet';
 import { showToast } from './toast';
 
 async function measureToastOffset({ tabBarHeight = 0, keyboardHeight = 0 }) {
@@ -25,4 +28,32 @@ it('stays above a tab bar that the timer makes taller', async () => {
 
 it('stays above the keyboard', async () => {
   expect(await measureToastOffset({ keyboardHeight: 300 })).toBeGreaterThan(300);
+});
+
+function SheetOpener() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Log time" onPress={() => setIsOpen(true)} />
+      <Sheet visible={isOpen} title="New entry" onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+it('hides when a sheet opens', async () => {
+  await renderScreen(SheetOpener);
+  act(() => showToast('Step done', { onUndo: jest.fn() }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Log time' }));
+
+  expect(screen.queryByText('Step done')).toBeNull();
+});
+
+it('shows over a sheet that is already open', async () => {
+  await renderScreen(SheetOpener);
+  fireEvent.press(screen.getByRole('button', { name: 'Log time' }));
+
+  act(() => showToast('Saved'));
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });

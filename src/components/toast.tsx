@@ -42,6 +42,10 @@ export function showErrorToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({
   type,
   text1,
