@@ -11,6 +11,7 @@ from tickbook.core.errors import ApiError
 from tickbook.jobs import rules
 from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.schemas import AddStepEdit, MoveStepEdit, RemoveStepEdit, UpdateStepEdit
+from tickbook.jobs.step_edits import edit_steps
 
 PREPARER = rules.Actor(UUID(int=101), is_admin=False)
 REVIEWER = rules.Actor(UUID(int=102), is_admin=False)
@@ -71,7 +72,7 @@ class JobMachine(RuleBasedStateMachine):
 
     @rule(actor=actors, edits=st.lists(step_edits, min_size=1, max_size=2))
     def edit_steps(self, actor, edits):
-        self.apply_rule(rules.edit_steps, actor, edits)
+        self.apply_rule(edit_steps, actor, edits)
 
     @invariant()
     def check_complete_exactly_when_all_steps_done(self):

@@ -13,8 +13,11 @@ from tickbook.clients.service import select_visible_clients
 from tickbook.core.errors import InvalidInputError
 from tickbook.deadlines.calculation import calculate_deadline, check_quarter
 from tickbook.jobs.creation import NewJob, build_default_title
-from tickbook.jobs.rules import People, check_people
-from tickbook.jobs.validation import check_active_staff, check_tax_year, get_actor
+from tickbook.jobs.people import People
+from tickbook.jobs.validation import (
+    check_new_job_people,
+    check_tax_year,
+)
 from tickbook.templates.models import Template
 from tickbook.templates.service import get_template
 
@@ -23,13 +26,8 @@ async def create_jobs(context: Context, body: BulkJobCreate) -> BulkCreateResult
     template = await get_template(context, body.template_id)
     check_tax_year(body.tax_year, context.today)
     check_quarter(template.tax_form, body.quarter)
-    await check_active_staff(
-        context, {"assigneeUid": body.assignee_uid, "reviewerUid": body.reviewer_uid}
-    )
-    check_people(
-        get_actor(context),
-        People(body.assignee_uid, body.reviewer_uid),
-        has_review_step=any(step["needs_review"] for step in template.steps),
+    await check_new_job_people(
+        context, People(body.assignee_uid, body.reviewer_uid), template.steps
     )
     clients = await _load_clients(context, body)
     candidates = [(client, _build_job(body, template, client)) for client in clients]

@@ -17,8 +17,8 @@ from tickbook.deadlines.calculation import calculate_deadline
 from tickbook.jobs.creation import NewJob
 from tickbook.jobs.enums import RETURN_JOB_TYPES, JobStatus
 from tickbook.jobs.models import Job, Step
+from tickbook.jobs.people import People, check_people
 from tickbook.jobs.queries import select_visible_jobs
-from tickbook.jobs.rules import People, check_people
 from tickbook.jobs.validation import check_tax_year, get_actor
 from tickbook.schedules.staffing import load_active_staff
 from tickbook.templates.models import StepDefinition

@@ -28,8 +28,9 @@ from tickbook.jobs.events import publish_job_changes
 from tickbook.jobs.extensions import apply_extension
 from tickbook.jobs.filters import build_job_conditions
 from tickbook.jobs.models import Job
+from tickbook.jobs.people import People, check_people_change
 from tickbook.jobs.queries import select_visible_jobs
-from tickbook.jobs.rules import Actor, People, check_open, check_people_change
+from tickbook.jobs.rules import Actor, check_open
 from tickbook.jobs.validation import check_active_staff, get_actor
 from tickbook.notifications.review_ready import notify_review_ready
 

@@ -15,11 +15,15 @@ from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import CreationActivity
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 from tickbook.jobs.models import Job, Step
+from tickbook.jobs.people import People
 from tickbook.jobs.queries import read_job
 from tickbook.jobs.row_insert import build_row_insert, encode_rows, insert_rows
-from tickbook.jobs.rules import People, check_people
 from tickbook.jobs.schemas import JobCreate, JobRead
-from tickbook.jobs.validation import check_active_staff, check_job_type, check_tax_year, get_actor
+from tickbook.jobs.validation import (
+    check_job_type,
+    check_new_job_people,
+    check_tax_year,
+)
 from tickbook.templates.models import StepDefinition, Template
 from tickbook.templates.service import get_template
 from tickbook.threads.models import Thread, ThreadKind
@@ -115,13 +119,8 @@ async def build_new_job(context: Context, body: JobCreate) -> NewJob:
     ):
         message = f"stepIds must hold {len(template.steps)} distinct ids, one for each step"
         raise InvalidInputError("step_id_count", message, field="stepIds")
-    await check_active_staff(
-        context, {"assigneeUid": body.assignee_uid, "reviewerUid": body.reviewer_uid}
-    )
-    check_people(
-        get_actor(context),
-        People(body.assignee_uid, body.reviewer_uid),
-        has_review_step=any(step["needs_review"] for step in template.steps),
+    await check_new_job_people(
+        context, People(body.assignee_uid, body.reviewer_uid), template.steps
     )
     given_fields = body.get_changes()
     return NewJob(

@@ -14,8 +14,8 @@ from tickbook.jobs.enums import RETURN_JOB_TYPES
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import lock_job, read_job
 from tickbook.jobs.rules import check_not_cancelled, check_open
+from tickbook.jobs.saving import save_job
 from tickbook.jobs.schemas import ExtensionCreate, JobRead
-from tickbook.jobs.service import save_job
 
 
 def apply_extension(

@@ -12,8 +12,8 @@ from tickbook.core.pagination import PageQuery, decode_cursor, split_page
 from tickbook.core.schemas import Page
 from tickbook.jobs.models import JobNote
 from tickbook.jobs.queries import check_job_visible, lock_job, read_job
+from tickbook.jobs.saving import touch_job
 from tickbook.jobs.schemas import JobRead, NoteCreate, NoteRead, NoteResult
-from tickbook.jobs.service import touch_job
 from tickbook.members.models import Member
 
 _SORT_KEY = TypeAdapter(tuple[datetime, UUID])

@@ -7,7 +7,7 @@ from tickbook.auth.context import IDEMPOTENT, AdminContext, MemberContext, Staff
 from tickbook.core.pagination import PageQuery
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
-from tickbook.jobs import activity, creation, extensions, notes, queries, service
+from tickbook.jobs import activity, creation, deletion, editing, extensions, notes, queries, steps
 from tickbook.jobs.activity_schemas import ActivityRead
 from tickbook.jobs.schemas import (
     ChangeRequestCreate,
@@ -52,31 +52,31 @@ async def get_job(context: MemberContext, job_id: UUID) -> JobRead | ClientJobRe
 
 @router.patch("/jobs/{job_id}", dependencies=IDEMPOTENT)
 async def update_job(context: StaffContext, job_id: UUID, body: JobUpdate) -> JobRead:
-    return await service.update_job(context, job_id, body)
+    return await editing.update_job(context, job_id, body)
 
 
 @router.delete("/jobs/{job_id}", status_code=204, dependencies=IDEMPOTENT)
 async def delete_job(context: AdminContext, job_id: UUID) -> None:
-    await service.delete_job(context, job_id)
+    await deletion.delete_job(context, job_id)
 
 
 @router.patch("/jobs/{job_id}/steps/{step_id}", dependencies=IDEMPOTENT)
 async def update_step(
     context: StaffContext, job_id: UUID, step_id: UUID, body: StepUpdate
 ) -> JobRead:
-    return await service.update_step(context, job_id, step_id, body)
+    return await steps.update_step(context, job_id, step_id, body)
 
 
 @router.post("/jobs/{job_id}/step-edits", dependencies=IDEMPOTENT)
 async def edit_steps(context: StaffContext, job_id: UUID, body: StepEditBatch) -> JobRead:
-    return await service.edit_steps(context, job_id, body)
+    return await steps.edit_steps(context, job_id, body)
 
 
 @router.post("/jobs/{job_id}/change-requests", dependencies=IDEMPOTENT)
 async def request_changes(
     context: StaffContext, job_id: UUID, body: ChangeRequestCreate
 ) -> JobRead:
-    return await service.request_changes(context, job_id, body)
+    return await steps.request_changes(context, job_id, body)
 
 
 @router.post("/jobs/{job_id}/extension", dependencies=IDEMPOTENT)

@@ -1,6 +1,6 @@
 """Checks of a job's fields that depend on the firm's date or members."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -9,8 +9,10 @@ from sqlalchemy import select
 from tickbook.auth.context import Context
 from tickbook.core.errors import InvalidInputError
 from tickbook.jobs.enums import JobType
+from tickbook.jobs.people import People, check_people
 from tickbook.jobs.rules import Actor
 from tickbook.members.models import Member, Role
+from tickbook.templates.models import StepDefinition
 
 
 def get_actor(context: Context) -> Actor:
@@ -47,3 +49,13 @@ async def check_active_staff(context: Context, uids_by_field: Mapping[str, UUID 
         if uid in invalid_uids:
             message = f"{field} {uid} is not an active staff member of the firm"
             raise InvalidInputError("not_active_staff", message, field=field)
+
+
+async def check_new_job_people(
+    context: Context, people: People, steps: Sequence[StepDefinition]
+) -> None:
+    await check_active_staff(
+        context, {"assigneeUid": people.assignee_uid, "reviewerUid": people.reviewer_uid}
+    )
+    has_review_step = any(step["needs_review"] for step in steps)
+    check_people(get_actor(context), people, has_review_step=has_review_step)

@@ -7,10 +7,11 @@ from sqlalchemy import func, select
 from tickbook.auth.context import Context
 from tickbook.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tickbook.events.publisher import EventType, publish_event
+from tickbook.jobs.awaiting_client import resume_awaiting_jobs
+from tickbook.jobs.editing import update_job
 from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.queries import lock_job
 from tickbook.jobs.schemas import JobUpdate
-from tickbook.jobs.service import resume_awaiting_jobs, update_job
 from tickbook.members.models import Role
 from tickbook.notifications.requests import notify_new_request
 from tickbook.requests.models import ClientRequest, RequestState

@@ -8,7 +8,7 @@ from uuid import UUID
 from tickbook.auth.context import Context
 from tickbook.clients.models import Client
 from tickbook.core.errors import ConflictError, ForbiddenError, InvalidInputError
-from tickbook.jobs.rules import People, check_people
+from tickbook.jobs.people import People, check_people
 from tickbook.jobs.validation import check_active_staff, get_actor
 from tickbook.schedules.creation import check_past_periods
 from tickbook.schedules.generation import create_pending_jobs

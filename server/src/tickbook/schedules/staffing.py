@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tickbook.jobs.rules import People
+from tickbook.jobs.people import People
 from tickbook.members.models import Member, Role
 
 

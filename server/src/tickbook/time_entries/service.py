@@ -16,8 +16,8 @@ from tickbook.core.schemas import Page
 from tickbook.jobs.activity_schemas import TimeActivity
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import build_visibility_condition, check_job_visible, lock_job
+from tickbook.jobs.saving import save_job
 from tickbook.jobs.schemas import JobRead
-from tickbook.jobs.service import save_job
 from tickbook.time_entries.models import TimeEntry
 from tickbook.time_entries.schemas import (
     OwnTimeEntryQuery,
