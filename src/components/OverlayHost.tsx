@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { ToastHost } from './toast';
+import { useFocusRestoration } from './useFocusRestoration';
 import { ToastClearanceContext } from './useToastClearance';
 
 /** Overlay content by id, in the order of opening. */
@@ -23,6 +24,7 @@ export const OverlayContext = createContext<Dispatch<SetStateAction<Overlays>> |
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlays>(new Map());
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  useFocusRestoration(overlays.size);
   return (
     <OverlayContext value={setOverlays}>
       <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>

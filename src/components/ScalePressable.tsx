@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { setLastPressedControl } from './lastPressedControl';
 
 interface ScalePressableProps extends Omit<PressableProps, 'style'> {
   /** The name that a screen reader announces. */
@@ -18,14 +21,21 @@ export function ScalePressable({
   label,
   role = 'button',
   style,
+  onPress,
   ...props
 }: ScalePressableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const ref = useRef<View>(null);
   return (
     <Pressable
+      ref={ref}
       role={role}
       aria-label={label}
       {...props}
+      onPress={(event) => {
+        setLastPressedControl(ref);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.dimmed,

@@ -5,6 +5,7 @@ import { makeStyles } from '../theme/makeStyles';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { CountBadge } from './CountBadge';
 import { ScalePressable } from './ScalePressable';
+import { getTabAccessibilityProps } from './tabAccessibility';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
@@ -25,12 +26,12 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, styles[variant]]}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <ScalePressable
             key={option.value}
-            role="tab"
+            {...getTabAccessibilityProps(index, options.length)}
             label={option.count ? `${option.label}, ${option.count}` : option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

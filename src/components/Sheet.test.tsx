@@ -66,6 +66,19 @@ describe('Sheet', () => {
     expect(device.moveScreenReaderFocus.mock.lastCall[0].props.children).toBe('First');
   });
 
+  it('returns the screen reader to the button that opened it', async () => {
+    const { device } = await renderScreen(StackedSheets);
+    await pressButton('Open first');
+
+    await pressButton('Close');
+
+    await waitFor(() =>
+      expect(device.moveScreenReaderFocus.mock.lastCall?.[0].props.accessibilityLabel).toBe(
+        'Open first',
+      ),
+    );
+  });
+
   it('returns to the sheet underneath when the top one closes', async () => {
     await openBothSheets();
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { TabBar } from './TabBar';
 
@@ -25,12 +26,24 @@ function renderTabs(unreadCount: number) {
   );
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('selects the tab that is pressed', () => {
   renderTabs(0);
 
   fireEvent.press(screen.getByRole('tab', { name: 'More' }));
 
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('More');
+});
+
+it('tells VoiceOver the role and position of a tab', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  renderTabs(0);
+
+  expect(screen.getByRole('tab', { name: 'Messages' })).toHaveAccessibilityValue({
+    text: 'tab, 2 of 3',
+  });
 });
 
 it('announces the unread count on the Messages tab', () => {

@@ -47,6 +47,8 @@ export function TabBar({
       key={route.key}
       title={route.name}
       icon={TAB_ICONS[route.name] ?? Category}
+      index={index}
+      tabCount={state.routes.length}
       isSelected={index === state.index}
       unreadCount={route.name === 'Messages' ? unreadCount : 0}
       onPress={() => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CountBadge } from '../../components/CountBadge';
 import type { Icon } from '../../components/icons';
 import { ScalePressable } from '../../components/ScalePressable';
+import { getTabAccessibilityProps } from '../../components/tabAccessibility';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii } from '../../theme/metrics';
@@ -12,6 +13,8 @@ import { useTheme } from '../../theme/theme';
 interface TabButtonProps {
   title: string;
   icon: Icon;
+  index: number;
+  tabCount: number;
   isSelected: boolean;
   unreadCount: number;
   onPress(): void;
@@ -20,6 +23,8 @@ interface TabButtonProps {
 export function TabButton({
   title,
   icon: TabIcon,
+  index,
+  tabCount,
   isSelected,
   unreadCount,
   onPress,
@@ -29,7 +34,7 @@ export function TabButton({
   const color = isSelected ? 'onTabBar' : 'onTabBarInactive';
   return (
     <ScalePressable
-      role="tab"
+      {...getTabAccessibilityProps(index, tabCount)}
       label={unreadCount > 0 ? `${title}, ${unreadCount} unread` : title}
       aria-selected={isSelected}
       onPress={onPress}
