@@ -41,6 +41,10 @@ export function buildMember(fields: Partial<SignedInMember> = {}): SignedInMembe
   };
 }
 
+export const ADMIN = buildMember();
+export const PREPARER = buildMember({ uid: 'sam', role: 'staff', displayName: 'Sam Patel' });
+export const REVIEWER = buildMember({ uid: 'maya', role: 'staff', displayName: 'Maya Chen' });
+
 export function buildStep(fields: Partial<Step> = {}): Step {
   return {
     id: randomUUID(),

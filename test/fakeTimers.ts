@@ -1,4 +1,4 @@
-import { flushPromises } from './testStore';
+import { flushPromises } from './flush';
 
 /** Runs each test of the calling file or `describe` block with a clock that the test advances. */
 export function installFakeTimers() {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { flushPromises } from './testStore';
+
+import { flushPromises } from './flush';
 
 /** Types into the fields with these labels, and waits for their validation. */
 export async function fillFields(valuesByLabel: Record<string, string>) {
@@ -10,8 +11,24 @@ export async function fillFields(valuesByLabel: Record<string, string>) {
 }
 
 /** Presses the last match, which is the one in a sheet when a sheet is open. */
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.at(-1)!);
+export async function pressControl(role: string, name: string | RegExp) {
+  const controls = await screen.findAllByRole(role, { name });
+  fireEvent.press(controls.at(-1)!);
+  await act(flushPromises);
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function selectOption(fieldLabel: string, optionLabel: string) {
+  fireEvent.press(await screen.findByLabelText(fieldLabel));
+  fireEvent.press(await screen.findByText(optionLabel));
+  await act(flushPromises);
+}
+
+export async function selectDate(fieldLabel: string, date: string) {
+  fireEvent.press(await screen.findByLabelText(fieldLabel));
+  fireEvent.changeText(await screen.findByLabelText('Date picker'), date);
   await act(flushPromises);
 }

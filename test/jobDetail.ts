@@ -1,16 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Job } from '../src/api/types';
 import { type JobAction, predictJob } from '../src/domain/jobRules';
 import { JobDetailScreen } from '../src/pages/jobDetail/JobDetailScreen';
-import { buildJob, buildMember, buildPage, buildStep, NOW } from './factories';
+import { ADMIN, buildJob, buildPage, buildStep, NOW, PREPARER, REVIEWER } from './factories';
 import { createFakeServer } from './fakeServer';
 import { renderScreen } from './render';
-import { actAndFlush } from './renderStoreHook';
-
-export const ADMIN = buildMember();
-export const PREPARER = buildMember({ uid: 'sam', role: 'staff', displayName: 'Sam Patel' });
-export const REVIEWER = buildMember({ uid: 'maya', role: 'staff', displayName: 'Maya Chen' });
 
 const STEP_TITLES = ['Collect documents', 'Prepare return', 'Review return'];
 
@@ -69,11 +64,6 @@ export async function renderJobDetail(
     ...(await renderScreen(JobDetailScreen, { server, member, params: { jobId: job.id } })),
     server,
   };
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await actAndFlush();
 }
 
 export function findStatus(label: string) {

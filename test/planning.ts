@@ -1,14 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { Schedule } from '../src/services/schedules';
 import type { Template } from '../src/services/templates';
-import { buildClient, buildMember, buildPage, FIRM_ID } from './factories';
+import { ADMIN, buildClient, buildPage, FIRM_ID, PREPARER, REVIEWER } from './factories';
 import { createFakeServer } from './fakeServer';
-import { flushPromises } from './testStore';
 
-export const admin = buildMember();
-export const preparer = buildMember({ uid: 'preparer', role: 'staff', displayName: 'Sam Patel' });
-export const reviewer = buildMember({ uid: 'reviewer', role: 'staff', displayName: 'Maya Chen' });
 export const individual = buildClient({ name: 'Elena Vasquez', kind: 'individual' });
 export const business = buildClient({ fiscalYearEndMonth: 6 });
 
@@ -35,8 +29,8 @@ export function buildSchedule(fields: Partial<Schedule> = {}): Schedule {
     taxForm: null,
     steps: STEPS,
     budgetMinutes: 180,
-    assigneeUid: preparer.uid,
-    reviewerUid: reviewer.uid,
+    assigneeUid: PREPARER.uid,
+    reviewerUid: REVIEWER.uid,
     frequency: 'monthly',
     leadDays: 21,
     state: 'active',
@@ -57,7 +51,7 @@ export function createPlanningServer() {
       buildTemplate('Quarterly payroll', 'payroll', '941'),
     ]),
   );
-  server.on('GET /members', () => buildPage([admin, preparer, reviewer]));
+  server.on('GET /members', () => buildPage([ADMIN, PREPARER, REVIEWER]));
   server.on('GET /clients', () => buildPage([individual, business]));
   server.on('GET /clients/:id', ({ params }) =>
     params.id === business.id ? business : individual,
@@ -71,16 +65,4 @@ export function createPlanningServer() {
     periods: buildSchedule().nextPeriods,
   }));
   return server;
-}
-
-export async function selectOption(fieldLabel: string, optionLabel: string) {
-  fireEvent.press(await screen.findByLabelText(fieldLabel));
-  fireEvent.press(await screen.findByText(optionLabel));
-  await act(flushPromises);
-}
-
-export async function selectDate(fieldLabel: string, date: string) {
-  fireEvent.press(await screen.findByLabelText(fieldLabel));
-  fireEvent.changeText(await screen.findByLabelText('Date picker'), date);
-  await act(flushPromises);
 }

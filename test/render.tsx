@@ -10,7 +10,8 @@ import { selectAudience } from '../src/routes/audience';
 import { NavigationShell } from '../src/routes/NavigationShell';
 import { getStackScreens } from '../src/routes/RootStack';
 import type { StackParamList } from '../src/routes/types';
-import { createTestStore, flushPromises, type TestStore, type TestStoreOptions } from './testStore';
+import { flushPromises } from './flush';
+import { createTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
 interface RenderOptions extends TestStoreOptions {
   /** A store from `createTestStore` or `restartTestStore`, in place of a new one. */

@@ -10,6 +10,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { FakeSocket } from './fakeSocket';
+import { flushPromises } from './flush';
 import { MemoryStorage } from './memoryStorage';
 
 export interface TestStoreOptions {
@@ -27,11 +28,6 @@ afterEach(() => {
     store.dispatch(api.util.resetApiState());
   }
 });
-
-/** Lets every promise that needs no timer settle. */
-export function flushPromises() {
-  return new Promise<void>((resolve) => jest.requireActual('node:timers').setImmediate(resolve));
-}
 
 function launchStore(
   server: FakeServer,

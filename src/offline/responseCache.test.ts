@@ -1,10 +1,6 @@
 import { buildFirm, buildJob, buildMember, buildPage } from '../../test/factories';
-import {
-  createTestStore,
-  flushPromises,
-  restartTestStore,
-  type TestStore,
-} from '../../test/testStore';
+import { flushPromises } from '../../test/flush';
+import { createTestStore, restartTestStore, type TestStore } from '../../test/testStore';
 import { api } from '../services/base';
 import { clientsApi } from '../services/clients';
 import { jobsApi } from '../services/jobs';

@@ -2,8 +2,9 @@ import { act } from '@testing-library/react-native';
 
 import { buildFirm, buildJob, buildMember, MEMBER_UID, NOW } from '../../test/factories';
 import { advanceTime, installFakeTimers } from '../../test/fakeTimers';
-import { renderStoreHook, actAndFlush } from '../../test/renderStoreHook';
-import { createTestStore, flushPromises, restartTestStore } from '../../test/testStore';
+import { actAndFlush, flushPromises } from '../../test/flush';
+import { renderStoreHook } from '../../test/renderStoreHook';
+import { createTestStore, restartTestStore } from '../../test/testStore';
 import { useServerClock, useToday } from '../redux/clock';
 import { foregroundChanged, selectIsOnline } from '../redux/connectivitySlice';
 import { definePreference, usePreference } from '../redux/preferencesSlice';

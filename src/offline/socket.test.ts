@@ -1,11 +1,7 @@
 import { buildClient, buildJob, buildPage, MEMBER_UID, NOW } from '../../test/factories';
 import { advanceTime, installFakeTimers } from '../../test/fakeTimers';
-import {
-  createTestStore,
-  flushPromises,
-  restartTestStore,
-  type TestStore,
-} from '../../test/testStore';
+import { flushPromises } from '../../test/flush';
+import { createTestStore, restartTestStore, type TestStore } from '../../test/testStore';
 import { foregroundChanged } from '../redux/connectivitySlice';
 import { jobsApi } from '../services/jobs';
 import { createClient } from './clients/clientWrites';

@@ -1,5 +1,6 @@
 import { buildPage } from '../../test/factories';
-import { renderStoreHook, actAndFlush } from '../../test/renderStoreHook';
+import { actAndFlush } from '../../test/flush';
+import { renderStoreHook } from '../../test/renderStoreHook';
 import { createTestStore } from '../../test/testStore';
 import { useOfflineReadiness } from './useOfflineReadiness';
 

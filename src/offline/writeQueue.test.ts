@@ -1,12 +1,8 @@
 import { buildClient, buildFirm, buildJob, buildMember } from '../../test/factories';
 import { FakeServerError } from '../../test/fakeServer';
 import { advanceTime, installFakeTimers } from '../../test/fakeTimers';
-import {
-  createTestStore,
-  flushPromises,
-  restartTestStore,
-  type TestStore,
-} from '../../test/testStore';
+import { flushPromises } from '../../test/flush';
+import { createTestStore, restartTestStore, type TestStore } from '../../test/testStore';
 import { selectNeedsTwoStepSetup } from '../redux/sessionSlice';
 import { createClient, updateClient } from './clients/clientWrites';
 import { updateJob } from './jobs/jobWrites';

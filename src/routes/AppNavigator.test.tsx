@@ -4,8 +4,8 @@ import { Text } from 'react-native';
 
 import { buildClient, buildFirm, buildMember, buildPage } from '../../test/factories';
 import { createFakeServer } from '../../test/fakeServer';
+import { actAndFlush } from '../../test/flush';
 import { renderApp } from '../../test/render';
-import { actAndFlush } from '../../test/renderStoreHook';
 import { signOut, startSession } from '../offline/sessionLifecycle';
 import { CrashBoundary } from './CrashBoundary';
 

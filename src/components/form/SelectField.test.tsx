@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Formik } from 'formik';
 
+import { actAndFlush } from '../../../test/flush';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
 import { SelectField } from './SelectField';
 
 const OPTIONS = [

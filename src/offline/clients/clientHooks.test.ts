@@ -1,5 +1,6 @@
 import { buildClient, buildPage } from '../../../test/factories';
-import { renderStoreHook, actAndFlush } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/flush';
+import { renderStoreHook } from '../../../test/renderStoreHook';
 import { createTestStore, restartTestStore, type TestStore } from '../../../test/testStore';
 import type { ClientFilters } from '../../api/types';
 import { enqueueWrite } from '../queueThunks';

@@ -2,7 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { buildJob, buildPage } from '../../../test/factories';
 import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
-import { renderStoreHook, actAndFlush } from '../../../test/renderStoreHook';
+import { actAndFlush } from '../../../test/flush';
+import { renderStoreHook } from '../../../test/renderStoreHook';
 import { createTestStore, type TestStore } from '../../../test/testStore';
 import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
 import { enqueueWrite } from '../queueThunks';

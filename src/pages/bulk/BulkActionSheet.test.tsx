@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { REVIEWER } from '../../../test/factories';
 import { FakeServerError } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/formActions';
-import { createPlanningServer, reviewer, selectDate } from '../../../test/planning';
+import { pressButton, selectDate } from '../../../test/formActions';
+import { createPlanningServer } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { BulkActionSheet } from './BulkActionSheet';
 
@@ -62,8 +63,8 @@ it('names the skipped jobs and the reason after applying', async () => {
 });
 
 it.each([
-  ['Reassign', { action: 'reassign', assigneeUid: reviewer.uid }],
-  ['Change reviewer', { action: 'changeReviewer', reviewerUid: reviewer.uid }],
+  ['Reassign', { action: 'reassign', assigneeUid: REVIEWER.uid }],
+  ['Change reviewer', { action: 'changeReviewer', reviewerUid: REVIEWER.uid }],
 ])('sends the filters and the chosen member for %s', async (action, change) => {
   const { getWrites } = await openSheet();
 

@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/formActions';
-import { createPlanningServer, individual, preparer, selectOption } from '../../../test/planning';
+import { PREPARER } from '../../../test/factories';
+import { pressButton, selectOption } from '../../../test/formActions';
+import { createPlanningServer, individual } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { BulkCreateJobsScreen } from './BulkCreateJobsScreen';
 
 async function openScreen(params?: object) {
   const server = createPlanningServer();
   server.on('POST /jobs/bulk', () => ({ createdCount: 1200, skipped: [] }));
-  const app = await renderScreen(BulkCreateJobsScreen, { server, member: preparer, params });
+  const app = await renderScreen(BulkCreateJobsScreen, { server, member: PREPARER, params });
 
   async function createJobs() {
     await pressButton('Continue');

@@ -3,9 +3,9 @@ import { openURL } from 'expo-linking';
 
 import { buildClient, buildJob, buildMember, buildPage, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { actAndFlush } from '../../../test/flush';
 import { buildThread } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
 import type { Client, Job } from '../../api/types';
 import { ClientDetailScreen } from './ClientDetailScreen';
 

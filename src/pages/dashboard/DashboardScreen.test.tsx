@@ -10,10 +10,10 @@ import {
 } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
+import { actAndFlush, flushPromises } from '../../../test/flush';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
-import { flushPromises, restartTestStore } from '../../../test/testStore';
+import { restartTestStore } from '../../../test/testStore';
 import { addDays } from '../../domain/calendarDate';
 import { jobSelectors } from '../../offline/jobs/jobSelectors';
 import { updateJob } from '../../offline/jobs/jobWrites';

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PREPARER } from '../../../test/factories';
 import { installFakeTimers } from '../../../test/fakeTimers';
-import { fillFields } from '../../../test/formActions';
-import { buildReviewedJob, createJobServer, PREPARER, pressControl } from '../../../test/jobDetail';
+import { fillFields, pressButton } from '../../../test/formActions';
+import { buildReviewedJob, createJobServer } from '../../../test/jobDetail';
 import { renderScreen } from '../../../test/render';
 import { EditJobStepsScreen } from './EditJobStepsScreen';
 
@@ -23,7 +24,7 @@ it('sends only the step that was renamed', async () => {
   const { server, getCurrentRoute } = await renderEditor(job);
 
   await fillFields({ 'Step 2': 'Prepare 1040 ' });
-  await pressControl('button', 'Save steps');
+  await pressButton('Save steps');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   expect(server.getRequests(EDITS_ROUTE)[0].body.edits).toEqual([
@@ -34,8 +35,8 @@ it('sends only the step that was renamed', async () => {
 it('asks for the name of an added step', async () => {
   await renderEditor(buildReviewedJob(1));
 
-  await pressControl('button', 'Add step');
-  await pressControl('button', 'Save steps');
+  await pressButton('Add step');
+  await pressButton('Save steps');
 
   expect(await screen.findByText('Name this step, or remove it.')).toBeOnTheScreen();
 });
@@ -43,9 +44,9 @@ it('asks for the name of an added step', async () => {
 it('does not let the preparer move a step past the review', async () => {
   const { server } = await renderEditor(buildReviewedJob(1));
 
-  await pressControl('button', /step 2/i);
-  await pressControl('button', 'Move down');
-  await pressControl('button', 'Save steps');
+  await pressButton(/step 2/i);
+  await pressButton('Move down');
+  await pressButton('Save steps');
 
   expect(await screen.findByText(/Only the reviewer or an admin/)).toBeOnTheScreen();
   expect(server.getRequests(EDITS_ROUTE)).toEqual([]);

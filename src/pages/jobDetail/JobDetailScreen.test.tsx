@@ -1,15 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage, NOW } from '../../../test/factories';
+import { ADMIN, buildPage, NOW, PREPARER } from '../../../test/factories';
 import { installFakeTimers } from '../../../test/fakeTimers';
-import { fillFields } from '../../../test/formActions';
+import { fillFields, pressButton, pressControl } from '../../../test/formActions';
 import {
-  ADMIN,
   buildReviewedJob,
   createJobServer,
   findStatus,
-  PREPARER,
-  pressControl,
   renderJobDetail,
 } from '../../../test/jobDetail';
 
@@ -33,7 +30,7 @@ describe('loading', () => {
     await renderJobDetail(job, PREPARER, server);
 
     server.on('GET /jobs/:id', () => job);
-    await pressControl('button', 'Retry');
+    await pressButton('Retry');
 
     expect(await findStatus('Not started')).toBeOnTheScreen();
   });
@@ -72,7 +69,7 @@ describe('summary', () => {
   it('sends only the changed due date', async () => {
     const { server } = await renderJobDetail(buildReviewedJob(1));
 
-    await pressControl('button', /^Due/);
+    await pressButton(/^Due/);
     await fillFields({ 'Date picker': '2027-05-03' });
 
     expect(await screen.findByText('Mon, May 3')).toBeOnTheScreen();
@@ -84,7 +81,7 @@ describe('summary', () => {
   it('reassigns the job in place', async () => {
     await renderJobDetail(buildReviewedJob(1));
 
-    await pressControl('button', /^Assignee/);
+    await pressButton(/^Assignee/);
     await pressControl('radio', 'Dan Okafor');
 
     expect(await screen.findByRole('button', { name: 'Assignee: Dan Okafor' })).toBeOnTheScreen();
@@ -93,7 +90,7 @@ describe('summary', () => {
   it('does not let staff assign the job to its reviewer', async () => {
     await renderJobDetail(buildReviewedJob(1));
 
-    await pressControl('button', /^Assignee/);
+    await pressButton(/^Assignee/);
 
     expect(await screen.findByRole('radio', { name: /^Maya Chen, Only an admin/ })).toBeDisabled();
   });
@@ -101,7 +98,7 @@ describe('summary', () => {
   it('tells the assignee why the reviewer of a started job is fixed', async () => {
     await renderJobDetail(buildReviewedJob(1));
 
-    await pressControl('button', /^Reviewer/);
+    await pressButton(/^Reviewer/);
 
     expect(await screen.findByText(/only an admin or the reviewer/)).toBeOnTheScreen();
     expect(screen.getAllByRole('radio')).toHaveLength(1);
@@ -112,7 +109,7 @@ describe('menu', () => {
   it('offers staff neither Cancel nor Delete', async () => {
     await renderJobDetail(buildReviewedJob(1));
 
-    await pressControl('button', 'Job actions');
+    await pressButton('Job actions');
 
     expect(await screen.findByRole('button', { name: 'Edit job' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /(Cancel|Delete) job/ })).toBeNull();
@@ -121,9 +118,9 @@ describe('menu', () => {
   it('reopens a complete job', async () => {
     await renderJobDetail(buildReviewedJob(3));
 
-    await pressControl('button', 'Job actions');
-    await pressControl('button', 'Reopen job');
-    await pressControl('button', 'Reopen job');
+    await pressButton('Job actions');
+    await pressButton('Reopen job');
+    await pressButton('Reopen job');
 
     expect(await findStatus('In progress')).toBeOnTheScreen();
   });
@@ -133,10 +130,10 @@ describe('menu', () => {
     const { server, getCurrentRoute } = await renderJobDetail(job, ADMIN);
     server.on('DELETE /jobs/:id', () => undefined);
 
-    await pressControl('button', 'Job actions');
-    await pressControl('button', 'Delete job');
+    await pressButton('Job actions');
+    await pressButton('Delete job');
     expect(await screen.findByText(/3h 10m of logged time/)).toBeOnTheScreen();
-    await pressControl('button', 'Delete job');
+    await pressButton('Delete job');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));
   });
@@ -145,8 +142,8 @@ describe('menu', () => {
     const { goOffline } = await renderJobDetail(buildReviewedJob(1), ADMIN);
     await goOffline();
 
-    await pressControl('button', 'Job actions');
-    await pressControl('button', 'Delete job');
+    await pressButton('Job actions');
+    await pressButton('Delete job');
 
     expect(await screen.findByRole('button', { name: 'Delete job' })).toBeDisabled();
   });
@@ -155,9 +152,9 @@ describe('menu', () => {
 describe('notes and activity', () => {
   async function submitNote(text) {
     await pressControl('tab', 'Notes');
-    await pressControl('button', 'Add note');
+    await pressButton('Add note');
     await fillFields({ Note: text });
-    await pressControl('button', 'Save note');
+    await pressButton('Save note');
   }
 
   it('shows an offline note at once', async () => {

@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../../../test/factories';
+import { ADMIN, buildPage, PREPARER } from '../../../test/factories';
 import { installFakeTimers } from '../../../test/fakeTimers';
+import { pressButton, pressControl } from '../../../test/formActions';
 import {
-  ADMIN,
   buildReviewedJob,
   createJobServer,
   findStatus,
-  PREPARER,
-  pressControl,
   renderJobDetail,
 } from '../../../test/jobDetail';
 import { buildRequest } from '../../../test/messageFactories';
 
 async function chooseStatus(label) {
-  await pressControl('button', /^Status/);
+  await pressButton(/^Status/);
   await pressControl('radio', new RegExp(`^${label}`));
 }
 
@@ -28,7 +26,7 @@ it.each([
 ])('lists a status that is not possible with its reason: %s', async (name) => {
   await renderJobDetail(buildReviewedJob(2));
 
-  await pressControl('button', /^Status/);
+  await pressButton(/^Status/);
 
   expect(await screen.findByRole('radio', { name })).toBeDisabled();
 });
@@ -45,7 +43,7 @@ it('offers to tick only the remaining steps that the member may tick', async () 
   await renderJobDetail(buildReviewedJob(0));
 
   await chooseStatus('Complete');
-  await pressControl('button', 'Mark 2 steps done');
+  await pressButton('Mark 2 steps done');
 
   expect(await findStatus('In review')).toBeOnTheScreen();
 });
@@ -54,7 +52,7 @@ it('reopens a complete job', async () => {
   await renderJobDetail(buildReviewedJob(3));
 
   await chooseStatus('In progress');
-  await pressControl('button', 'Reopen job');
+  await pressButton('Reopen job');
 
   expect(await screen.findByText('1 of 3 steps')).toBeOnTheScreen();
 });
@@ -84,7 +82,7 @@ it('cancels after a confirmation', async () => {
   await renderJobDetail(buildReviewedJob(1), ADMIN);
 
   await chooseStatus('Cancelled');
-  await pressControl('button', 'Cancel job');
+  await pressButton('Cancel job');
 
   expect(await findStatus('Cancelled')).toBeOnTheScreen();
 });

@@ -1,16 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { NOW } from '../../../test/factories';
+import { ADMIN, NOW, REVIEWER } from '../../../test/factories';
 import { installFakeTimers } from '../../../test/fakeTimers';
-import { fillFields } from '../../../test/formActions';
-import {
-  ADMIN,
-  buildReviewedJob,
-  findStatus,
-  pressControl,
-  renderJobDetail,
-  REVIEWER,
-} from '../../../test/jobDetail';
+import { fillFields, pressButton, pressControl } from '../../../test/formActions';
+import { buildReviewedJob, findStatus, renderJobDetail } from '../../../test/jobDetail';
 
 const STEP_ROUTE = 'PATCH /jobs/:id/steps/:stepId';
 
@@ -34,7 +27,7 @@ it('undoes the first tick back to Not started', async () => {
   await renderJobDetail(buildReviewedJob(0));
   await pressControl('checkbox', 'Collect documents');
 
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
 
   expect(await findStatus('Not started')).toBeOnTheScreen();
   expect(getStep('Collect documents')).not.toBeChecked();
@@ -59,7 +52,7 @@ it('locks the review step for an admin who is not the reviewer', async () => {
 it('completes the job when the reviewer approves', async () => {
   await renderJobDetail(buildReviewedJob(2), REVIEWER);
 
-  await pressControl('button', 'Approve');
+  await pressButton('Approve');
 
   expect(await findStatus('Complete')).toBeOnTheScreen();
   expect(screen.getByText('All done')).toBeOnTheScreen();
@@ -69,7 +62,7 @@ it('approves together with the open earlier steps in one write', async () => {
   const { server } = await renderJobDetail(buildReviewedJob(1), REVIEWER);
 
   await pressControl('checkbox', 'Review return');
-  await pressControl('button', 'Mark 1 earlier step done and approve');
+  await pressButton('Mark 1 earlier step done and approve');
 
   expect(await findStatus('Complete')).toBeOnTheScreen();
   await waitFor(() =>
@@ -84,7 +77,7 @@ it('warns that unticking clears a later sign-off', async () => {
 
   await pressControl('checkbox', 'Collect documents');
   expect(await screen.findByText(/Every sign-off after it is cleared/)).toBeOnTheScreen();
-  await pressControl('button', 'Untick step');
+  await pressButton('Untick step');
 
   expect(await findStatus('In progress')).toBeOnTheScreen();
   expect(getStep('Review return')).not.toBeChecked();
@@ -93,9 +86,9 @@ it('warns that unticking clears a later sign-off', async () => {
 it('shows a change request and its round on the review step', async () => {
   await renderJobDetail(buildReviewedJob(2), REVIEWER);
 
-  await pressControl('button', 'Request changes');
+  await pressButton('Request changes');
   await fillFields({ 'What needs to change': 'Cost basis is missing.' });
-  await pressControl('button', 'Send back');
+  await pressButton('Send back');
 
   expect(await screen.findByText('Changes requested')).toBeOnTheScreen();
   expect(screen.getByText('Cost basis is missing.')).toBeOnTheScreen();
@@ -113,7 +106,7 @@ describe('approval in the second round', () => {
       changeRequestedAt: NOW,
     });
     await renderJobDetail(job, REVIEWER);
-    await pressControl('button', 'Approve');
+    await pressButton('Approve');
   }
 
   it('hides the change request note', async () => {
@@ -125,7 +118,7 @@ describe('approval in the second round', () => {
   it('shows the change request note again after Undo', async () => {
     await approveSecondRound();
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByText('Check the basis.')).toBeOnTheScreen();
   });
@@ -134,8 +127,8 @@ describe('approval in the second round', () => {
 it('needs a note to request changes', async () => {
   await renderJobDetail(buildReviewedJob(2), REVIEWER);
 
-  await pressControl('button', 'Request changes');
-  await pressControl('button', 'Send back');
+  await pressButton('Request changes');
+  await pressButton('Send back');
 
   expect(await screen.findByText('Say what needs to change.')).toBeOnTheScreen();
 });

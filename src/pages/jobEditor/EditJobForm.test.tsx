@@ -1,15 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildJob } from '../../../test/factories';
-import { pressButton } from '../../../test/formActions';
-import {
-  createPlanningServer,
-  individual,
-  preparer,
-  reviewer,
-  selectDate,
-  selectOption,
-} from '../../../test/planning';
+import { buildJob, PREPARER, REVIEWER } from '../../../test/factories';
+import { pressButton, selectDate, selectOption } from '../../../test/formActions';
+import { createPlanningServer, individual } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import type { Job } from '../../api/types';
 import { JobEditorScreen } from './JobEditorScreen';
@@ -18,14 +11,14 @@ async function openEditor(fields: Partial<Job> = {}) {
   const job = buildJob({
     clientId: individual.id,
     taxForm: '1040',
-    assigneeUid: preparer.uid,
-    reviewerUid: reviewer.uid,
+    assigneeUid: PREPARER.uid,
+    reviewerUid: REVIEWER.uid,
     ...fields,
   });
   const server = createPlanningServer();
   server.on('GET /jobs/:id', () => job);
   server.on('PATCH /jobs/:id', ({ body }) => ({ ...job, ...body, version: 2 }));
-  return renderScreen(JobEditorScreen, { server, member: preparer, params: { jobId: job.id } });
+  return renderScreen(JobEditorScreen, { server, member: PREPARER, params: { jobId: job.id } });
 }
 
 it('sends only the field that changed', async () => {

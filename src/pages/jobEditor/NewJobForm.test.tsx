@@ -1,17 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildJob } from '../../../test/factories';
+import { ADMIN, buildJob, PREPARER } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/formActions';
+import { pressButton, selectDate, selectOption } from '../../../test/formActions';
 import {
-  admin,
   buildSchedule,
   business,
   createPlanningServer,
   individual,
-  preparer,
-  selectDate,
-  selectOption,
   STEPS,
 } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
@@ -31,7 +27,7 @@ beforeEach(() => {
 async function openEditor(clientId?: string) {
   const app = await renderScreen(JobEditorScreen, {
     server,
-    member: preparer,
+    member: PREPARER,
     params: { clientId },
   });
   await screen.findByRole('button', { name: 'Create job' });
@@ -60,8 +56,8 @@ it('creates an individual’s return from the defaults alone', async () => {
     title: '2026 Individual return',
     taxYear: 2026,
     dueDate: '2027-04-15',
-    assigneeUid: preparer.uid,
-    reviewerUid: admin.uid,
+    assigneeUid: PREPARER.uid,
+    reviewerUid: ADMIN.uid,
     budgetMinutes: 240,
     steps: STEPS,
   });
@@ -175,7 +171,7 @@ it('says that Repeat needs a connection', async () => {
 
   await app.goOffline();
 
-  expect(screen.getByText(/Connect to set up a repeating job/)).toBeOnTheScreen();
+  expect(screen.getByText(/Connect to set up a recurring job/)).toBeOnTheScreen();
 });
 
 it('previews a repeating job and creates its schedule', async () => {

@@ -7,19 +7,17 @@ import {
   buildStep,
   MEMBER_UID,
   NOW,
+  PREPARER,
 } from '../../../test/factories';
 import { createFakeServer, type FakeServer } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/formActions';
-import { selectDate } from '../../../test/planning';
+import { pressButton, pressControl, selectDate } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { flushPromises } from '../../../test/testStore';
 import { setStepDone } from '../../offline/jobs/jobWrites';
 import { enqueueWrite } from '../../offline/queueThunks';
 import { FilteredJobsScreen } from './FilteredJobsScreen';
 import * as jobHeadings from './jobHeadings';
 import { JobsScreen } from './JobsScreen';
 
-const colleague = buildMember({ uid: 'colleague-uid', displayName: 'Sam Patel', role: 'staff' });
 const overdueJob = buildJob({
   clientName: 'Copper Kettle',
   dueDate: '2027-03-09',
@@ -35,7 +33,7 @@ const laterJob = buildJob({ clientName: 'Alder Dental' });
 function createServer(jobs = [overdueJob, laterJob]) {
   const server = createFakeServer();
   server.on('GET /jobs', () => buildPage(jobs));
-  server.on('GET /members', () => buildPage([buildMember(), colleague]));
+  server.on('GET /members', () => buildPage([buildMember(), PREPARER]));
   return server;
 }
 
@@ -43,11 +41,6 @@ async function renderJobs(server = createServer()) {
   const app = await renderScreen(JobsScreen, { server });
   await screen.findByText(/^\d+ open jobs?$/);
   return app;
-}
-
-async function pressOption(role: 'radio' | 'checkbox', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(flushPromises);
 }
 
 function expectQuery(server: FakeServer, expected: object) {
@@ -165,7 +158,7 @@ describe('filters', () => {
   it.each([
     ['Type', 'Payroll', { jobType: 'payroll' }],
     ['Year', '2025', { taxYear: 2025 }],
-    ['Assignee', 'Sam Patel', { assigneeUid: colleague.uid }],
+    ['Assignee', 'Sam Patel', { assigneeUid: PREPARER.uid }],
     ['Due', 'Overdue', { overdue: true }],
     ['Due', 'Next 7 days', { dueFrom: '2027-03-10', dueTo: '2027-03-17' }],
     ['Due', 'This month', { dueFrom: '2027-03-01', dueTo: '2027-03-31' }],
@@ -173,7 +166,7 @@ describe('filters', () => {
     const { server } = await renderJobs();
 
     await pressButton(chip);
-    await pressOption('radio', option);
+    await pressControl('radio', option);
 
     await expectQuery(server, { open: true, ...expected });
   });
@@ -182,7 +175,7 @@ describe('filters', () => {
     const { server } = await renderJobs();
 
     await pressButton('Status');
-    await pressOption('checkbox', 'Complete');
+    await pressControl('checkbox', 'Complete');
 
     await expectQuery(server, { status: ['complete'] });
   });
@@ -190,7 +183,7 @@ describe('filters', () => {
   it('refuses a due range that ends before it starts', async () => {
     await renderJobs();
     await pressButton('Due');
-    await pressOption('radio', 'Choose dates');
+    await pressControl('radio', 'Choose dates');
     await selectDate('From', '2027-04-15');
     await selectDate('Through', '2027-04-01');
 
@@ -255,7 +248,7 @@ describe('selection', () => {
     fireEvent(screen.getByRole('button', { name: /^Alder Dental/ }), 'longPress');
     await pressButton('Select all 120');
 
-    await pressOption('checkbox', /^Alder Dental/);
+    await pressControl('checkbox', /^Alder Dental/);
     await pressButton('Actions');
 
     expect(screen.getByText('Change 119 jobs')).toBeVisible();

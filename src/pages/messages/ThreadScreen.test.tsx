@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildPage, MEMBER_UID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { actAndFlush } from '../../../test/flush';
 import {
   buildMessage,
   buildPortalMember,
@@ -12,7 +13,6 @@ import {
   THREAD_ID,
 } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
 import { restartTestStore } from '../../../test/testStore';
 import type { Message } from '../../services/messageHistory';
 import { ThreadScreen } from './ThreadScreen';

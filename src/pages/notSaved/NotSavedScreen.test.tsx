@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob } from '../../../test/factories';
+import { actAndFlush, flushPromises } from '../../../test/flush';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
-import { createTestStore, flushPromises } from '../../../test/testStore';
+import { createTestStore } from '../../../test/testStore';
 import { Screen } from '../../components/Screen';
 import { addJobNote } from '../../offline/jobs/jobWrites';
 import { enqueueWrite } from '../../offline/queueThunks';
@@ -102,5 +102,5 @@ it('reports a storage failure', async () => {
 
   await actAndFlush(() => store.dispatch(enqueueWrite(addJobNote, note)).catch(() => undefined));
 
-  expect(screen.getByText("Can't save on this phone")).toBeVisible();
+  expect(screen.getByText('Can’t save on this phone')).toBeVisible();
 });

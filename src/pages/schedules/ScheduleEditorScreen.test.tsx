@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/formActions';
-import { buildSchedule, createPlanningServer, selectOption } from '../../../test/planning';
+import { pressButton, selectOption } from '../../../test/formActions';
+import { buildSchedule, createPlanningServer } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import type { Schedule } from '../../services/schedules';
 import { ScheduleEditorScreen } from './ScheduleEditorScreen';

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPage } from '../../../test/factories';
+import { buildPage, REVIEWER } from '../../../test/factories';
 import { pressButton } from '../../../test/formActions';
-import { buildSchedule, createPlanningServer, reviewer } from '../../../test/planning';
+import { buildSchedule, createPlanningServer } from '../../../test/planning';
 import { renderScreen } from '../../../test/render';
 import { SchedulesScreen } from './SchedulesScreen';
 
@@ -11,7 +11,7 @@ const firmSchedule = buildSchedule({
   clientId: null,
   clientName: null,
   name: 'backup test',
-  assigneeUid: reviewer.uid,
+  assigneeUid: REVIEWER.uid,
 });
 
 async function openScreen(schedules = [buildSchedule(), firmSchedule]) {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildMember, buildPage, FIRM_ID } from '../../../test/factories';
+import { buildMember, buildPage, FIRM_ID, PREPARER } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
@@ -7,7 +7,6 @@ import type { Invite } from '../../services/invites';
 import { PortalAccessScreen } from './PortalAccessScreen';
 import { TeamScreen } from './TeamScreen';
 
-const preparer = buildMember({ uid: 'sam', role: 'staff', displayName: 'Sam Patel' });
 const invite: Invite = {
   id: 'invite',
   firmId: FIRM_ID,
@@ -19,7 +18,7 @@ const invite: Invite = {
   expired: false,
 };
 
-function createTeamServer(members = [buildMember(), preparer], invites: Invite[] = []) {
+function createTeamServer(members = [buildMember(), PREPARER], invites: Invite[] = []) {
   const server = createFakeServer();
   server.on('GET /members', () => buildPage(members));
   server.on('GET /invites', () => buildPage(invites));
@@ -29,7 +28,7 @@ function createTeamServer(members = [buildMember(), preparer], invites: Invite[]
 it('lists every page of members', async () => {
   const server = createTeamServer();
   server.on('GET /members', ({ query }) =>
-    query.cursor ? buildPage([preparer]) : buildPage([buildMember()], 'next'),
+    query.cursor ? buildPage([PREPARER]) : buildPage([buildMember()], 'next'),
   );
   await renderScreen(TeamScreen, { server });
   expect(await screen.findByText('2 active members')).toBeOnTheScreen();
@@ -74,7 +73,7 @@ it.each([
 
 it('offers to reassign open jobs and reviews after disabling', async () => {
   const server = createTeamServer();
-  server.on('PATCH /members/sam', () => ({ ...preparer, active: false }));
+  server.on('PATCH /members/sam', () => ({ ...PREPARER, active: false }));
   server.on('GET /jobs', ({ query }) => ({
     ...buildPage([]),
     totalCount: query.assigneeUid === 'sam' ? 12 : 3,
@@ -97,13 +96,13 @@ it('says why changes are off while offline', async () => {
   const app = await renderScreen(TeamScreen, { server: createTeamServer() });
   await pressButton(/^Sam Patel/);
   await app.goOffline();
-  expect(screen.getByRole('button', { name: /^Disable, You're offline/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Disable, You’re offline/ })).toBeDisabled();
 });
 
 it("invites a client's own address to the portal", async () => {
   const server = createTeamServer([]);
   const params = { clientId: 'client', clientName: 'Harbor Light', email: 'jo@example.com' };
-  await renderScreen(PortalAccessScreen, { server, params, member: preparer });
+  await renderScreen(PortalAccessScreen, { server, params, member: PREPARER });
   await pressButton('Invite to portal');
   await pressButton('Send invite');
   expect(server.getRequests('POST /invites')[0]?.body).toEqual({

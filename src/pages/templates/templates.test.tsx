@@ -2,10 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, FIRM_ID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { actAndFlush, flushPromises } from '../../../test/flush';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
-import { actAndFlush } from '../../../test/renderStoreHook';
-import { flushPromises } from '../../../test/testStore';
 import { FULL_TAX_ID_MESSAGE } from '../../domain/taxId';
 import { api } from '../../services/base';
 import type { Template } from '../../services/templates';

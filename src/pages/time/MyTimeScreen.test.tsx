@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJob, buildPage, buildTimeEntry, MEMBER_UID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { MyTimeScreen } from './MyTimeScreen';
 
@@ -17,10 +18,6 @@ async function renderMyTime(entries = [entry]) {
   server.on('PATCH /time-entries/:id', ({ body }) => ({ ...entry, ...body, job }));
   server.on('DELETE /time-entries/:id', () => job);
   return renderScreen(MyTimeScreen, { server });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openLogTimeSheet() {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob, buildPage, buildTimeEntry, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { restartTestStore } from '../../../test/testStore';
 import { TimerBar } from './TimerBar';
@@ -26,10 +27,6 @@ afterEach(() => jest.mocked(Date.now).mockRestore());
 
 function advanceClock(minutes) {
   jest.mocked(Date.now).mockReturnValue(Date.now() + minutes * 60_000);
-}
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function startTimer(server = createServer()) {

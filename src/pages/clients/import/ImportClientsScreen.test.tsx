@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServer, type FakeRequest } from '../../../../test/fakeServer';
+import { flushPromises } from '../../../../test/flush';
 import { renderScreen } from '../../../../test/render';
-import { flushPromises } from '../../../../test/testStore';
 import type { ImportResult } from '../../../services/clientImport';
 import { ImportClientsScreen } from './ImportClientsScreen';
 
