@@ -19,7 +19,7 @@ test('a forgotten password is reset with the emailed code', async ({ app, second
   await app.pressButton('Continue');
 
   await expect(app.getText('No jobs yet')).toBeVisible();
-  await expect(secondApp.getText(/You've been signed out/)).toBeVisible();
+  await expect(secondApp.getText(/You’ve been signed out/)).toBeVisible();
 });
 
 test('two-step sign-in is set up and then asked for', async ({ app, secondApp, firm }) => {
@@ -68,7 +68,7 @@ test('disabling a member signs them out and hands over their jobs', async ({
   await app.pressButton(/^Sam Patel/);
   await app.pressButton(/^Disable,/);
   await app.pressButton('Disable');
-  await expect(secondApp.getText(/You've been signed out/)).toBeVisible();
+  await expect(secondApp.getText(/You’ve been signed out/)).toBeVisible();
 
   await app.pressButton(/^1 open job/);
   await app.pressButton('Dan Okafor');
@@ -99,6 +99,6 @@ test('the last admin deletes the firm', async ({ app, firm }) => {
   await app.pressButton('Delete the firm');
 
   await expect(app.getText('The firm is deleted')).toBeVisible();
-  await expect(app.getText(/You've been signed out/)).toBeHidden();
+  await expect(app.getText(/You’ve been signed out/)).toBeHidden();
   await expect(signInToApi(firm.admin)).rejects.toThrow(/401/);
 });

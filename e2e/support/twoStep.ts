@@ -33,7 +33,7 @@ export async function setUpTwoStep(
   await expect(app.getButton('Copy codes')).toBeVisible();
   const recoveryCodes = await app.getText(/^\w{5}-\w{5}$/).allInnerTexts();
   await onStep?.('recovery-codes');
-  await app.pressButton("I've saved them");
+  await app.pressButton('I’ve saved them');
   await expect(app.getButton('Copy key')).toBeVisible();
   const secret = (await app.getText(/^[A-Z2-7]{4}$/).allInnerTexts()).join('');
   await onStep?.('authenticator');

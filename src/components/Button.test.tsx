@@ -33,8 +33,8 @@ it('is busy until the returned promise settles', async () => {
 });
 
 it('is disabled by a reason, and shows it', () => {
-  render(<Button label="Save" disabledReason="You're offline." onPress={jest.fn()} />);
+  render(<Button label="Save" disabledReason="You’re offline." onPress={jest.fn()} />);
 
   expect(screen.getByRole('button')).toBeDisabled();
-  expect(screen.getByText("You're offline.")).toBeVisible();
+  expect(screen.getByText('You’re offline.')).toBeVisible();
 });

@@ -16,6 +16,9 @@ import {
   User,
 } from './icons';
 
+/** Replaces the client's name on a job that has no client. */
+export const FIRM_WORK_LABEL = 'Firm’s own work';
+
 export const JOB_STATUSES: JobStatus[] = [
   'notStarted',
   'inProgress',

@@ -57,5 +57,5 @@ export function useIsOnline(): boolean {
 
 /** Returns why an online-only action is off. `action` completes "Connect to …". */
 export function useOfflineReason(action: string): string | undefined {
-  return useIsOnline() ? undefined : `You're offline. Connect to ${action}.`;
+  return useIsOnline() ? undefined : `You’re offline. Connect to ${action}.`;
 }

@@ -19,7 +19,7 @@ function RecoveryScreen({ onRestart }: { onRestart(): void }): ReactElement {
       <EmptyState
         icon={Danger}
         title="Something went wrong"
-        message="Tickbook couldn't show that screen. The changes you saved are safe."
+        message="Tickbook couldn’t show that screen. The changes you saved are safe."
         action={{ label: 'Start again', icon: Refresh, onPress: onRestart }}
       />
     </View>

@@ -1,12 +1,12 @@
 export const accountsWording: Record<string, string> = {
   admin_required: 'Only an admin can do that.',
   already_member: 'Someone at this firm already has this address.',
-  client_role_fixed: "A client's login can't become a staff login.",
+  client_role_fixed: 'A client’s login can’t become a staff login.',
   email_taken: 'This email address already has an account. Sign in, or use another address.',
   invalid_credentials: 'Email or password is incorrect.',
   invalid_invite: 'This invite is no longer valid.',
   invalid_reset_code: 'This code is wrong or has expired.',
-  invalid_session: "You've been signed out. Sign in again.",
+  invalid_session: 'You’ve been signed out. Sign in again.',
   invalid_two_step_code: 'This code is wrong or was already used.',
   last_admin: 'The firm needs at least one active admin. Make someone else an admin first.',
   member_deleted: 'This person has deleted their account.',
@@ -17,6 +17,6 @@ export const accountsWording: Record<string, string> = {
   two_step_required_by_firm: 'Your firm requires two-step sign-in.',
   two_step_setup_required: 'Your firm requires two-step sign-in. Set it up to continue.',
   unknown_time_zone: 'Choose a time zone from the list.',
-  wrong_firm_name: "This isn't the firm's name.",
+  wrong_firm_name: 'This isn’t the firm’s name.',
   wrong_password: 'This password is incorrect.',
 };

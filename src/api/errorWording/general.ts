@@ -2,15 +2,15 @@ import { CONTROL_CHARACTER_MESSAGE } from '../../domain/fieldRules';
 import { FULL_TAX_ID_MESSAGE } from '../../domain/taxId';
 
 export const generalWording: Record<string, string> = {
-  no_response: "Can't reach the server. Check your connection and try again.",
+  no_response: 'Can’t reach the server. Check your connection and try again.',
   unavailable: 'The server is busy. Try again in a moment.',
   internal_error: 'The server ran into a problem. Try again in a moment.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   not_found: 'Not found. It may have been deleted.',
-  forbidden: "You don't have permission to do that.",
-  invalid_input: "Some of this isn't valid. Check it and try again.",
-  storage_failed: "This phone couldn't store the change. Free up some space and try again.",
-  dependency_not_saved: "It belongs to something else that wasn't saved.",
+  forbidden: 'You don’t have permission to do that.',
+  invalid_input: 'Some of this isn’t valid. Check it and try again.',
+  storage_failed: 'This phone couldn’t store the change. Free up some space and try again.',
+  dependency_not_saved: 'It belongs to something else that wasn’t saved.',
 
   full_tax_id: FULL_TAX_ID_MESSAGE,
   control_character: CONTROL_CHARACTER_MESSAGE,

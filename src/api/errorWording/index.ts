@@ -20,7 +20,7 @@ const WORDING_BY_CODE: Record<string, string> = {
 };
 
 const UNKNOWN_ERROR_WORDING = 'Something went wrong. Try again.';
-const UNKNOWN_FIELD_ERROR_WORDING = "This isn't valid.";
+const UNKNOWN_FIELD_ERROR_WORDING = 'This isn’t valid.';
 
 export function describeErrorCode(code: string): string {
   return WORDING_BY_CODE[code] ?? UNKNOWN_ERROR_WORDING;

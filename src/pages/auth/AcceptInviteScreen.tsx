@@ -37,7 +37,7 @@ function InviteSteps({ linkedCode }: { linkedCode: string }): ReactElement {
       <IntroCard
         icon={Ticket}
         title="Enter your code"
-        message="It's in the email from your firm. If it has expired, ask them for a new one."
+        message="It’s in the email from your firm. If it has expired, ask them for a new one."
       >
         <CodeField name="code" label="Invite code" />
         <FormError />

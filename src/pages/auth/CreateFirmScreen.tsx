@@ -47,7 +47,7 @@ export function CreateFirmScreen(): ReactElement {
     >
       <Screen
         title="Create firm"
-        subtitle="You'll be its first admin"
+        subtitle="You’ll be its first admin"
         footer={<FormFooter label="Create firm" />}
       >
         <FirmFields />

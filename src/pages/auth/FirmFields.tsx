@@ -7,7 +7,7 @@ import { shortText } from '../../domain/fieldRules';
 import { TimeZoneField } from './TimeZoneField';
 
 export const firmSchema = object({
-  name: shortText("Enter the firm's name."),
+  name: shortText('Enter the firm’s name.'),
   timeZone: string().required('Choose a time zone.'),
 });
 

@@ -36,7 +36,7 @@ export function ForgotPasswordScreen({
             <IntroCard
               icon={Lock}
               title="Get a reset code"
-              message="We'll email you a code, and you can choose a new password."
+              message="We’ll email you a code, and you can choose a new password."
             >
               <EmailField
                 name="email"

@@ -46,7 +46,7 @@ export function JoinFirmForm({ invite }: { invite: CheckedInvite }): ReactElemen
       <IntroCard
         icon={Buildings}
         title={invite.firmName}
-        message={`You're invited as ${ROLE_PHRASES[invite.role]}. Choose a password to join.`}
+        message={`You’re invited as ${ROLE_PHRASES[invite.role]}. Choose a password to join.`}
       >
         <EmailField name="email" label="Email" autoComplete="username" readOnly />
         <NameField name="displayName" {...focusPasswordProps} />

@@ -50,7 +50,7 @@ it('says when the server cannot be reached', async () => {
   const server = createFakeServer();
   server.isOffline = true;
   await signIn(server);
-  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
 });
 
 it('shows a wrong two-step code under its field', async () => {

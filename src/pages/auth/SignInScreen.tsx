@@ -73,7 +73,7 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen variant="plain" hasInlineSubmit>
       <Brand />
-      {wasExpired && <Notice message="You've been signed out. Sign in again to continue." />}
+      {wasExpired && <Notice message="You’ve been signed out. Sign in again to continue." />}
       <Formik
         initialValues={{ email: '', password: '' }}
         validationSchema={signInSchema}

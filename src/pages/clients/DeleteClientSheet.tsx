@@ -20,7 +20,7 @@ function describeImpact(impact: Schemas['ClientDeletionImpact']): string {
       : 'Their thread, which has no messages',
     requestCount > 0 && formatCount(requestCount, 'request'),
     portalLoginCount > 0 && `${formatCount(portalLoginCount, 'portal login')}, signed out at once`,
-    scheduleCount > 0 && formatCount(scheduleCount, 'recurring schedule'),
+    scheduleCount > 0 && formatCount(scheduleCount, 'recurring job'),
   ];
   return losses.filter(Boolean).join('\n');
 }

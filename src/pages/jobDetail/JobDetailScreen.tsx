@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Job } from '../../api/types';
+import { FIRM_WORK_LABEL } from '../../components/jobAppearance';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -40,7 +41,7 @@ export function JobDetailScreen({
 function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): ReactElement {
   const dispatch = useAppDispatch();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('steps');
-  const subtitleParts = [job.clientName ? job.title : 'Firm’s own work', job.taxForm];
+  const subtitleParts = [job.clientName ? job.title : FIRM_WORK_LABEL, job.taxForm];
 
   function refreshJob(): unknown {
     dispatch(api.util.invalidateTags(['JobNote', 'JobActivity', 'TimeEntry', 'Request']));

@@ -43,7 +43,7 @@ export function JobLinks({ job }: { job: Job }): ReactElement {
       )}
       {scheduleId && (
         <LinkCard
-          label="Recurring schedule"
+          label="Recurring job"
           icon={Repeat}
           onPress={() => navigate('ScheduleEditor', { scheduleId })}
         />

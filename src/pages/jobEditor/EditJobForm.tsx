@@ -10,7 +10,11 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Repeat } from '../../components/icons';
-import { JOB_TYPE_OPTIONS, OPTIONAL_TAX_FORM_OPTIONS } from '../../components/jobAppearance';
+import {
+  FIRM_WORK_LABEL,
+  JOB_TYPE_OPTIONS,
+  OPTIONAL_TAX_FORM_OPTIONS,
+} from '../../components/jobAppearance';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -61,7 +65,7 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
     >
       <Screen
         title="Edit job"
-        subtitle={job.clientName ?? 'The firm’s own work'}
+        subtitle={job.clientName ?? FIRM_WORK_LABEL}
         footer={
           <FormFooter
             label="Save job"

@@ -18,7 +18,7 @@ import type { JobOptions } from './useJobOptions';
 import { QuarterField, TaxYearField, TemplateField, TypeAndYearRow } from './WorkFields';
 import { buildDefaultTitle, buildWorkValues, findOnlyTemplate } from './workValues';
 
-const FIRM_WORK_LABEL = 'No client (the firm’s own work)';
+const NO_CLIENT_LABEL = 'No client (the firm’s own work)';
 
 function describeTitle({ isFirmWork, frequency }: NewJobValues): string {
   const audience = isFirmWork ? 'No client sees this job.' : 'The client sees this title.';
@@ -41,8 +41,8 @@ export function NewJobFields({ templates, members }: JobOptions): ReactElement {
         <ClientPickerField
           name="client"
           label="Client"
-          value={values.isFirmWork ? { id: '', name: FIRM_WORK_LABEL } : values.client}
-          noneLabel={FIRM_WORK_LABEL}
+          value={values.isFirmWork ? { id: '', name: NO_CLIENT_LABEL } : values.client}
+          noneLabel={NO_CLIENT_LABEL}
           onChange={(client) => void setValues(applyClient(values, client, templates, today))}
         />
         <TypeAndYearRow

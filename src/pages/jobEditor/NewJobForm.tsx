@@ -31,7 +31,7 @@ export function NewJobForm({ options, client }: NewJobFormProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const isAdmin = useIsAdmin();
-  const offlineReason = useOfflineReason('set up a repeating job');
+  const offlineReason = useOfflineReason('set up a recurring job');
   const createJob = useCreateJob(options.templates);
   const [defaultPeople, rememberPeople] = useDefaultPeople(options.members);
   const [initialValues] = useState(() =>

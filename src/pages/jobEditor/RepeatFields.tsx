@@ -12,7 +12,7 @@ import { getScheduleName, type NewJobValues } from './newJobValues';
 export function RepeatFields({ templates }: { templates: Template[] }): ReactElement {
   const { values, errors, setValues } = useFormikContext<NewJobValues>();
   const { frequency, dueDate, jobType, taxForm, taxYear, quarter } = values;
-  const offlineReason = useOfflineReason('set up a repeating job');
+  const offlineReason = useOfflineReason('set up a recurring job');
   const name = useDebouncedValue(errors.title ? null : getScheduleName(values, templates));
   const missingDateHint =
     frequency && !dueDate ? 'Choose the first due date to see the next ones.' : undefined;

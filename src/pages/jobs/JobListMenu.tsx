@@ -16,7 +16,7 @@ export function JobListMenu({
   selection: JobSelection;
 }): ReactElement {
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason('change several jobs');
+  const offlineReason = useOfflineReason('change many jobs at once');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -13,7 +13,7 @@ export function SelectionBar({
   selection: JobSelection;
   totalCount: number;
 }): ReactElement {
-  const offlineReason = useOfflineReason('change several jobs');
+  const offlineReason = useOfflineReason('change many jobs at once');
   return (
     <>
       <ButtonRow>

@@ -42,7 +42,7 @@ function StorageBanner(): ReactElement | null {
     <Banner
       icon={Danger}
       tone="danger"
-      title={hasWriteFailed ? "Can't save on this phone" : 'Unsent changes were unreadable'}
+      title={hasWriteFailed ? 'Can’t save on this phone' : 'Unsent changes were unreadable'}
       message={`${hasWriteFailed ? 'Free up some space, then check' : 'Check'} your latest changes. Tap to dismiss.`}
       onPress={() => dispatch(storageNoticeDismissed())}
     />

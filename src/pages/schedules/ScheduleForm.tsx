@@ -10,6 +10,7 @@ import { DurationField } from '../../components/form/DurationField';
 import { SelectField } from '../../components/form/SelectField';
 import { StepListField } from '../../components/form/StepListField';
 import { TextField } from '../../components/form/TextField';
+import { FIRM_WORK_LABEL } from '../../components/jobAppearance';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -74,7 +75,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
       {({ values }) => (
         <Screen
           title="Recurring job"
-          subtitle={schedule.clientName ?? 'The firm’s own work'}
+          subtitle={schedule.clientName ?? FIRM_WORK_LABEL}
           footer={<FormFooter label="Save changes" disabledReason={offlineReason} />}
         >
           <Card variant="summary">

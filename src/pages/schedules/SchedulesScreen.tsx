@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Add, Repeat } from '../../components/icons';
+import { FIRM_WORK_LABEL } from '../../components/jobAppearance';
 import { List } from '../../components/List';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -59,7 +60,7 @@ export function SchedulesScreen(): ReactElement {
         keyExtractor={(group) => group.clientId ?? 'firm'}
         renderItem={(group) => (
           <>
-            <SectionHeader title={group.clientName ?? 'The firm’s own work'} />
+            <SectionHeader title={group.clientName ?? FIRM_WORK_LABEL} />
             <RowGroup>
               {group.schedules.map((schedule) => (
                 <ScheduleRow key={schedule.id} schedule={schedule} />

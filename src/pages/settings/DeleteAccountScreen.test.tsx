@@ -26,6 +26,6 @@ it("asks the last active admin for the firm's name", async () => {
   const { server } = await renderForAdmin(false);
   await fillFields({ Password: 'secret12' });
   await pressButton('Delete the firm');
-  expect(await screen.findByText("Type the firm's name.")).toBeOnTheScreen();
+  expect(await screen.findByText('Type the firm’s name.')).toBeOnTheScreen();
   expect(server.getRequests('POST /firm/delete')).toEqual([]);
 });

@@ -24,7 +24,7 @@ import { enteredPassword } from '../auth/fieldRules';
 import { IntroCard } from '../auth/IntroCard';
 
 const accountSchema = object({ password: enteredPassword() });
-const firmSchema = accountSchema.shape({ name: string().trim().required("Type the firm's name.") });
+const firmSchema = accountSchema.shape({ name: string().trim().required('Type the firm’s name.') });
 
 function AccountDeletionForm(): ReactElement {
   const dispatch = useAppDispatch();
@@ -46,7 +46,7 @@ function AccountDeletionForm(): ReactElement {
       <IntroCard
         icon={UserRemove}
         tone="danger"
-        title="This can't be undone"
+        title="This can’t be undone"
         message={`Your sign-in, name and email address are erased from your account. ${firm.name} keeps its own records, including the messages you sent.`}
       >
         {unsentCount > 0 && (
@@ -83,7 +83,7 @@ function FirmDeletionForm(): ReactElement {
         icon={Trash}
         tone="danger"
         title="This deletes the whole firm"
-        message="You're its only admin. Every client, job, time entry and message is erased for good, along with everyone's sign-in."
+        message="You’re its only admin. Every client, job, time entry and message is erased for good, along with everyone’s sign-in."
       >
         <Notice message="To leave and keep the firm, first make someone else an admin in Team. To keep a copy of your records, export them from Reports." />
         <TextField

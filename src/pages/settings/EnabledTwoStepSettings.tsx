@@ -34,7 +34,7 @@ export function EnabledTwoStepSettings({
       <IntroCard
         icon={ShieldTick}
         tone="success"
-        title="You're protected"
+        title="You’re protected"
         message="Signing in takes your password and a code from your authenticator app."
       />
       <RowGroup>

@@ -22,7 +22,7 @@ export function FirmDetailsScreen(): ReactElement {
   const { name, timeZone, requireTwoStep } = useFirm();
   const [initialValues] = useState({ name, timeZone, requireTwoStep });
   const [updateFirm] = useUpdateFirmMutation();
-  const offlineReason = useOfflineReason("change the firm's details");
+  const offlineReason = useOfflineReason('change the firm’s details');
 
   async function saveFirm(values: typeof initialValues): Promise<void> {
     await updateFirm(pickChangedFields(values, initialValues)).unwrap();

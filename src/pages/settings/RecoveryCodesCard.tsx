@@ -14,7 +14,7 @@ export function RecoveryCodesCard({ codes, onDone }: RecoveryCodesCardProps): Re
     <IntroCard
       icon={Key}
       title="Save your recovery codes"
-      message="If you lose your phone, each code signs you in once. Keep them somewhere other than this phone. You won't see them again."
+      message="If you lose your phone, each code signs you in once. Keep them somewhere other than this phone. You won’t see them again."
     >
       <CopyableText
         parts={codes}
@@ -22,7 +22,7 @@ export function RecoveryCodesCard({ codes, onDone }: RecoveryCodesCardProps): Re
         copyLabel="Copy codes"
         partWidth="50%"
       />
-      <Button label="I've saved them" onPress={onDone} />
+      <Button label="I’ve saved them" onPress={onDone} />
     </IntroCard>
   );
 }

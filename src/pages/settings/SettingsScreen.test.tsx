@@ -64,7 +64,7 @@ it('keeps typed passwords and says why saving is off while offline', async () =>
   await pressButton('Change password');
   await fillFields({ 'New password': 'a new password' });
   await app.goOffline();
-  expect(screen.getByText("You're offline. Connect to change your password.")).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Connect to change your password.')).toBeOnTheScreen();
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
 });
 

@@ -25,7 +25,7 @@ async function openAuthenticatorStep() {
   await fillFields({ Password: 'secret12' });
   await pressButton('Continue');
   await screen.findByText('AAAAA-BBBBB');
-  await pressButton("I've saved them");
+  await pressButton('I’ve saved them');
   return app;
 }
 

@@ -44,7 +44,7 @@ export function TwoStepSettings(): ReactElement {
         <IntroCard
           icon={ShieldTick}
           title={isRequired ? 'Your firm requires it' : 'Protect your account'}
-          message="You'll sign in with your password and a code from an authenticator app, so a stolen password isn't enough. Setting it up takes about a minute."
+          message="You’ll sign in with your password and a code from an authenticator app, so a stolen password isn’t enough. Setting it up takes about a minute."
         >
           <Button label="Set up" disabledReason={offlineReason} onPress={askPassword} />
         </IntroCard>
@@ -52,7 +52,7 @@ export function TwoStepSettings(): ReactElement {
       <PasswordSheet
         visible={isAskingPassword}
         onClose={() => setIsAskingPassword(false)}
-        title="Confirm it's you"
+        title="Confirm it’s you"
         message="When you finish, your other devices will be signed out."
         submitLabel="Continue"
         onSubmit={(confirmation) => startSetup(confirmation).unwrap()}

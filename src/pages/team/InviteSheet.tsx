@@ -75,9 +75,8 @@ export function InviteSheet({
       />
       {clientId ? (
         <Text color="textSecondary">
-          {
-            "They'll see this client's job titles, statuses and due dates, its requests and its message thread."
-          }
+          They’ll see this client’s job titles, statuses and due dates, its requests and its message
+          thread.
         </Text>
       ) : (
         <RoleField />

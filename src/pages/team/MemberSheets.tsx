@@ -112,8 +112,8 @@ export function MemberSheets({
         title={`Make ${displayName} ${otherRole === 'admin' ? 'an admin' : 'staff'}?`}
         message={
           otherRole === 'admin'
-            ? "Admins can delete jobs, see reports and change anyone's role, including yours."
-            : "Staff can't manage the team, templates or reports. Only an admin can undo this."
+            ? 'Admins can delete jobs, see reports and change anyone’s role, including yours.'
+            : 'Staff can’t manage the team, templates or reports. Only an admin can undo this.'
         }
         confirmLabel={roleActionLabel}
         onConfirm={changeRole}
@@ -122,7 +122,7 @@ export function MemberSheets({
         {...confirmProps}
         visible={openSheet === 'disable'}
         title={`Disable ${displayName}?`}
-        message="They're signed out on every device and can't sign in until you enable them. Their history stays."
+        message="They’re signed out on every device and can’t sign in until you enable them. Their history stays."
         confirmLabel="Disable"
         destructive
         onConfirm={disableMember}

@@ -31,7 +31,7 @@ export function TeamScreen(): ReactElement {
             {members.length === 1 && invites.length === 0 && (
               <EmptyState
                 icon={People}
-                title="It's just you so far"
+                title="It’s just you so far"
                 message="Invite preparers and reviewers, and assign them jobs."
                 action={{ label: 'Invite your team', icon: UserAdd, onPress: openInviteSheet }}
               />

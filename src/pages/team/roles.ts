@@ -8,5 +8,5 @@ export const ROLE_LABELS: Record<Schemas['Role'], string> = {
 
 export const ROLE_DESCRIPTIONS = {
   admin: 'Also runs the team, templates and reports',
-  staff: "Works on all the firm's jobs, clients and messages",
+  staff: 'Works on all the firm’s jobs, clients and messages',
 } as const;

@@ -5,7 +5,11 @@ import type { Job } from '../../api/types';
 import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchNormal1 } from '../../components/icons';
-import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
+import {
+  FIRM_WORK_LABEL,
+  JOB_STATUS_APPEARANCE,
+  JOB_TYPE_APPEARANCE,
+} from '../../components/jobAppearance';
 import { QueryContent } from '../../components/QueryContent';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
@@ -40,7 +44,7 @@ export function JobPickerSheet({ onSelect, onClose }: JobPickerSheetProps): Reac
         {jobs.map((job) => (
           <Row
             key={job.id}
-            title={job.clientName ?? 'Firm job'}
+            title={job.clientName ?? FIRM_WORK_LABEL}
             subtitle={job.title}
             icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
             tone={JOB_STATUS_APPEARANCE[job.status].tone}

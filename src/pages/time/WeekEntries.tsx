@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import type { TimeEntry } from '../../api/types';
 import { DayChart } from '../../components/DayChart';
+import { FIRM_WORK_LABEL } from '../../components/jobAppearance';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { addDays, formatLongDate } from '../../domain/calendarDate';
@@ -44,7 +45,7 @@ export function WeekEntries({ weekStart, entries, onPressEntry }: WeekEntriesPro
               <TimeEntryRow
                 key={entry.id}
                 entry={entry}
-                title={entry.clientName ?? 'Firm job'}
+                title={entry.clientName ?? FIRM_WORK_LABEL}
                 subtitle={[entry.jobTitle, entry.note].filter(Boolean).join(' · ')}
                 onPress={() => onPressEntry(entry)}
               />
