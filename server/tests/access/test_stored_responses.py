@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import delete
 
-from tests.access.expectations import STEPS
+from tests.access.expectations import JOB_FIELDS, STEPS
+from tests.access.samples import fill_ids
 from tests.accounts import PASSWORD, generate_email
 from tests.database import dump_rows
 from tickbook.emails.models import OutboxEmail
@@ -75,6 +76,47 @@ async def test_deleted_client_leaves_no_text_in_any_table(app, tenant):
 
     emails = [invite["email"], portal_user.member.email]
     assert await find_rows(app, tenant.marker, "555-0142", *emails) == []
+
+
+async def test_deleted_job_leaves_no_text_in_any_table(app, clock, tenant):
+    admin, text = tenant.actors["admin"], uuid4().hex
+    fields = fill_ids(JOB_FIELDS, tenant.ids) | {"clientId": tenant.ids["client"], "title": text}
+    job = (await create_write(admin, "POST", "/jobs", **fields)()).json()
+    clock.advance(minutes=1)
+    url = f"/jobs/{job['id']}"
+    unchanged = {"action": "reassign", "assigneeUid": admin.uid}
+    entry = await create_write(admin, "POST", f"{url}/time-entries", minutes=15, note=text)()
+    writes = [
+        create_write(admin, "PATCH", f"/time-entries/{entry.json()['id']}", minutes=30),
+        create_write(admin, "POST", f"{url}/notes", body=text),
+        create_write(admin, "POST", f"/threads/{job['threadId']}/messages", body=text),
+        create_write(
+            admin,
+            "POST",
+            "/requests",
+            threadId=job["clientThreadId"],
+            jobId=job["id"],
+            question="When?",
+        ),
+        create_write(admin, "POST", "/jobs/bulk/update", jobIds=[job["id"]], change=unchanged),
+    ]
+    for write in writes:
+        assert (await write()).is_success
+
+    await admin.delete(url)
+
+    assert await find_rows(app, text) == []
+
+
+async def test_deleting_a_job_keeps_the_responses_about_another(tenant):
+    admin = tenant.actors["admin"]
+    fields = fill_ids(JOB_FIELDS, tenant.ids) | {"clientId": tenant.ids["client"]}
+    write = create_write(admin, "POST", "/jobs", **fields)
+    first_response = await write()
+
+    await admin.delete(f"/jobs/{tenant.ids['job']}")
+
+    assert (await write()).json() == first_response.json()
 
 
 async def test_repeated_creation_does_not_restore_a_deleted_client(tenant):

@@ -75,7 +75,7 @@ async def test_update_raises_the_version_and_records_what_a_single_edit_does(adm
 async def test_dry_run_counts_and_changes_nothing(admin, create_job, get_jobs):
     result = await update_jobs(admin, [await create_job()], reassign_to(admin), dryRun=True)
 
-    assert result == {"updatedCount": 1, "skipped": []}
+    assert result == {"updatedCount": 1, "scheduleCount": 0, "skipped": []}
     assert await get_jobs(assignee_uid=admin.member.uid) == []
 
 
@@ -95,7 +95,7 @@ async def test_retry_with_an_expected_count_returns_the_first_result(admin, crea
 
     response = await admin.post("/jobs/bulk/update", json=body, headers=headers)
 
-    assert response.json() == {"updatedCount": 1, "skipped": []}
+    assert response.json() == {"updatedCount": 1, "scheduleCount": 0, "skipped": []}
 
 
 async def test_due_date_changes(admin, create_job, get_jobs):

@@ -76,7 +76,7 @@ async def test_deletion_removes_the_firms_rows_and_no_others(factory, session_fa
 
 async def test_deletion_ends_every_sign_in(visitor, owner, employee):
     await delete_firm(owner, " okafor & chen cpas ")
-    assert (await employee.get("/me")).status_code == 401
+    assert get_error(await employee.get("/me")) == (401, "account_deleted")
     assert (await log_in(visitor, employee.member.email)).status_code == 401
 
 

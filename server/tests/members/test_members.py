@@ -43,7 +43,7 @@ async def test_client_cannot_become_staff(admin, portal_user):
 async def test_enabling_does_not_restore_revoked_sessions(visitor, admin, employee):
     await admin.patch(f"/members/{employee.uid}", json={"active": False})
     await admin.patch(f"/members/{employee.uid}", json={"active": True})
-    assert (await employee.get("/me")).status_code == 401
+    assert get_error(await employee.get("/me")) == (401, "invalid_session")
     assert (await log_in(visitor, employee.member.email)).status_code == 200
 
 
@@ -77,6 +77,20 @@ async def test_account_deletion_erases_personal_details(visitor, admin, employee
     assert (member["displayName"], member["email"]) == ("Former member", None)
     assert (await employee.get("/me")).status_code == 401
     assert (await log_in(visitor, employee.member.email)).status_code == 401
+
+
+async def test_other_device_learns_that_the_account_is_deleted(factory, admin, employee):
+    other_device = await factory.sign_in(employee.member)
+
+    await employee.post("/me/delete", json={"password": PASSWORD})
+
+    assert get_error(await other_device.get("/me")) == (401, "account_deleted")
+
+
+async def test_disabled_member_is_not_reported_as_deleted(admin, employee):
+    await admin.patch(f"/members/{employee.uid}", json={"active": False})
+
+    assert get_error(await employee.get("/me")) == (401, "invalid_session")
 
 
 async def test_account_deletion_keeps_the_firms_records(factory, admin, employee, client):

@@ -59,6 +59,26 @@ async def test_new_assignee_gets_the_email_with_a_link_to_the_thread(
     assert await count_emails(preparer) == 0
 
 
+async def test_new_assignee_gets_an_unread_count_for_the_emailed_messages(
+    factory, firm, run_task, admin, portal_user, job, message
+):
+    await run_task(after_minutes=30)
+    for _ in range(2):
+        await post_message(portal_user, message["threadId"])
+    assignee = await factory.create_actor(firm)
+    await admin.patch(f"/jobs/{job.id}", json={"assigneeUid": assignee.uid})
+
+    await run_task(after_minutes=30)
+
+    assert (await assignee.get("/threads/unread-counts")).json()["client"] == 2
+
+
+async def test_email_does_not_count_a_message_twice(run_task, preparer, message):
+    await run_task(after_minutes=30)
+
+    assert (await preparer.get("/threads/unread-counts")).json()["client"] == 1
+
+
 async def test_only_assignees_are_emailed(count_emails, run_task, admin, reviewer, message):
     await run_task(after_minutes=30)
 

@@ -24,7 +24,7 @@ async def read_account(session: AsyncSession, member_uid: UUID, now: datetime) -
     result = await session.execute(select(Member, Firm).join(Firm).where(Member.uid == member_uid))
     row = result.first()
     if row is None:
-        raise UnauthorizedError("invalid_session", f"Member {member_uid} is deleted")
+        raise UnauthorizedError("account_deleted", f"Member {member_uid} is deleted")
     member, firm = row
     return AccountRead(member=ProfileRead.model_validate(member), firm=build_firm_read(firm, now))
 

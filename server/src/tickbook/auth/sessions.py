@@ -69,7 +69,15 @@ async def create_session_token(
     )
     session.add(auth_session)
     await session.flush()
-    return jwt.encode({"sid": str(auth_session.id)}, signing_key, algorithm=_ALGORITHM)
+    claims = {"sid": str(auth_session.id), "sub": str(member_uid)}
+    return jwt.encode(claims, signing_key, algorithm=_ALGORITHM)
+
+
+async def _check_not_deleted(session: AsyncSession, member_uid: UUID) -> None:
+    """Tell a device that its member will never sign in again, so that it erases their data."""
+    member = await session.get(Member, member_uid)
+    if member is None or member.deleted:
+        raise UnauthorizedError("account_deleted", f"Member {member_uid} is deleted")
 
 
 async def authenticate_token(
@@ -81,12 +89,15 @@ async def authenticate_token(
     enforce_two_step: bool = True,
 ) -> Caller:
     try:
-        session_id = UUID(jwt.decode(token, signing_key, algorithms=[_ALGORITHM])["sid"])
+        claims = jwt.decode(
+            token, signing_key, algorithms=[_ALGORITHM], options={"require": ["sid", "sub"]}
+        )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("invalid_session", "The bearer token is not valid") from None
-    result = await session.execute(_SELECT_CALLER, {"session_id": session_id, "now": now})
+    result = await session.execute(_SELECT_CALLER, {"session_id": UUID(claims["sid"]), "now": now})
     row = result.first()
     if row is None:
+        await _check_not_deleted(session, UUID(claims["sub"]))
         raise UnauthorizedError("invalid_session", "The session is revoked or expired")
     if row.is_two_step_setup_required and enforce_two_step:
         raise ForbiddenError(

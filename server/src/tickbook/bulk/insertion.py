@@ -11,14 +11,10 @@ from tickbook.bulk.limits import check_expected_count
 from tickbook.bulk.schemas import BulkCreateResult, BulkRequest, SkippedClient
 from tickbook.clients.models import Client
 from tickbook.jobs.creation import NewJob, insert_jobs
-from tickbook.jobs.enums import RETURN_JOB_TYPES, JobStatus, TaxForm
-from tickbook.jobs.models import Job
-from tickbook.jobs.queries import select_visible_jobs
+from tickbook.jobs.enums import RETURN_JOB_TYPES
+from tickbook.jobs.equivalence import is_equivalent_job, is_same_return, load_comparable_jobs
 from tickbook.schedules.models import Schedule, ScheduleState
 from tickbook.schedules.periods import Recurrence
-
-# A business files one of these for a year, also in the year of an election such as S status.
-_ENTITY_FORMS = {TaxForm.FORM_1065, TaxForm.FORM_1120, TaxForm.FORM_1120_S, TaxForm.FORM_990}
 
 
 async def insert_missing_jobs(
@@ -30,13 +26,15 @@ async def insert_missing_jobs(
         # Serializes a firm's bulk creations, so that each sees the jobs of the one before.
         lock_key = func.hashtextextended(f"bulk_create/{caller.firm_id}", 0)
         await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
-    jobs_by_client = await _load_jobs(context, [job for _, job in candidates])
+    jobs_by_client = await load_comparable_jobs(
+        session, caller.firm_id, [job for _, job in candidates]
+    )
     schedules_by_client = await _load_schedules(context)
     new_jobs, skipped = [], []
     for client, job in candidates:
         if client.archived:
             code = "client_archived"
-        elif any(_is_equivalent(job, other) for other in jobs_by_client[client.id]):
+        elif any(is_equivalent_job(job, other) for other in jobs_by_client[client.id]):
             code = "already_exists"
         elif any(_will_create(schedule, job) for schedule in schedules_by_client[client.id]):
             code = "recurring"
@@ -51,20 +49,6 @@ async def insert_missing_jobs(
     return BulkCreateResult(created_count=len(new_jobs), skipped=skipped)
 
 
-async def _load_jobs(
-    context: Context, new_jobs: Sequence[NewJob]
-) -> defaultdict[UUID | None, list[Job | NewJob]]:
-    statement = select_visible_jobs(context.caller).where(
-        Job.tax_year.in_({job.tax_year for job in new_jobs}),
-        Job.job_type.in_({job.job_type for job in new_jobs}),
-        Job.status != JobStatus.CANCELLED,
-    )
-    jobs_by_client: defaultdict[UUID | None, list[Job | NewJob]] = defaultdict(list)
-    for job in await context.session.scalars(statement):
-        jobs_by_client[job.client_id].append(job)
-    return jobs_by_client
-
-
 async def _load_schedules(context: Context) -> defaultdict[UUID | None, list[Schedule]]:
     statement = select(Schedule).where(
         Schedule.firm_id == context.caller.firm_id, Schedule.state == ScheduleState.ACTIVE
@@ -75,27 +59,10 @@ async def _load_schedules(context: Context) -> defaultdict[UUID | None, list[Sch
     return schedules_by_client
 
 
-def _is_equivalent(job: NewJob, other: Job | NewJob) -> bool:
-    """Compare two jobs of one client and tax year."""
-    if job.job_type is not other.job_type:
-        return False
-    if job.job_type in RETURN_JOB_TYPES:
-        return _is_same_return(job.tax_form, other.tax_form)
-    if job.tax_form is not None:
-        return (job.tax_form, job.quarter) == (other.tax_form, other.quarter)
-    return (job.title, job.due_date) == (other.title, other.due_date)
-
-
-def _is_same_return(tax_form: TaxForm | None, other_form: TaxForm | None) -> bool:
-    """A return without a form may be any return, but a 1040 and a 1041 are separate filings."""
-    forms = {tax_form, other_form}
-    return len(forms) == 1 or None in forms or forms <= _ENTITY_FORMS
-
-
 def _will_create(schedule: Schedule, job: NewJob) -> bool:
     """Return whether a later period of `schedule` is the same filing as `job`."""
     is_same_filing = schedule.job_type is job.job_type and (
-        _is_same_return(job.tax_form, schedule.tax_form)
+        is_same_return(job.tax_form, schedule.tax_form)
         if job.job_type in RETURN_JOB_TYPES
         else job.tax_form is not None and job.tax_form is schedule.tax_form
     )

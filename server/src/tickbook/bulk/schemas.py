@@ -110,4 +110,7 @@ class SkippedJob(ResponseSchema):
 
 class BulkUpdateResult(ResponseSchema):
     updated_count: int
+    schedule_count: int = Field(
+        description="The schedules that change person too, when `filters` select a member's work."
+    )
     skipped: list[SkippedJob]

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from tickbook.auth.context import Context
+from tickbook.bulk.handover import hand_over_schedules
 from tickbook.bulk.limits import MAX_MATCH_COUNT, check_expected_count, check_match_count
 from tickbook.bulk.schemas import (
     AssigneeChange,
@@ -67,7 +68,10 @@ async def update_jobs(context: Context, body: BulkJobUpdate) -> BulkUpdateResult
             updated_ids = {job_id for job_id, _ in entries}
             updated_jobs = [job for job, _ in rows if job.id in updated_ids]
             await _notify_new_reviewer(context, change.reviewer_uid, updated_jobs)
-    return BulkUpdateResult(updated_count=len(entries), skipped=skipped)
+    schedule_count = await hand_over_schedules(context, body)
+    return BulkUpdateResult(
+        updated_count=len(entries), schedule_count=schedule_count, skipped=skipped
+    )
 
 
 async def _load_jobs(context: Context, body: BulkJobUpdate) -> list[tuple[Job, Client | None]]:

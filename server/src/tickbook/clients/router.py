@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from tickbook.auth.context import IDEMPOTENT, AdminContext, StaffContext
-from tickbook.clients import deletion, service
+from tickbook.clients import deletion, editing, service
 from tickbook.clients.schemas import (
     ClientCreate,
     ClientDeletionImpact,
@@ -35,8 +35,12 @@ async def read_client(context: StaffContext, client_id: UUID) -> ClientRead:
 
 @router.patch("/clients/{client_id}", dependencies=IDEMPOTENT)
 async def update_client(context: StaffContext, client_id: UUID, body: ClientUpdate) -> ClientRead:
-    """Change the given fields. `archived: true` also stops the client's schedules."""
-    return await service.update_client(context, client_id, body)
+    """Change the given fields.
+
+    `archived: true` also pauses the client's schedules. A new `fiscalYearEndMonth` moves the open
+    jobs that are due on their federal deadline.
+    """
+    return await editing.update_client(context, client_id, body)
 
 
 @router.get("/clients/{client_id}/deletion-impact")

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import ColumnElement, Select, case, func, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, case, func, select, tuple_
 
 from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
@@ -15,7 +15,6 @@ from tickbook.clients.schemas import (
     ClientPage,
     ClientQuery,
     ClientRead,
-    ClientUpdate,
     PortalState,
 )
 from tickbook.core.errors import NotFoundError
@@ -25,7 +24,6 @@ from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member, Role
-from tickbook.schedules.service import stop_client_schedules
 from tickbook.threads.models import Thread, ThreadKind
 
 _NameKey = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
@@ -134,16 +132,3 @@ async def insert_clients(context: Context, clients: Sequence[ClientCreate]) -> N
 async def create_client(context: Context, body: ClientCreate) -> ClientRead:
     await insert_clients(context, [body])
     return await read_client(context, body.id)
-
-
-async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -> ClientRead:
-    await get_client(context, client_id)
-    if changes := body.get_changes():
-        await context.session.execute(
-            update(Client)
-            .where(Client.id == client_id)
-            .values(**changes, version=Client.version + 1)
-        )
-    if body.archived:
-        await stop_client_schedules(context.session, client_id)
-    return await read_client(context, client_id)

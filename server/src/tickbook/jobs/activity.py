@@ -35,11 +35,6 @@ async def insert_activity(
     await insert_rows(session, JobActivity, rows)
 
 
-async def record_activity(context: Context, job_id: UUID, *details: ActivityDetails) -> None:
-    entries = [(job_id, item) for item in details]
-    await insert_activity(context.session, entries, context.caller.uid, context.now)
-
-
 async def list_activity(context: Context, job_id: UUID, query: PageQuery) -> Page[ActivityRead]:
     await check_job_visible(context, job_id)
     statement = (

@@ -4,12 +4,11 @@ from sqlalchemy import exists, select
 
 from tickbook.auth.context import Context
 from tickbook.jobs import rules
-from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import lock_jobs
-from tickbook.jobs.saving import notify_reviewer, touch_jobs
+from tickbook.jobs.saving import save_jobs
 from tickbook.jobs.state import apply_job_state, get_job_state
 from tickbook.requests.models import ClientRequest, RequestState
 
@@ -37,10 +36,8 @@ async def resume_awaiting_jobs(context: Context, request: ClientRequest) -> None
         and job.id not in requested_job_ids
         and (job.id == request.job_id or not requested_job_ids)
     ]
-    entries = []
-    for job in resumed_jobs:
-        details = apply_job_state(context, job, rules.resume_job(get_job_state(job)))
-        entries += [(job.id, item) for item in details]
-        await notify_reviewer(context, job, details)
-    await touch_jobs(context, resumed_jobs, [item for _, item in entries])
-    await insert_activity(context.session, entries, context.caller.uid, context.now)
+    changes = [
+        (job, apply_job_state(context, job, rules.resume_job(get_job_state(job))))
+        for job in resumed_jobs
+    ]
+    await save_jobs(context, changes)

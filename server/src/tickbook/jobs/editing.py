@@ -14,15 +14,13 @@ from tickbook.jobs.activity_schemas import (
     PersonActivity,
 )
 from tickbook.jobs.creation import build_default_title
+from tickbook.jobs.deadlines import follow_filing_change
 from tickbook.jobs.enums import JobStatus
 from tickbook.jobs.models import Job
 from tickbook.jobs.people import People, check_people_change
 from tickbook.jobs.queries import lock_job
 from tickbook.jobs.saving import save_job
-from tickbook.jobs.schemas import (
-    JobRead,
-    JobUpdate,
-)
+from tickbook.jobs.schemas import JobRead, JobUpdate
 from tickbook.jobs.state import apply_job_state, get_job_state
 from tickbook.jobs.validation import check_active_staff, check_job_type, check_tax_year, get_actor
 
@@ -43,8 +41,10 @@ async def update_job(context: Context, job_id: UUID, body: JobUpdate) -> JobRead
     if "title" not in body.model_fields_set:
         changes |= _get_default_title_change(job, changes)
     details = [_describe_field_change(job, name, changes[name]) for name in sorted(changes)]
+    previous_form, previous_year = job.tax_form, job.tax_year
     for name, value in changes.items():
         setattr(job, name, value)
+    details += await follow_filing_change(context, job, previous_form, previous_year)
     if "status" in body.model_fields_set:
         state = rules.set_status(
             get_job_state(job), get_actor(context), body.status, has_open_request=has_open_request

@@ -3,13 +3,11 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
-
 from tickbook.auth.context import Context
-from tickbook.clients.models import Client
 from tickbook.core.errors import ConflictError, InvalidInputError
 from tickbook.deadlines.calculation import EXTENDABLE_FORMS, calculate_deadline
 from tickbook.jobs.activity_schemas import DueDateActivity
+from tickbook.jobs.deadlines import read_fiscal_year_end_month
 from tickbook.jobs.enums import RETURN_JOB_TYPES
 from tickbook.jobs.models import Job
 from tickbook.jobs.queries import lock_job, read_job
@@ -41,10 +39,7 @@ def apply_extension(
 
 async def file_extension(context: Context, job_id: UUID, body: ExtensionCreate) -> JobRead:
     job = await lock_job(context, job_id)
-    year_end_month = await context.session.scalar(
-        select(Client.fiscal_year_end_month).where(Client.id == job.client_id)
-    )
-    details = apply_extension(job, body.due_date, year_end_month or 12)
+    details = apply_extension(job, body.due_date, await read_fiscal_year_end_month(context, job))
     return await save_job(context, job, [details])
 
 

@@ -6,12 +6,7 @@ from tickbook.auth.context import Context
 from tickbook.jobs import rules, step_edits
 from tickbook.jobs.queries import lock_job
 from tickbook.jobs.saving import save_job
-from tickbook.jobs.schemas import (
-    ChangeRequestCreate,
-    JobRead,
-    StepEditBatch,
-    StepUpdate,
-)
+from tickbook.jobs.schemas import ChangeRequestCreate, JobRead, StepEditBatch, StepUpdate
 from tickbook.jobs.state import apply_job_state, get_job_state
 from tickbook.jobs.validation import get_actor
 

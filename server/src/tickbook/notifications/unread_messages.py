@@ -9,11 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.clients.models import Client
+from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.members.models import Member, Role
 from tickbook.notifications.recipients import notify_member
 from tickbook.threads.models import Message, ReadMark, Thread, ThreadKind
+from tickbook.threads.read_marks import count_messages_after
 
 UNREAD_DELAY = timedelta(minutes=30)
 
@@ -24,6 +26,27 @@ async def _find_responsible_members(session: AsyncSession, client: Client) -> Se
     assignee_uids = select(Job.assignee_uid).where(Job.client_id == client.id, IS_OPEN)
     assignees = (await session.scalars(members.where(Member.uid.in_(assignee_uids)))).all()
     return assignees or (await session.scalars(members.where(Member.role == Role.ADMIN))).all()
+
+
+async def _include_in_unread_count(
+    session: AsyncSession, thread_id: UUID, member: Member, first_sequence: int
+) -> None:
+    """Count the messages from `first_sequence` on, if `member` joined the thread after them."""
+    read_mark = await session.get(ReadMark, (thread_id, member.uid)) or ReadMark(
+        thread_id=thread_id,
+        uid=member.uid,
+        thread_kind=ThreadKind.CLIENT,
+        last_read_sequence=0,
+        unread_count=0,
+    )
+    sequence = max(read_mark.last_read_sequence, first_sequence - 1)
+    result = await session.execute(select(count_messages_after(thread_id, sequence, member.uid)))
+    unread_count = result.scalar_one()
+    if unread_count > read_mark.unread_count:
+        read_mark.unread_count = unread_count
+        session.add(read_mark)
+        await session.flush()
+        await publish_event(session, EventType.THREAD_READ, member.firm_id, [thread_id], member.uid)
 
 
 async def _claim_email(session: AsyncSession, thread_id: UUID, uid: UUID, sequence: int) -> bool:
@@ -52,7 +75,7 @@ async def _notify_for_thread(session: AsyncSession, thread_id: UUID, now: dateti
         .where(Thread.id == thread_id)
         .with_for_update(of=Thread, key_share=True)
     )
-    sequences = await session.scalars(
+    result = await session.scalars(
         update(Message)
         .where(
             Message.thread_id == thread_id,
@@ -62,12 +85,13 @@ async def _notify_for_thread(session: AsyncSession, thread_id: UUID, now: dateti
         .values(unread_check_pending=False)
         .returning(Message.sequence)
     )
-    sequence = max(sequences, default=None)
-    if client is None or sequence is None:
+    sequences = result.all()
+    if client is None or not sequences:
         return
     for member in await _find_responsible_members(session, client):
+        await _include_in_unread_count(session, thread_id, member, min(sequences))
         if member.notify_unread_message and await _claim_email(
-            session, thread_id, member.uid, sequence
+            session, thread_id, member.uid, max(sequences)
         ):
             notify_member(
                 session,

@@ -17,7 +17,7 @@ class RequestCreate(RequestSchema):
     due_date: CalendarDate | None = None
     job_id: UUID | None = None
     set_awaiting_client: bool = Field(
-        default=False, description="Also set the status of `jobId` to `awaitingClient`."
+        default=False, description="Also set `jobId` to `awaitingClient`, if that job is open."
     )
 
     @model_validator(mode="after")

@@ -9,7 +9,8 @@ from tickbook.core.errors import ConflictError, InvalidInputError, NotFoundError
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.awaiting_client import resume_awaiting_jobs
 from tickbook.jobs.editing import update_job
-from tickbook.jobs.enums import JobStatus
+from tickbook.jobs.enums import CLOSED_STATUSES, JobStatus
+from tickbook.jobs.models import Job
 from tickbook.jobs.queries import lock_job
 from tickbook.jobs.schemas import JobUpdate
 from tickbook.members.models import Role
@@ -28,11 +29,12 @@ async def _publish_request(context: Context, request: ClientRequest) -> RequestR
     return await read_request(context, request.id)
 
 
-async def _check_job_client(context: Context, job_id: UUID, client_id: UUID) -> None:
+async def _lock_client_job(context: Context, job_id: UUID, client_id: UUID) -> Job:
     job = await lock_job(context, job_id)
     if job.client_id != client_id:
         message = f"jobId {job_id} is not a job of client {client_id}"
         raise InvalidInputError("job_client_mismatch", message, field="jobId")
+    return job
 
 
 async def create_request(context: Context, body: RequestCreate) -> RequestRead:
@@ -40,8 +42,7 @@ async def create_request(context: Context, body: RequestCreate) -> RequestRead:
     if thread.client_id is None:
         message = f"threadId {thread.id} is an internal thread"
         raise InvalidInputError("client_thread_required", message, field="threadId")
-    if body.job_id is not None:
-        await _check_job_client(context, body.job_id, thread.client_id)
+    job = await _lock_client_job(context, body.job_id, thread.client_id) if body.job_id else None
     request = ClientRequest(
         id=body.id,
         firm_id=thread.firm_id,
@@ -60,8 +61,8 @@ async def create_request(context: Context, body: RequestCreate) -> RequestRead:
     await append_message(
         context, thread, request.id, request.question, MessageKind.REQUEST, request.id
     )
-    if body.job_id is not None and body.set_awaiting_client:
-        await update_job(context, body.job_id, JobUpdate(status=JobStatus.AWAITING_CLIENT))
+    if job is not None and body.set_awaiting_client and job.status not in CLOSED_STATUSES:
+        await update_job(context, job.id, JobUpdate(status=JobStatus.AWAITING_CLIENT))
     await notify_new_request(context, request)
     return await _publish_request(context, request)
 

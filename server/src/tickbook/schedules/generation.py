@@ -15,6 +15,8 @@ from tickbook.clients.models import Client
 from tickbook.core.clock import to_local_date
 from tickbook.firms.models import Firm
 from tickbook.jobs.creation import NewJob, insert_jobs
+from tickbook.jobs.equivalence import is_equivalent_job, load_comparable_jobs
+from tickbook.jobs.models import Job
 from tickbook.schedules.models import Schedule, ScheduleState
 from tickbook.schedules.periods import Period, Recurrence, format_title
 from tickbook.schedules.staffing import ActiveStaff, load_active_staff
@@ -63,7 +65,9 @@ async def create_pending_jobs(
     for firm_id, pending in pending_by_firm.items():
         staff = await load_active_staff(session, firm_id)
         new_jobs = [_build_job(schedule, period, staff) for schedule, period in pending]
-        await insert_jobs(session, firm_id, new_jobs, None, now)
+        await insert_jobs(
+            session, firm_id, await _omit_duplicates(session, firm_id, new_jobs), None, now
+        )
     await session.flush()
 
 
@@ -72,6 +76,26 @@ def _get_pending_periods(schedule: Schedule, end_month: int | None, today: date)
     recurrence = Recurrence.from_schedule(schedule, end_month)
     periods = recurrence.iterate_periods(schedule.next_period_index)
     return list(takewhile(lambda period: period.due_date <= latest_due_date, periods))
+
+
+async def _omit_duplicates(
+    session: AsyncSession, firm_id: UUID, new_jobs: Sequence[NewJob]
+) -> list[NewJob]:
+    """Omit the jobs that a member has already created, singly or in bulk."""
+    jobs_by_client = await load_comparable_jobs(
+        session, firm_id, new_jobs, Job.schedule_id.is_(None)
+    )
+    return [
+        job
+        for job in new_jobs
+        if not any(_is_duplicate(job, other) for other in jobs_by_client[job.client_id])
+    ]
+
+
+def _is_duplicate(job: NewJob, other: Job | NewJob) -> bool:
+    """Without both tax forms, also compare the titles: no dry run shows a wrongly omitted job."""
+    has_tax_forms = job.tax_form is not None and other.tax_form is not None
+    return is_equivalent_job(job, other) and (has_tax_forms or job.title == other.title)
 
 
 def _build_job(schedule: Schedule, period: Period, staff: ActiveStaff) -> NewJob:

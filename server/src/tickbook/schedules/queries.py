@@ -48,8 +48,12 @@ async def list_schedules(context: Context, query: ScheduleQuery) -> Page[Schedul
         .order_by(*sort_key)
         .limit(query.limit + 1)
     )
-    if query.client_id is not None:
-        statement = statement.where(Schedule.client_id == query.client_id)
+    equalities = [
+        (Schedule.client_id, query.client_id),
+        (Schedule.assignee_uid, query.assignee_uid),
+        (Schedule.reviewer_uid, query.reviewer_uid),
+    ]
+    statement = statement.where(*(column == value for column, value in equalities if value))
     if query.cursor is not None:
         cursor = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
         statement = statement.where(tuple_(*sort_key) > cursor)

@@ -75,6 +75,8 @@ class ScheduleUpdate(RequestSchema):
 
 class ScheduleQuery(PageQuery):
     client_id: UUID | None = None
+    assignee_uid: UUID | None = None
+    reviewer_uid: UUID | None = None
 
 
 class ScheduleRead(ResponseSchema):

@@ -42,7 +42,7 @@ def match_read_mark(uid: UUID) -> ColumnElement[bool]:
     return (ReadMark.thread_id == Thread.id) & (ReadMark.uid == uid)
 
 
-def _count_messages_after(
+def count_messages_after(
     thread_id: ColumnElement[UUID] | UUID, sequence: ColumnElement[int] | int, reader_uid: UUID
 ) -> ColumnElement[int]:
     message = aliased(Message)
@@ -60,7 +60,7 @@ def _count_messages_after(
 def build_unread_count(caller: Caller) -> ColumnElement[int]:
     """Build the caller's count for a query that joins `Thread` by `match_read_mark`."""
     if caller.role is Role.CLIENT:
-        return _count_messages_after(Thread.id.expression, LAST_READ_SEQUENCE, caller.uid)
+        return count_messages_after(Thread.id.expression, LAST_READ_SEQUENCE, caller.uid)
     return func.coalesce(ReadMark.unread_count, 0)
 
 
@@ -117,7 +117,7 @@ async def advance_read_mark(context: Context, thread_id: UUID, sequence: int) ->
     thread = await lock_thread(context, thread_id)
     sequence = min(sequence, thread.last_sequence)
     position = {"last_read_sequence": sequence, "last_read_at": context.now}
-    remaining_count = _count_messages_after(thread.id, sequence, caller.uid)
+    remaining_count = count_messages_after(thread.id, sequence, caller.uid)
     advanced_uid = await context.session.scalar(
         insert(ReadMark)
         .values(thread_id=thread.id, uid=caller.uid, thread_kind=thread.kind, **position)
