@@ -64,6 +64,20 @@ it('keeps nothing of a deleted account', async () => {
   expect([...storage.values.keys()]).toEqual([]);
 });
 
+it('keeps nothing of an account that was deleted on another device', async () => {
+  const { store, server, storage, goOffline } = await createTestStore();
+  await goOffline();
+  await store.dispatch(enqueueWrite(updateJob, { job: buildJob(), changes: { title: 'A' } }));
+  server.fail('GET /me', 401, 'account_deleted');
+  server.fail('PATCH /jobs/:id', 401, 'account_deleted');
+
+  server.isOffline = false;
+  await advanceTime(30_000);
+
+  expect(store.getState().session.token).toBeNull();
+  expect([...storage.values.keys()]).toEqual([]);
+});
+
 it('comes back online by itself when the server answers again', async () => {
   const { store, server, goOffline } = await createTestStore();
   await goOffline();

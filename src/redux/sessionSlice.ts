@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Firm, Schemas, SignedInMember } from '../api/types';
 import { parseInstant } from '../domain/calendarDate';
@@ -68,6 +68,9 @@ export const sessionSlice = createSlice({
 
 export const { sessionStarted, sessionEnded, profileReceived, twoStepSetupRequired, todayChanged } =
   sessionSlice.actions;
+
+/** The server reports that the signed-in member's account, client or firm is deleted. */
+export const accountDeleted = createAction('session/accountDeleted');
 
 export function selectMember(state: RootState): SignedInMember | undefined {
   return state.session.profile?.member;

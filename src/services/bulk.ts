@@ -12,6 +12,8 @@ export type SkippedItem = Schemas['SkippedClient'] | Schemas['SkippedJob'];
 
 export interface BulkResult {
   jobCount: number;
+  /** The recurring jobs that change hands together with the jobs. */
+  scheduleCount: number;
   skipped: SkippedItem[];
 }
 
@@ -28,8 +30,10 @@ interface ConfirmedRequest {
 function toBulkResult(
   response: Schemas['BulkCreateResult'] | Schemas['BulkUpdateResult'],
 ): BulkResult {
-  const jobCount = 'createdCount' in response ? response.createdCount : response.updatedCount;
-  return { jobCount, skipped: response.skipped };
+  const { skipped } = response;
+  return 'createdCount' in response
+    ? { jobCount: response.createdCount, scheduleCount: 0, skipped }
+    : { jobCount: response.updatedCount, scheduleCount: response.scheduleCount, skipped };
 }
 
 const bulkApi = api.injectEndpoints({
@@ -48,7 +52,7 @@ const bulkApi = api.injectEndpoints({
         headers: { 'Idempotency-Key': idempotencyKey },
       }),
       transformResponse: toBulkResult,
-      invalidatesTags: JOB_DEPENDENT_TAGS,
+      invalidatesTags: [...JOB_DEPENDENT_TAGS, 'Schedule'],
     }),
   }),
 });

@@ -8,12 +8,14 @@ export type ScheduleUpdate = Schemas['ScheduleUpdate'];
 export type Frequency = Schemas['Frequency'];
 export type Period = Schemas['PeriodRead'];
 
+export type ScheduleFilters = Partial<Record<'clientId' | 'assigneeUid' | 'reviewerUid', string>>;
+
 /** Leaves room for the period within the length limit of a job title. */
 export const MAX_SCHEDULE_NAME_LENGTH = 180;
 
 const schedulesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getSchedules: build.query<ScheduleSummary[], { clientId?: string }>({
+    getSchedules: build.query<ScheduleSummary[], ScheduleFilters>({
       async queryFn(params, _api, _options, sendRequest) {
         const result = await fetchAllPages<Schedule>(sendRequest, '/schedules', params);
         // The steps would be most of the saved response, and no list shows them.

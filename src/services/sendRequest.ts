@@ -2,7 +2,7 @@ import { createApiError, isTwoStepSetupError } from '../api/apiError';
 import { sendHttpRequest, type HttpRequest, type RequestResult } from '../api/httpClient';
 import { serverLost, serverReached } from '../redux/connectivitySlice';
 import type { AppThunk } from '../redux/hooks';
-import { sessionEnded, twoStepSetupRequired } from '../redux/sessionSlice';
+import { accountDeleted, sessionEnded, twoStepSetupRequired } from '../redux/sessionSlice';
 
 // No response, or a proxy that cannot reach the server.
 const UNREACHABLE_STATUSES = [null, 502, 504];
@@ -23,7 +23,8 @@ export function sendRequest(request: HttpRequest): AppThunk<Promise<RequestResul
 
     const isUnreachable = result.error && UNREACHABLE_STATUSES.includes(result.error.status);
     dispatch(isUnreachable ? serverLost() : serverReached());
-    if (result.error?.status === 401) dispatch(sessionEnded({ wasExpired: true }));
+    if (result.error?.code === 'account_deleted') dispatch(accountDeleted());
+    else if (result.error?.status === 401) dispatch(sessionEnded({ wasExpired: true }));
     if (result.error && isTwoStepSetupError(result.error)) dispatch(twoStepSetupRequired());
     return result;
   };

@@ -1,4 +1,5 @@
 export const accountsWording: Record<string, string> = {
+  account_deleted: 'This account was deleted.',
   admin_required: 'Only an admin can do that.',
   already_member: 'Someone at this firm already has this address.',
   client_role_fixed: 'A client’s login can’t become a staff login.',

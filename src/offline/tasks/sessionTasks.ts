@@ -2,6 +2,7 @@ import { createAction, isAnyOf, type TypedStartListening } from '@reduxjs/toolki
 
 import { foregroundChanged } from '../../redux/connectivitySlice';
 import {
+  accountDeleted,
   profileReceived,
   selectMember,
   sessionEnded,
@@ -16,7 +17,7 @@ import type { AppDispatch, RootState, StoreDependencies } from '../../store';
 import { refetchRequested } from '../refetch';
 import { saveResponse } from '../responseCache';
 import { responsesReplaced } from '../responseCacheSlice';
-import { clearSession } from '../sessionLifecycle';
+import { clearSession, signOutAndErase } from '../sessionLifecycle';
 import { removeTimeEntry } from '../timeEntries/timeEntryCache';
 import {
   advanceToday,
@@ -50,6 +51,13 @@ async function runSessionTasks(context: TaskContext, token: string): Promise<voi
 }
 
 function listenForDeletions(startListening: StartListening): void {
+  startListening({
+    actionCreator: accountDeleted,
+    async effect(_action, { dispatch, getState }) {
+      const member = selectMember(getState());
+      if (member) await dispatch(signOutAndErase(member.uid));
+    },
+  });
   startListening({
     matcher: jobsApi.endpoints.deleteJob.matchFulfilled,
     effect: ({ meta }, { dispatch }) =>

@@ -19,7 +19,7 @@ const SKIPPED = [
 
 async function openSheet(updatedCount = 2) {
   const server = createPlanningServer();
-  server.on(ROUTE, () => ({ updatedCount, skipped: SKIPPED }));
+  server.on(ROUTE, () => ({ updatedCount, scheduleCount: 0, skipped: SKIPPED }));
   const onApplied = jest.fn();
   const app = await renderScreen(
     () => (
@@ -97,7 +97,7 @@ it('retries with the same idempotency key', async () => {
   server.fail(ROUTE, 500, 'internal_error');
   await pressButton('Extend 2 jobs');
   await screen.findByText(/The server ran into a problem/);
-  server.on(ROUTE, () => ({ updatedCount: 2, skipped: [] }));
+  server.on(ROUTE, () => ({ updatedCount: 2, scheduleCount: 0, skipped: [] }));
 
   await pressButton('Extend 2 jobs');
 
@@ -113,7 +113,7 @@ it('shows the new count when it changed after the dry run', async () => {
   await screen.findByText('2 jobs will be extended');
   server.on(ROUTE, ({ body }) => {
     if (!body.dryRun) throw new FakeServerError(409, 'count_changed');
-    return { updatedCount: 5, skipped: [] };
+    return { updatedCount: 5, scheduleCount: 0, skipped: [] };
   });
 
   await pressButton('Extend 2 jobs');

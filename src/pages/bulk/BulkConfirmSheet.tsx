@@ -68,7 +68,9 @@ export function BulkConfirmSheet({
   }
 
   // After a failed attempt the action may have run, so a new count of zero must not block a retry.
-  const canConfirm = Boolean(jobCount) || (Boolean(error) && !isCountChangedError(error));
+  const canConfirm =
+    Boolean(jobCount || preview.currentData?.scheduleCount) ||
+    (Boolean(error) && !isCountChangedError(error));
   const footer = result ? (
     <Button label="Done" onPress={onDone} />
   ) : (

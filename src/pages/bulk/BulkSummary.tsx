@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
-import { Layer, TickCircle } from '../../components/icons';
+import { Layer, Repeat, TickCircle } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/plural';
@@ -70,6 +70,17 @@ export function BulkSummary({ result, outcome, isApplied }: BulkSummaryProps): R
           )}
         </View>
       </View>
+      {result.scheduleCount > 0 && (
+        <View accessible style={styles.row}>
+          <IconTile icon={Repeat} tone={tone} />
+          <View style={styles.texts}>
+            <Text variant="heading" tabular>
+              {formatCount(result.scheduleCount, 'recurring job')} too
+            </Text>
+            <Text variant="secondary">Future jobs go to the same person</Text>
+          </View>
+        </View>
+      )}
       {groupByReason(result.skipped).map((group) => (
         <SkippedNames key={group.reason} {...group} />
       ))}

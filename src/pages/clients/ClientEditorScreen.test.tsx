@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { selectOption } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { ClientEditorScreen } from './ClientEditorScreen';
 
@@ -52,6 +53,19 @@ it('keeps the form when the server refuses it', async () => {
 
   expect(await screen.findByText('This is too long.')).toBeVisible();
   expect(screen.getByDisplayValue('Elena Vasquez')).toBeVisible();
+});
+
+it('says that a new fiscal year end moves the open jobs', async () => {
+  const client = buildClient({ openJobCount: 1 });
+  const server = createFakeServer();
+  server.on('GET /clients/:id', () => client);
+  await renderScreen(ClientEditorScreen, { server, params: { clientId: client.id } });
+  await screen.findByDisplayValue(client.name);
+  expect(screen.queryByText('Due dates will move')).toBeNull();
+
+  await selectOption('Fiscal year end', 'June');
+
+  expect(screen.getByText('Due dates will move')).toBeVisible();
 });
 
 describe('for an existing business', () => {

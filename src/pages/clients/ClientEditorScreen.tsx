@@ -23,6 +23,7 @@ import {
 } from './clientFormValues';
 import type { ClientRouteParams } from './routeParams';
 import { useCreateClient } from './useCreateClient';
+import { YearEndNotice } from './YearEndNotice';
 
 function ClientForm({ client }: { client?: Client }): ReactElement {
   const navigation = useNavigation();
@@ -58,6 +59,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
       >
         <Card variant="summary">
           <ClientIdentityFields autoFocus={client === undefined} />
+          {client && client.openJobCount > 0 && <YearEndNotice />}
         </Card>
         <Card variant="summary">
           <ClientContactFields />

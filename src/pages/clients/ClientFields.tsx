@@ -61,7 +61,7 @@ export function ClientIdentityFields({ autoFocus = false }: { autoFocus?: boolea
         <SelectField
           name="fiscalYearEndMonth"
           label="Fiscal year end"
-          hint="Sets the federal deadlines of new jobs. Existing jobs keep their dates."
+          hint="Sets the federal deadlines of this client’s returns."
           options={MONTH_OPTIONS}
         />
       )}

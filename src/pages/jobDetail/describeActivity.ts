@@ -158,7 +158,10 @@ function describeDueDateChange(
   return {
     dueDateChanged: `moved the due date ${dates}`,
     extensionFiled: `filed an extension ${dates}`,
-    extensionRemoved: `removed the extension, moving the due date ${dates}`,
+    extensionRemoved:
+      details.previous === details.current
+        ? 'removed the extension'
+        : `removed the extension, moving the due date ${dates}`,
   }[details.type];
 }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { JobFilters, Member } from '../../api/types';
+import type { Member } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Briefcase, TickSquare } from '../../components/icons';
 import { QueryContent } from '../../components/QueryContent';
@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { formatCount } from '../../domain/plural';
 import { useCountJobsQuery } from '../../services/members';
+import { type ScheduleFilters, useGetSchedulesQuery } from '../../services/schedules';
 import { BulkActionSheet } from '../bulk/BulkActionSheet';
 
 const WORK_KINDS = {
@@ -18,22 +19,27 @@ const WORK_KINDS = {
 
 interface OpenWorkRowProps {
   action: keyof typeof WORK_KINDS;
-  filters: JobFilters;
+  memberFilter: ScheduleFilters;
 }
 
-function OpenWorkRow({ action, filters }: OpenWorkRowProps): ReactElement {
+function OpenWorkRow({ action, memberFilter }: OpenWorkRowProps): ReactElement {
   const { noun, icon, actionText } = WORK_KINDS[action];
+  const filters = { ...memberFilter, open: true };
   const { data, error, refetch } = useCountJobsQuery(filters);
+  const scheduleCount = useGetSchedulesQuery(memberFilter).data?.length ?? 0;
+  const scheduleText = scheduleCount > 0 && formatCount(scheduleCount, 'recurring job');
   const [isReassigning, setIsReassigning] = useState(false);
   return (
     <QueryContent data={data} error={error} onRetry={refetch} skeleton={<Skeleton rowCount={1} />}>
       {(jobCount) => (
         <>
-          {jobCount === 0 ? (
+          {jobCount + scheduleCount === 0 ? (
             <Row title={`No ${noun}s`} subtitle="Nothing to hand over" icon={icon} tone="success" />
           ) : (
             <Row
-              title={formatCount(jobCount, noun)}
+              title={[jobCount > 0 && formatCount(jobCount, noun), scheduleText]
+                .filter(Boolean)
+                .join(', ')}
               subtitle={actionText}
               icon={icon}
               tone="accent"
@@ -44,7 +50,7 @@ function OpenWorkRow({ action, filters }: OpenWorkRowProps): ReactElement {
             visible={isReassigning}
             onClose={() => setIsReassigning(false)}
             selection={{ filters }}
-            jobCount={jobCount}
+            jobCount={jobCount || scheduleCount}
             initialAction={action}
           />
         </>
@@ -68,8 +74,8 @@ export function HandoverSheet({ member, onClose }: HandoverSheetProps): ReactEle
       footer={<Button label="Done" variant="secondary" onPress={onClose} />}
     >
       <View>
-        <OpenWorkRow action="reassign" filters={{ assigneeUid: member.uid, open: true }} />
-        <OpenWorkRow action="changeReviewer" filters={{ reviewerUid: member.uid, open: true }} />
+        <OpenWorkRow action="reassign" memberFilter={{ assigneeUid: member.uid }} />
+        <OpenWorkRow action="changeReviewer" memberFilter={{ reviewerUid: member.uid }} />
       </View>
     </Sheet>
   );

@@ -22,6 +22,7 @@ function createTeamServer(members = [buildMember(), PREPARER], invites: Invite[]
   const server = createFakeServer();
   server.on('GET /members', () => buildPage(members));
   server.on('GET /invites', () => buildPage(invites));
+  server.on('GET /schedules', () => buildPage([]));
   return server;
 }
 
@@ -84,6 +85,22 @@ it('offers to reassign open jobs and reviews after disabling', async () => {
   await pressButton('Disable');
   expect(await screen.findByText('12 open jobs')).toBeOnTheScreen();
   expect(await screen.findByText('3 reviews')).toBeOnTheScreen();
+});
+
+it('hands over the recurring jobs of a member without an open job', async () => {
+  const server = createTeamServer();
+  server.on('GET /jobs', () => ({ ...buildPage([]), totalCount: 0 }));
+  server.on('GET /schedules', ({ query }) => buildPage(query.assigneeUid ? [{ id: 'a' }] : []));
+  server.on('POST /jobs/bulk/update', () => ({ updatedCount: 0, scheduleCount: 1, skipped: [] }));
+  await renderScreen(TeamScreen, { server });
+  await pressButton(/^Sam Patel/);
+  await pressButton(/^Reassign open work/);
+
+  await pressButton(/^1 recurring job/);
+  await pressButton('Dan Okafor');
+
+  expect(await screen.findByText('1 recurring job too')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reassign' })).toBeEnabled();
 });
 
 it('says why the last admin cannot step down', async () => {
