@@ -29,6 +29,6 @@ it.each(['90', '90 min', '1:30', '1h 30m', '1H30', '1.5h', '1,5', ' 1.5 hours ']
   },
 );
 
-it.each(['', 'soon', '-5', '1:75', '1.5m'])('reads no duration in %j', (text) => {
+it.each(['', 'soon', '-5', '1:75', '1.5m', '1,000h'])('reads no duration in %j', (text) => {
   expect(parseDuration(text)).toBeNull();
 });

@@ -1,6 +1,7 @@
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)$/;
 const MINUTES_PATTERN = /^(\d+) ?(?:m|mins?|minutes?)?$/;
-const HOURS_PATTERN = /^(\d*[.,]?\d+) ?(?:h|hrs?|hours?)?$/;
+// A comma before three digits separates thousands, not decimals.
+const HOURS_PATTERN = /^(\d*\.?\d+|\d*,\d{1,2}) ?(?:h|hrs?|hours?)?$/;
 const HOURS_AND_MINUTES_PATTERN = /^(\d+) ?(?:h|hrs?|hours?) ?(\d+) ?(?:m|mins?|minutes?)?$/;
 
 /** `1h 30m`, `2h` or `45m` */
