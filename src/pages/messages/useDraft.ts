@@ -1,16 +1,7 @@
 import { useState } from 'react';
 
-import { containsFullTaxId } from '../../domain/taxId';
+import { maskTaxIds } from '../../domain/taxId';
 import { definePreference, usePreference, type Preference } from '../../redux/preferencesSlice';
-
-// Nine or more digits, with at most one separator between any two.
-const LONG_NUMBER_PATTERN = /\d(?:[ .\u2010-\u2015\u2212-]?\d){8,}/g;
-const LEADING_DIGIT_PATTERN = /\d(?=(?:\D?\d){4})/g;
-
-function maskTaxIds(text: string): string {
-  if (!containsFullTaxId(text)) return text;
-  return text.replace(LONG_NUMBER_PATTERN, (digits) => digits.replace(LEADING_DIGIT_PATTERN, '•'));
-}
 
 export function getDraftPreference(threadId: string): Preference<string> {
   return definePreference(`draft/${threadId}`, '');

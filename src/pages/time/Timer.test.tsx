@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJob, buildPage, buildTimeEntry, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/formActions';
+import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { restartTestStore } from '../../../test/testStore';
 import { TimerBar } from './TimerBar';
@@ -90,6 +90,20 @@ it('keeps the typed note when the timer is resumed', async () => {
   await pressButton('Stop timer');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Depreciation');
+});
+
+it('survives a restart when it was resumed with a full tax ID in its note', async () => {
+  const app = await startTimer();
+  advanceClock(42);
+  await pressButton('Stop timer');
+  await fillFields({ Note: 'SSN 000-00-0042' });
+  await pressButton('Keep timing');
+  screen.unmount();
+  app.server.isOffline = true;
+
+  await renderScreen(TimerBar, { app: await restartTestStore(app) });
+
+  expect(screen.getByText('0:42:00')).toBeOnTheScreen();
 });
 
 it('logs the time of a deleted job on another one', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { createId } from '../../domain/ids';
+import { maskTaxIds } from '../../domain/taxId';
 import { getElapsedMs, stopTimer, type Timer } from '../../domain/timer';
 import type { JobReference } from '../../offline/jobs/defineJobWrite';
 import { useServerClock, useToday } from '../../redux/clock';
@@ -33,7 +34,8 @@ export function useTimer(): TimerControls {
         runningSinceMs: getNowMs(),
       }),
     stop: () => setTimer(timer && stopTimer(timer, getNowMs())),
-    resume: (note) => setTimer(timer && { ...timer, note, runningSinceMs: getNowMs() }),
+    resume: (note) =>
+      setTimer(timer && { ...timer, note: maskTaxIds(note), runningSinceMs: getNowMs() }),
     moveToJob: ({ id, title, clientName }) =>
       setTimer(timer && { ...timer, job: { id, title, clientName } }),
     clear: () => setTimer(null),
