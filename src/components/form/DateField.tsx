@@ -38,6 +38,9 @@ export function DateField({
   const { DatePicker } = useDevice();
   const { value, setValue } = useFormField<string | null>(fieldProps.name);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // iOS does not report that it moved to `minimumDate`, so Done would confirm the earlier date.
+  const preferredDate = value || today;
+  const pickerDate = minimumDate && minimumDate > preferredDate ? minimumDate : preferredDate;
 
   function selectDate(date: string | null): void {
     setIsPickerOpen(false);
@@ -64,7 +67,7 @@ export function DateField({
       />
       {isPickerOpen && (
         <DatePicker
-          value={value || today}
+          value={pickerDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={selectDate}

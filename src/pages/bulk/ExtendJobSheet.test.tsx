@@ -49,3 +49,11 @@ it('asks for a date when the job has no form', async () => {
 
   expect(await screen.findByText('Choose the extended due date.')).toBeOnTheScreen();
 });
+
+it('opens the date picker on the first date that it allows', async () => {
+  await openSheet(null);
+
+  await pressButton('Extended due date');
+
+  expect(screen.getByLabelText('Date picker')).toHaveDisplayValue('2027-04-16');
+});
