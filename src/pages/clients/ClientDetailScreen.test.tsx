@@ -6,7 +6,9 @@ import { createFakeServer } from '../../../test/fakeServer';
 import { actAndFlush } from '../../../test/flush';
 import { buildThread } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
+import { createTestStore } from '../../../test/testStore';
 import type { Client, Job } from '../../api/types';
+import { saveResponse } from '../../offline/responseCache';
 import { ClientDetailScreen } from './ClientDetailScreen';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
@@ -79,6 +81,20 @@ it('lists open jobs before completed ones', async () => {
 
   expect(titles).toEqual(['2026 return', '2025 return']);
   expect(screen.getByText('See all 2')).toBeVisible();
+});
+
+it('does not say "No jobs yet" offline when the client’s jobs were never loaded', async () => {
+  const app = await createTestStore();
+  const client = buildClient({ jobCount: 3 });
+  const otherClientsJob = buildJob();
+  app.store.dispatch(saveResponse('getClient', client.id, client));
+  app.store.dispatch(saveResponse('getJob', otherClientsJob.id, otherClientsJob));
+  await app.goOffline();
+
+  await renderScreen(ClientDetailScreen, { app, params: { clientId: client.id } });
+
+  expect(screen.queryByText('No jobs yet')).toBeNull();
+  expect(screen.getByText('You’re offline. Connect to see them.')).toBeVisible();
 });
 
 it('calls the client', async () => {

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Client, Job } from '../../api/types';
 import { Badge } from '../../components/Badge';
-import { Add, TickCircle } from '../../components/icons';
+import { Add, CloudCross, TickCircle } from '../../components/icons';
 import { JOB_STATUS_APPEARANCE, JOB_TYPE_APPEARANCE } from '../../components/jobAppearance';
 import { JobStatusBadge } from '../../components/JobStatusBadge';
 import { QueryContent } from '../../components/QueryContent';
@@ -16,6 +16,7 @@ import { formatDate, getLocalDate } from '../../domain/calendarDate';
 import { isJobOverdue } from '../../domain/jobDates';
 import { formatCount } from '../../domain/plural';
 import { useToday } from '../../redux/clock';
+import { useOfflineReason } from '../../redux/connectivitySlice';
 import type { ClientJobs } from './useClientJobs';
 
 const MAX_SHOWN_JOB_COUNT = 3;
@@ -57,6 +58,9 @@ export function ClientJobsSection({
   jobs: { items, totalCount, unlistedClosedCount, error, refetch },
 }: ClientJobsSectionProps): ReactElement {
   const navigation = useNavigation();
+  const offlineReason = useOfflineReason('see them');
+  // Offline, a list that was never loaded holds only the jobs that other screens loaded.
+  const unloadedReason = client.jobCount > 0 ? offlineReason : undefined;
   const seeAllAction = {
     label: `See all ${totalCount}`,
     onPress: () =>
@@ -90,7 +94,15 @@ export function ClientJobsSection({
                 }
               />
             )}
-            {totalCount === 0 && (
+            {totalCount === 0 && unloadedReason !== undefined && (
+              <Row
+                title={formatCount(client.jobCount, 'job')}
+                subtitle={unloadedReason}
+                icon={CloudCross}
+                tone="neutral"
+              />
+            )}
+            {totalCount === 0 && unloadedReason === undefined && (
               <Row
                 title="No jobs yet"
                 subtitle="Start one from a template"
