@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-libr
 
 import { buildPage, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { buildMessage, buildThread, THREAD_ID } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
 import { MessagesScreen } from './MessagesScreen';
@@ -27,6 +28,9 @@ function createServer() {
   });
   return server;
 }
+
+// A list renders more rows from a timer, which would otherwise fire outside `act`.
+installFakeTimers();
 
 it('shows previews and unread counts', async () => {
   await renderScreen(MessagesScreen, { server: createServer() });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember, buildPage, MEMBER_UID } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
+import { installFakeTimers } from '../../../test/fakeTimers';
 import { actAndFlush } from '../../../test/flush';
 import {
   buildMessage,
@@ -47,6 +48,9 @@ function scrollTo(y: number) {
     nativeEvent: { contentOffset: { y }, contentSize: size, layoutMeasurement: size },
   });
 }
+
+// A list renders more rows from a timer, which would otherwise fire outside `act`.
+installFakeTimers();
 
 describe('reading', () => {
   it('separates days and names the author', async () => {
