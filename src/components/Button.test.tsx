@@ -1,12 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { createDeferred } from '../../test/deferred';
 import { Button } from './Button';
-
-function createDeferred() {
-  let resolve = () => {};
-  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
 
 it('ignores a second press while the first is running', () => {
   const onPress = jest.fn(() => createDeferred().promise);

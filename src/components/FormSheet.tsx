@@ -18,7 +18,10 @@ interface FormSheetProps<Values> extends Pick<
   children: ReactNode | ((formik: FormikProps<Values>) => ReactNode);
 }
 
-/** A form in a sheet. It starts from `initialValues` each time it opens. */
+/**
+ * A form in a sheet. It starts from `initialValues` each time it opens. It cannot be dismissed
+ * while it submits: the write can no longer be discarded, and a refusal has to show in the form.
+ */
 export function FormSheet<Values extends FormikValues>({
   visible,
   onClose,
@@ -35,10 +38,12 @@ export function FormSheet<Values extends FormikValues>({
       {(formik) => (
         <Sheet
           visible
-          onClose={onClose}
+          onClose={() => {
+            if (!formik.isSubmitting) onClose();
+          }}
           title={title}
           subtitle={subtitle}
-          hasUnsavedChanges={formik.dirty}
+          hasUnsavedChanges={formik.dirty && !formik.isSubmitting}
           footer={
             <>
               <FormError />

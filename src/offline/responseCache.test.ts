@@ -1,3 +1,4 @@
+import { createDeferred } from '../../test/deferred';
 import { buildFirm, buildJob, buildMember, buildPage } from '../../test/factories';
 import { flushPromises } from '../../test/flush';
 import { createTestStore, restartTestStore, type TestStore } from '../../test/testStore';
@@ -146,18 +147,15 @@ it('keeps a saved response when a proxy answers 404', async () => {
 });
 
 it("does not save a response that arrives in another member's session", async () => {
-  let sendResponse: (body: unknown) => void = () => undefined;
-  app.server.on(
-    'DELETE /time-entries/:id',
-    () => new Promise((resolve) => (sendResponse = resolve)),
-  );
+  const response = createDeferred();
+  app.server.on('DELETE /time-entries/:id', () => response.promise);
   void app.store.dispatch(timeEntriesApi.endpoints.deleteTimeEntry.initiate({ id: 'entry-id' }));
   await flushPromises();
   app.store.dispatch(signOut());
   const member = buildMember({ uid: 'other-uid' });
   await app.store.dispatch(startSession({ token: 'other-token', member, firm: buildFirm() }));
 
-  sendResponse(job);
+  response.resolve(job);
   await flushPromises();
 
   expect(getCacheKeys()).toEqual([]);

@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { Formik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
@@ -10,6 +10,7 @@ import { withFormErrors } from '../../components/form/withFormErrors';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { pickChangedFields } from '../../domain/changedFields';
 import { useClient } from '../../offline/clients/clientHooks';
 import { updateClient } from '../../offline/clients/clientWrites';
@@ -26,7 +27,7 @@ import { useCreateClient } from './useCreateClient';
 import { YearEndNotice } from './YearEndNotice';
 
 function ClientForm({ client }: { client?: Client }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const createClient = useCreateClient();
   const saveChanges = useFormWrite(updateClient);
   // Fixed when the form opens, so that a colleague's later edit is not sent back as a change.
@@ -36,7 +37,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
     if (client === undefined) {
       const { id } = await createClient(values);
       showToast('Client added');
-      navigation.dispatch(StackActions.replace('ClientDetail', { clientId: id }));
+      replaceScreen('ClientDetail', { clientId: id });
       return;
     }
     const changes = pickChangedFields(toClientDetails(values), toClientDetails(initialValues));
@@ -44,7 +45,7 @@ function ClientForm({ client }: { client?: Client }): ReactElement {
       await saveChanges({ client, changes });
       showToast('Client updated');
     }
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { describeError } from '../../api/errorWording';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { Skeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { formatCount } from '../../domain/plural';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useDeleteClientMutation, useGetClientDeletionImpactQuery } from '../../services/clients';
@@ -32,7 +32,7 @@ export function DeleteClientSheet({
   client: Client;
   onClose(): void;
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const offlineReason = useOfflineReason('delete a client');
   const impactQuery = useGetClientDeletionImpactQuery(client.id);
   const [deleteClient, { error }] = useDeleteClientMutation();
@@ -41,7 +41,7 @@ export function DeleteClientSheet({
     const result = await deleteClient(client.id);
     if (result.error) return;
     showToast('Client deleted');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

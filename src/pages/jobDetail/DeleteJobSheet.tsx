@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { describeError } from '../../api/errorWording';
@@ -6,6 +5,7 @@ import type { Job } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { formatDuration } from '../../domain/duration';
 import { formatCount } from '../../domain/plural';
 import { useOfflineReason } from '../../redux/connectivitySlice';
@@ -22,7 +22,7 @@ export function DeleteJobSheet({
   onClose,
   onCancelInstead,
 }: DeleteJobSheetProps): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const offlineReason = useOfflineReason('delete a job');
   const [deleteJob, { error }] = useDeleteJobMutation();
   const loggedTime =
@@ -32,7 +32,7 @@ export function DeleteJobSheet({
   async function confirmDeletion(): Promise<void> {
     if ((await deleteJob(job.id)).error) return;
     onClose();
-    navigation.goBack();
+    closeScreen();
     showToast('Job deleted');
   }
 

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { Formik, type FormikHelpers } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { object } from 'yup';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import type { EditableStep } from '../../components/StepListEditor';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { findRefusal } from '../../domain/jobRules';
 import { buildStepEdits } from '../../domain/stepEdits';
 import { editSteps } from '../../offline/jobs/jobWrites';
@@ -34,7 +35,7 @@ export function EditJobStepsScreen({
 }
 
 function StepsForm({ job }: { job: Job }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const actor = useActor();
   const saveEdits = useFormWrite(editSteps);
   // Edits are relative to the steps at opening, so what a colleague changes meanwhile is kept.
@@ -65,7 +66,7 @@ function StepsForm({ job }: { job: Job }): ReactElement {
       await saveEdits({ job, edits });
       showToast('Steps saved');
     }
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../test/deferred';
 import { ADMIN, buildPage, NOW, PREPARER } from '../../../test/factories';
-import { installFakeTimers } from '../../../test/fakeTimers';
+import { FakeServerError } from '../../../test/fakeServer';
+import { advanceTime, installFakeTimers } from '../../../test/fakeTimers';
+import { actAndFlush } from '../../../test/flush';
 import { fillFields, pressButton, pressControl } from '../../../test/formActions';
 import {
   buildReviewedJob,
@@ -9,6 +12,8 @@ import {
   findStatus,
   renderJobDetail,
 } from '../../../test/jobDetail';
+import { saveResponse } from '../../offline/responseCache';
+import { api } from '../../services/base';
 
 installFakeTimers();
 
@@ -21,6 +26,28 @@ describe('loading', () => {
     await renderJobDetail(job, PREPARER, server);
 
     expect(await screen.findByText('Not found.')).toBeOnTheScreen();
+  });
+
+  it('keeps showing a loaded job when a proxy answers 404', async () => {
+    const { server, store } = await renderJobDetail(buildReviewedJob(0));
+    server.fail('GET /jobs/:id', 404, 'unexpected_response');
+
+    await actAndFlush(() => store.dispatch(api.util.invalidateTags(['Job'])));
+    await act(() => advanceTime(100));
+
+    expect(await findStatus('Not started')).toBeOnTheScreen();
+  });
+
+  it('does not carry an open form over to the job that a link opens', async () => {
+    const { server, store, navigation } = await renderJobDetail(buildReviewedJob(0));
+    const linkedJob = buildReviewedJob(1);
+    server.on(`GET /jobs/${linkedJob.id}`, () => linkedJob);
+    await actAndFlush(() => store.dispatch(saveResponse('getJob', linkedJob.id, linkedJob)));
+    await pressButton('Log time');
+
+    await actAndFlush(() => navigation.navigate('JobDetail', { jobId: linkedJob.id }));
+
+    expect(screen.queryByLabelText('Time worked')).toBeNull();
   });
 
   it('retries a failed load', async () => {
@@ -174,6 +201,19 @@ describe('notes and activity', () => {
     expect(await screen.findByText(/last 4 digits/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('SSN is 123-45-6789');
     expect(server.getRequests('POST /jobs/:id/notes')).toEqual([]);
+  });
+
+  it('keeps a note and shows its refusal when Close is pressed during the save', async () => {
+    const { server } = await renderJobDetail(buildReviewedJob(1));
+    const refusal = createDeferred<FakeServerError>();
+    server.on('POST /jobs/:id/notes', async () => Promise.reject(await refusal.promise));
+    await submitNote('Called about the K-1.');
+
+    await pressButton('Close');
+    await actAndFlush(() => refusal.resolve(new FakeServerError(404, 'not_found')));
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Called about the K-1.');
+    expect(screen.getByText('Not found. It may have been deleted.')).toBeOnTheScreen();
   });
 
   it('lists activity as sentences', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
-import { isApiError } from '../../api/apiError';
+import { isNotFoundError } from '../../api/apiError';
 import type { Job } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchNormal1 } from '../../components/icons';
@@ -18,10 +18,9 @@ interface JobLoaderProps {
 /** Renders `children` for the job, or a whole screen while it loads or when it cannot. */
 export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
   const navigation = useNavigation();
-  const { job, error, isLoading, refetch } = useJob(jobId);
-  const isNotFound = isApiError(error) ? error.status === 404 : !job && !isLoading && !error;
+  const { job, error, refetch } = useJob(jobId);
 
-  if (isNotFound) {
+  if (isNotFoundError(error)) {
     return (
       <Screen title="Job">
         <NotSavedNotice itemId={jobId} />
@@ -35,6 +34,7 @@ export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
       </Screen>
     );
   }
-  if (job) return children(job, refetch);
+  // A link to another job changes `jobId` on the same screen, whose forms must not carry over.
+  if (job) return <Fragment key={job.id}>{children(job, refetch)}</Fragment>;
   return <PendingScreen title="Job" error={error} onRetry={refetch} />;
 }

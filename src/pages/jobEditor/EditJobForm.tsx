@@ -19,6 +19,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { isReviewerLocked } from '../../domain/jobPeople';
 import { updateJob } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
@@ -42,6 +43,7 @@ interface EditJobFormProps {
 
 export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { uid } = useMember();
   const isAdmin = useIsAdmin();
   const saveChanges = useFormWrite(updateJob);
@@ -54,7 +56,7 @@ export function EditJobForm({ job, members }: EditJobFormProps): ReactElement {
       await saveChanges({ job, changes });
       showToast('Job saved');
     }
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../test/deferred';
 import { ADMIN, buildJob, PREPARER } from '../../../test/factories';
 import type { FakeServer } from '../../../test/fakeServer';
+import { actAndFlush } from '../../../test/flush';
 import { pressButton, selectDate, selectOption } from '../../../test/formActions';
 import {
   buildSchedule,
@@ -164,6 +166,18 @@ it('queues the job offline and sends it on reconnect', async () => {
   await app.goOnline();
 
   await waitFor(() => expect(server.getRequests('POST /jobs')).toHaveLength(1));
+});
+
+it('does not replace the previous screen when the response arrives after Back', async () => {
+  const response = createDeferred();
+  server.on('POST /jobs', () => response.promise);
+  const app = await openReturnEditor();
+  const { id } = await submitForm();
+  await pressButton('Back');
+
+  await actAndFlush(() => response.resolve(buildJob({ id })));
+
+  expect(app.getCurrentRoute()?.name).toBe('Previous');
 });
 
 it('says that Repeat needs a connection', async () => {

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Formik } from 'formik';
 import { type ReactElement, useState } from 'react';
 
@@ -6,6 +6,7 @@ import type { Client } from '../../api/types';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { useToday } from '../../redux/clock';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useIsAdmin } from '../../redux/sessionHooks';
@@ -29,6 +30,7 @@ interface NewJobFormProps {
 
 export function NewJobForm({ options, client }: NewJobFormProps): ReactElement {
   const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const today = useToday();
   const isAdmin = useIsAdmin();
   const offlineReason = useOfflineReason('set up a recurring job');
@@ -43,14 +45,14 @@ export function NewJobForm({ options, client }: NewJobFormProps): ReactElement {
     const jobId = await createJob(values, values.dueDate);
     rememberPeople(values);
     showToast(values.frequency ? 'Recurring job created' : 'Job created');
-    navigation.dispatch(StackActions.replace('JobDetail', { jobId }));
+    replaceScreen('JobDetail', { jobId });
   }
 
   return (
     <Formik
       initialValues={initialValues}
       validationSchema={createNewJobSchema(isAdmin)}
-      onSubmit={withFormErrors(submitJob)}
+      onSubmit={withFormErrors(submitJob, navigation.isFocused)}
     >
       {({ values, isSubmitting }) => (
         <Screen

@@ -15,6 +15,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { useToday } from '../../redux/clock';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useIsAdmin, useMember } from '../../redux/sessionHooks';
@@ -40,6 +41,7 @@ interface ScheduleFormProps {
 
 export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactElement {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const today = useToday();
   const { uid } = useMember();
   const isAdmin = useIsAdmin();
@@ -61,7 +63,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
     const changes = toScheduleChanges(values, initialValues);
     await updateSchedule({ id: schedule.id, changes }).unwrap();
     showToast('Recurring job saved');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -70,7 +72,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
       enableReinitialize
       innerRef={(formik) => void (formik && setIsEdited(formik.dirty))}
       validationSchema={createScheduleSchema(isAdmin, initialValues)}
-      onSubmit={withFormErrors(submitSchedule)}
+      onSubmit={withFormErrors(submitSchedule, navigation.isFocused)}
     >
       {({ values }) => (
         <Screen

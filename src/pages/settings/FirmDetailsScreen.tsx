@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { pickChangedFields } from '../../domain/changedFields';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useFirm, useMember } from '../../redux/sessionHooks';
@@ -18,6 +19,7 @@ import { FirmFields, firmSchema } from '../auth/FirmFields';
 
 export function FirmDetailsScreen(): ReactElement {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const member = useMember();
   const { name, timeZone, requireTwoStep } = useFirm();
   const [initialValues] = useState({ name, timeZone, requireTwoStep });
@@ -27,14 +29,14 @@ export function FirmDetailsScreen(): ReactElement {
   async function saveFirm(values: typeof initialValues): Promise<void> {
     await updateFirm(pickChangedFields(values, initialValues)).unwrap();
     showToast('Firm details saved');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
     <Formik
       initialValues={initialValues}
       validationSchema={firmSchema}
-      onSubmit={withFormErrors(saveFirm)}
+      onSubmit={withFormErrors(saveFirm, navigation.isFocused)}
     >
       {({ values }) => (
         <Screen

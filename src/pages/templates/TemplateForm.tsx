@@ -14,6 +14,7 @@ import { JOB_TYPE_OPTIONS, OPTIONAL_TAX_FORM_OPTIONS } from '../../components/jo
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { pickChangedFields } from '../../domain/changedFields';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import {
@@ -39,6 +40,7 @@ interface TemplateFormProps {
 
 export function TemplateForm({ source, isCopy = false }: TemplateFormProps): ReactElement {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const offlineReason = useOfflineReason('save a template');
   const [createTemplate] = useCreateTemplateMutation();
   const [updateTemplate] = useUpdateTemplateMutation();
@@ -52,14 +54,14 @@ export function TemplateForm({ source, isCopy = false }: TemplateFormProps): Rea
     const changes = pickChangedFields(body, toTemplateBody(initialValues));
     await (template ? updateTemplate({ id: template.id, changes }) : createTemplate(body)).unwrap();
     showToast('Template saved');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
     <Formik
       initialValues={initialValues}
       validationSchema={templateSchema}
-      onSubmit={withFormErrors(saveTemplate)}
+      onSubmit={withFormErrors(saveTemplate, navigation.isFocused)}
     >
       {({ dirty, isSubmitting }) => (
         <Screen

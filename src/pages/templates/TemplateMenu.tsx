@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Copy, More, People, Trash } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { showToast } from '../../components/toast';
+import { useScreenExit } from '../../components/useScreenExit';
 import { formatCount } from '../../domain/plural';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import type { Template } from '../../services/templates';
@@ -24,6 +25,7 @@ export function TemplateMenu({
   onDelete,
 }: TemplateMenuProps): ReactElement {
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const offlineReason = useOfflineReason('delete a template');
@@ -42,7 +44,7 @@ export function TemplateMenu({
       return;
     }
     showToast('Template deleted');
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

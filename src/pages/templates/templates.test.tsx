@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../test/deferred';
 import { buildPage, FIRM_ID } from '../../../test/factories';
-import { createFakeServer } from '../../../test/fakeServer';
+import { createFakeServer, FakeServerError } from '../../../test/fakeServer';
 import { actAndFlush, flushPromises } from '../../../test/flush';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
@@ -163,6 +164,32 @@ describe('TemplateEditorScreen', () => {
     await pressButton('Save template');
 
     expect(app.getCurrentRoute()?.name).toBe('Previous');
+  });
+
+  describe('when the user goes back during a save', () => {
+    async function leaveDuringSave(respond: () => unknown) {
+      const app = await renderEditor();
+      const delay = createDeferred();
+      app.server.on('PATCH /templates/:id', () => delay.promise.then(respond));
+      await fillFields({ Name: 'Quarterly close' });
+      await pressButton('Save template');
+      await pressButton('Back');
+      await actAndFlush(() => app.navigation.navigate('Templates'));
+      await actAndFlush(delay.resolve);
+      return app;
+    }
+
+    it('does not close the screen that is then in front', async () => {
+      const app = await leaveDuringSave(() => template);
+
+      expect(app.getCurrentRoute()?.name).toBe('Templates');
+    });
+
+    it('reports a failure', async () => {
+      await leaveDuringSave(() => Promise.reject(new FakeServerError(500, 'internal_error')));
+
+      expect(screen.getByText(/^Not saved\. The server ran into a problem/)).toBeOnTheScreen();
+    });
   });
 
   it('saves a duplicate as a new template', async () => {
