@@ -3,6 +3,7 @@ import { advanceTime, installFakeTimers } from '../../test/fakeTimers';
 import { flushPromises } from '../../test/flush';
 import { createTestStore, restartTestStore, type TestStore } from '../../test/testStore';
 import { foregroundChanged } from '../redux/connectivitySlice';
+import { clientsApi } from '../services/clients';
 import { jobsApi } from '../services/jobs';
 import { createClient } from './clients/clientWrites';
 import { jobSelectors } from './jobs/jobSelectors';
@@ -158,6 +159,16 @@ it('applies job.updated, and ignores an older version that arrives later', async
   await advanceTime(100);
 
   expect(getShownJob()?.title).toBe('Newer');
+});
+
+it('refetches the clients on directory.changed', async () => {
+  app.server.on('GET /clients', () => buildPage([buildClient()]));
+  await app.store.dispatch(clientsApi.endpoints.getClients.initiate({}));
+
+  app.socket.emit('directory.changed', {});
+  await advanceTime(100);
+
+  expect(app.server.getRequests('GET /clients')).toHaveLength(2);
 });
 
 it('hides a job on job.deleted', async () => {

@@ -15,6 +15,7 @@ BROADCAST_TYPES = {
     "job.updated",
     "job.deleted",
     "jobs.changed",
+    "directory.changed",
 }
 """The recipients of each are tested below."""
 UNICAST_TYPES = {"pong", "message.ack", "message.error", "sync"}
@@ -146,3 +147,19 @@ async def test_change_to_many_jobs_is_a_few_signals(collect_frames, session_fact
 
     assert set(received) == {"admin", "staff"}
     assert len(received["staff"]) <= 14
+
+
+async def test_new_client_is_a_signal_to_staff_only(collect_frames, admin):
+    await collect_frames("directory.changed")
+
+    await admin.post("/clients", json={"name": "Lakeside Bakery", "kind": "business"})
+
+    assert set(await collect_frames("directory.changed")) == {"admin", "staff"}
+
+
+async def test_refused_write_sends_no_directory_signal(collect_frames, admin):
+    await collect_frames("directory.changed")
+
+    await admin.patch(f"/clients/{uuid4()}", json={"name": "Lakeside Bakery"})
+
+    assert await collect_frames("directory.changed") == {}

@@ -2,9 +2,10 @@ import type { ServerFrame } from '../../api/SocketClient';
 import { networkChanged, socketClosed, socketOpened } from '../../redux/connectivitySlice';
 import type { AppThunk } from '../../redux/hooks';
 import { selectNeedsTwoStepSetup } from '../../redux/sessionSlice';
-import { api, TAG_TYPES } from '../../services/base';
+import { api, TAG_TYPES, type Tag } from '../../services/base';
 import { jobEventHandlers } from '../jobs/jobEventHandlers';
 import { messageEventHandlers } from '../messageEventHandlers';
+import { refetchRequested } from '../refetch';
 import type { SocketEventHandlers } from '../socketEventHandlers';
 import { refreshProfile } from './keepDataCurrent';
 import { waitBeforeRetry, waitForState, type TaskContext } from './taskContext';
@@ -14,6 +15,18 @@ const BURST_WINDOW_MS = 100;
 // A connection that closes sooner than this counts as a failure for the backoff.
 const STABLE_CONNECTION_MS = 5000;
 
+// Threads and reports show the names of clients and members.
+const DIRECTORY_TAGS: Tag[] = [
+  'Me',
+  'Member',
+  'Invite',
+  'Client',
+  'Template',
+  'Schedule',
+  'Thread',
+  'Report',
+];
+
 function refetchEverything(): AppThunk {
   return (dispatch) => void dispatch(api.util.invalidateTags([...TAG_TYPES]));
 }
@@ -21,6 +34,7 @@ function refetchEverything(): AppThunk {
 const HANDLERS: SocketEventHandlers = {
   ...jobEventHandlers,
   ...messageEventHandlers,
+  'directory.changed': () => (dispatch) => void dispatch(refetchRequested(DIRECTORY_TAGS)),
   sync: refetchEverything,
 };
 

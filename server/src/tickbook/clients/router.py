@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Query
 
-from tickbook.auth.context import IDEMPOTENT, AdminContext, StaffContext
+from tickbook.auth.context import AdminContext, StaffContext
 from tickbook.clients import deletion, editing, service
 from tickbook.clients.schemas import (
     ClientCreate,
@@ -14,6 +14,7 @@ from tickbook.clients.schemas import (
     ClientUpdate,
 )
 from tickbook.core.routing import create_router
+from tickbook.events.directory import DIRECTORY_WRITE
 
 router = create_router("clients")
 
@@ -23,7 +24,7 @@ async def list_clients(context: StaffContext, query: Annotated[ClientQuery, Quer
     return await service.list_clients(context, query)
 
 
-@router.post("/clients", status_code=201, dependencies=IDEMPOTENT)
+@router.post("/clients", status_code=201, dependencies=DIRECTORY_WRITE)
 async def create_client(context: StaffContext, body: ClientCreate) -> ClientRead:
     return await service.create_client(context, body)
 
@@ -33,7 +34,7 @@ async def read_client(context: StaffContext, client_id: UUID) -> ClientRead:
     return await service.read_client(context, client_id)
 
 
-@router.patch("/clients/{client_id}", dependencies=IDEMPOTENT)
+@router.patch("/clients/{client_id}", dependencies=DIRECTORY_WRITE)
 async def update_client(context: StaffContext, client_id: UUID, body: ClientUpdate) -> ClientRead:
     """Change the given fields.
 
@@ -50,6 +51,6 @@ async def read_client_deletion_impact(
     return await deletion.read_deletion_impact(context, client_id)
 
 
-@router.delete("/clients/{client_id}", status_code=204, dependencies=IDEMPOTENT)
+@router.delete("/clients/{client_id}", status_code=204, dependencies=DIRECTORY_WRITE)
 async def delete_client(context: AdminContext, client_id: UUID) -> None:
     await deletion.delete_client(context, client_id)

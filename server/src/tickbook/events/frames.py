@@ -79,9 +79,13 @@ class JobDeletedFrame(ResponseSchema):
 
 
 class SignalFrame(ResponseSchema):
-    """`jobs.changed`: refetch jobs. `sync`: events may have been missed, so refetch everything."""
+    """A frame without data.
 
-    type: Literal["pong", "jobs.changed", "sync"]
+    `jobs.changed`: refetch jobs. `directory.changed`: refetch the firm, its members, invites,
+    clients, templates and schedules. `sync`: events may have been missed, so refetch everything.
+    """
+
+    type: Literal["pong", "jobs.changed", "directory.changed", "sync"]
     data: EmptyData = EmptyData()
 
 

@@ -24,6 +24,8 @@ class EventType(StrEnum):
     REQUEST_UPDATED = "request.updated"
     THREAD_READ = "thread.read"
     """`ids` are threads, and `owner_id` is the member who read them."""
+    DIRECTORY_CHANGED = "directory.changed"
+    """`ids` holds only the firm's id."""
     MEMBER_ACCESS_CHANGED = "member.access_changed"
     """The members' role or sessions changed, so their sockets must be authenticated again."""
 

@@ -10,6 +10,7 @@ from tickbook.auth.rate_limits import commit_attempt, refund_attempt
 from tickbook.auth.schemas import SessionRead
 from tickbook.auth.service import start_session
 from tickbook.core.errors import GoneError
+from tickbook.events.directory import publish_directory_change
 from tickbook.firms.models import Firm
 from tickbook.invites.models import Invite, build_pending_condition
 from tickbook.invites.schemas import InviteAcceptance, InvitePreview
@@ -57,4 +58,5 @@ async def accept_invite(security: SecurityContext, body: InviteAcceptance) -> Se
         password_hash=password_hash,
         created_at=security.now,
     )
+    await publish_directory_change(security.session, invite.firm_id)
     return await start_session(security, member)

@@ -3,10 +3,11 @@ from uuid import UUID
 
 from fastapi import Query
 
-from tickbook.auth.context import IDEMPOTENT, RequestSecurity, StaffContext
+from tickbook.auth.context import RequestSecurity, StaffContext
 from tickbook.auth.schemas import SessionRead
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
+from tickbook.events.directory import DIRECTORY_WRITE
 from tickbook.invites import acceptance, service
 from tickbook.invites.schemas import (
     InviteAcceptance,
@@ -20,7 +21,7 @@ from tickbook.invites.schemas import (
 router = create_router("invites")
 
 
-@router.post("/invites", status_code=201, dependencies=IDEMPOTENT)
+@router.post("/invites", status_code=201, dependencies=DIRECTORY_WRITE)
 async def create_invite(
     context: StaffContext, security: RequestSecurity, body: InviteCreate
 ) -> InviteRead:
@@ -44,13 +45,13 @@ async def accept_invite(security: RequestSecurity, body: InviteAcceptance) -> Se
     return await acceptance.accept_invite(security, body)
 
 
-@router.post("/invites/{invite_id}/resend", dependencies=IDEMPOTENT)
+@router.post("/invites/{invite_id}/resend", dependencies=DIRECTORY_WRITE)
 async def resend_invite(
     context: StaffContext, security: RequestSecurity, invite_id: UUID
 ) -> InviteRead:
     return await service.resend_invite(context, security, invite_id)
 
 
-@router.delete("/invites/{invite_id}", status_code=204, dependencies=IDEMPOTENT)
+@router.delete("/invites/{invite_id}", status_code=204, dependencies=DIRECTORY_WRITE)
 async def revoke_invite(context: StaffContext, invite_id: UUID) -> None:
     await service.revoke_invite(context, invite_id)

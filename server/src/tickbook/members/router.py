@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import Query
 
 from tickbook.auth.context import (
-    IDEMPOTENT,
     AccountContext,
     AdminContext,
     MemberContext,
@@ -15,6 +14,7 @@ from tickbook.auth.schemas import AccountRead, PasswordConfirmation
 from tickbook.auth.service import read_account
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
+from tickbook.events.directory import DIRECTORY_WRITE, publish_directory_change
 from tickbook.members import service
 from tickbook.members.schemas import MemberQuery, MemberRead, MemberUpdate, ProfileUpdate
 
@@ -26,7 +26,7 @@ async def get_account(context: AccountContext) -> AccountRead:
     return await read_account(context.session, context.caller.uid, context.now)
 
 
-@router.patch("/me", dependencies=IDEMPOTENT)
+@router.patch("/me", dependencies=DIRECTORY_WRITE)
 async def update_profile(context: MemberContext, body: ProfileUpdate) -> AccountRead:
     await service.update_profile(context, body)
     return await read_account(context.session, context.caller.uid, context.now)
@@ -37,6 +37,7 @@ async def delete_account(
     context: AccountContext, security: RequestSecurity, body: PasswordConfirmation
 ) -> None:
     await service.delete_account(security, context.caller, body.password)
+    await publish_directory_change(context.session, context.caller.firm_id)
 
 
 @router.get("/members")
@@ -46,6 +47,6 @@ async def list_members(
     return await service.list_members(context, query)
 
 
-@router.patch("/members/{uid}", dependencies=IDEMPOTENT)
+@router.patch("/members/{uid}", dependencies=DIRECTORY_WRITE)
 async def update_member(context: AdminContext, uid: UUID, body: MemberUpdate) -> MemberRead:
     return MemberRead.model_validate(await service.update_member(context, uid, body))

@@ -3,9 +3,10 @@ from uuid import UUID
 
 from fastapi import Query
 
-from tickbook.auth.context import IDEMPOTENT, StaffContext
+from tickbook.auth.context import StaffContext
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
+from tickbook.events.directory import DIRECTORY_WRITE
 from tickbook.schedules import creation, editing, queries
 from tickbook.schedules.schemas import (
     ScheduleCreate,
@@ -25,7 +26,7 @@ async def preview_schedule(_context: StaffContext, body: SchedulePreviewRequest)
     return creation.preview_schedule(body)
 
 
-@router.post("/schedules", status_code=201, dependencies=IDEMPOTENT)
+@router.post("/schedules", status_code=201, dependencies=DIRECTORY_WRITE)
 async def create_schedule(context: StaffContext, body: ScheduleCreate) -> ScheduleCreationResult:
     return await creation.create_schedule(context, body)
 
@@ -44,7 +45,7 @@ async def get_schedule(context: StaffContext, schedule_id: UUID) -> ScheduleRead
     return queries.build_schedule_read(schedule, client, context.today)
 
 
-@router.patch("/schedules/{schedule_id}", dependencies=IDEMPOTENT)
+@router.patch("/schedules/{schedule_id}", dependencies=DIRECTORY_WRITE)
 async def update_schedule(
     context: StaffContext, schedule_id: UUID, body: ScheduleUpdate
 ) -> ScheduleRead:

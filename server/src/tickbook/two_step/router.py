@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from tickbook.auth.context import (
-    IDEMPOTENT,
     AccountContext,
     AdminContext,
     MemberContext,
@@ -10,6 +9,7 @@ from tickbook.auth.context import (
 from tickbook.auth.schemas import AccountRead, PasswordConfirmation
 from tickbook.auth.service import read_account
 from tickbook.core.routing import create_router
+from tickbook.events.directory import DIRECTORY_WRITE
 from tickbook.members.schemas import MemberRead
 from tickbook.two_step import service
 from tickbook.two_step.schemas import RecoveryCodes, TwoStepActivation, TwoStepSetup, TwoStepStatus
@@ -52,6 +52,6 @@ async def disable_two_step(
     return await read_account(context.session, context.caller.uid, context.now)
 
 
-@router.post("/members/{uid}/reset-two-step", dependencies=IDEMPOTENT)
+@router.post("/members/{uid}/reset-two-step", dependencies=DIRECTORY_WRITE)
 async def reset_two_step(context: AdminContext, uid: UUID) -> MemberRead:
     return MemberRead.model_validate(await service.reset_two_step(context, uid))
