@@ -5,6 +5,8 @@ import { api } from './base';
 export const {
   useLogInMutation,
   useChangePasswordMutation,
+  useSendEmailCodeMutation,
+  useChangeEmailMutation,
   useSendResetCodeMutation,
   useResetPasswordMutation,
   useGetTwoStepStatusQuery,
@@ -19,6 +21,14 @@ export const {
     }),
     changePassword: build.mutation<void, Schemas['PasswordChange']>({
       query: (data) => ({ url: '/auth/change-password', method: 'POST', data }),
+    }),
+    sendEmailCode: build.mutation<void, Schemas['EmailChangeRequest']>({
+      query: (data) => ({ url: '/auth/email-code', method: 'POST', data }),
+    }),
+    changeEmail: build.mutation<Schemas['AccountRead'], Schemas['EmailChangeCompletion']>({
+      query: (data) => ({ url: '/auth/change-email', method: 'POST', data }),
+      invalidatesTags: ['Member'],
+      onQueryStarted: storeAccount,
     }),
     sendResetCode: build.mutation<void, Schemas['PasswordResetRequest']>({
       query: (data) => ({ url: '/auth/forgot-password', method: 'POST', data }),

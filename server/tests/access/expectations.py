@@ -88,6 +88,8 @@ EXPECTATIONS = {
         MEMBER,
         Sample({"currentPassword": PASSWORD, "newPassword": PASSWORD}),
     ),
+    "POST /auth/email-code": (MEMBER, Sample({"email": EMAIL, "currentPassword": PASSWORD})),
+    "POST /auth/change-email": (MEMBER, Sample({"code": "A"}, error_code="invalid_email_code")),
     "GET /two-step": (MEMBER, NO_BODY),
     "POST /two-step/setup": (MEMBER, Sample(CONFIRMATION)),
     "POST /two-step/enable": (MEMBER, Sample({"code": "1"}, error_code="two_step_not_started")),

@@ -3,8 +3,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select
 
-from tests.accounts import generate_email
-from tickbook.auth.models import AttemptCounter, AuthSession, PasswordReset
+from tests.accounts import PASSWORD, generate_email
+from tickbook.auth.models import AttemptCounter, AuthSession, EmailChange, PasswordReset
 from tickbook.auth.purge import purge_expired_rows
 from tickbook.core.idempotency import IdempotencyRecord
 from tickbook.emails.models import OutboxEmail
@@ -15,6 +15,7 @@ from tickbook.invites.models import Invite
     ("model", "lifetime_minutes"),
     [
         (PasswordReset, 30),
+        (EmailChange, 30),
         (AttemptCounter, 60),
         (OutboxEmail, 14 * 24 * 60),
         (AuthSession, 90 * 24 * 60),
@@ -32,6 +33,9 @@ async def test_rows_are_purged_when_they_expire(
             return await session.scalar(select(func.count()).select_from(model))
 
     await visitor.post("/auth/forgot-password", json={"email": owner.member.email})
+    await owner.post(
+        "/auth/email-code", json={"email": generate_email(), "currentPassword": PASSWORD}
+    )
     await owner.post(
         "/invites",
         json={"email": generate_email(), "role": "staff"},

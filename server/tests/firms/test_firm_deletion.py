@@ -59,6 +59,7 @@ async def use_every_feature(factory, firm, owner, clock):
     await post(owner, "/requests", threadId=job["clientThreadId"], jobId=job["id"], question="W-2?")
     await post(owner, "/invites", email=generate_email(), role="client", clientId=str(client.id))
     await post(owner, "/auth/forgot-password", email=owner.member.email)
+    await post(owner, "/auth/email-code", email=generate_email(), currentPassword=PASSWORD)
 
 
 @pytest.mark.usefixtures("other_admin")

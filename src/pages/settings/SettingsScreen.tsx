@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
-import { Lock, Logout, ShieldTick, Trash } from '../../components/icons';
+import { Lock, Logout, ShieldTick, Sms, Trash } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFirm, useMember } from '../../redux/sessionHooks';
 import { ROLE_LABELS } from '../team/roles';
+import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { NotificationSettings } from './NotificationSettings';
 import { ProfileSheet } from './ProfileSheet';
@@ -18,7 +19,7 @@ export function SettingsScreen(): ReactElement {
   const member = useMember();
   const firm = useFirm();
   const { requestSignOut, signOutSheet } = useSignOut();
-  const [openSheet, setOpenSheet] = useState<'profile' | 'password' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'profile' | 'email' | 'password' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <Screen title="Settings" subtitle={firm.name}>
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <SectionHeader title="Security" />
       <RowGroup>
+        <Row title="Change email" icon={Sms} onPress={() => setOpenSheet('email')} />
         <Row title="Change password" icon={Lock} onPress={() => setOpenSheet('password')} />
         <Row
           title="Two-step sign-in"
@@ -53,6 +55,7 @@ export function SettingsScreen(): ReactElement {
         />
       </RowGroup>
       {openSheet === 'profile' && <ProfileSheet onClose={closeSheet} />}
+      {openSheet === 'email' && <ChangeEmailSheet onClose={closeSheet} />}
       {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
       {signOutSheet}
     </Screen>

@@ -32,6 +32,19 @@ class PasswordReset(Base):
     expires_at: Mapped[datetime]
 
 
+class EmailChange(Base):
+    """The member's one unconfirmed new address. A new request replaces it."""
+
+    __tablename__ = "email_changes"
+
+    member_uid: Mapped[UUID] = mapped_column(
+        ForeignKey("members.uid", ondelete="CASCADE"), primary_key=True
+    )
+    email: Mapped[str]
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
 class AttemptCounter(Base):
     """The attempts counted against one rate limit and subject in the current window."""
 

@@ -1,13 +1,11 @@
 """Changing a password while signed in, and resetting one by emailed code."""
 
-from datetime import timedelta
-
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 
 from tickbook.auth import rate_limits
-from tickbook.auth.codes import generate_code, hash_code
+from tickbook.auth.codes import hash_code
 from tickbook.auth.context import SecurityContext
+from tickbook.auth.emailed_codes import revoke_codes, send_code
 from tickbook.auth.models import PasswordReset
 from tickbook.auth.passwords import hash_password
 from tickbook.auth.rate_limits import commit_attempt, count_attempt, refund_attempt
@@ -15,10 +13,7 @@ from tickbook.auth.schemas import PasswordChange, PasswordResetCompletion
 from tickbook.auth.service import confirm_password
 from tickbook.auth.sessions import Caller, revoke_sessions
 from tickbook.core.errors import InvalidInputError
-from tickbook.emails.outbox import enqueue_email
 from tickbook.members.models import Member
-
-RESET_CODE_LIFETIME = timedelta(minutes=30)
 
 
 async def change_password(security: SecurityContext, caller: Caller, body: PasswordChange) -> None:
@@ -28,13 +23,13 @@ async def change_password(security: SecurityContext, caller: Caller, body: Passw
     password_hash = await hash_password(body.new_password)
     member = await confirm_password(security, caller, body.current_password, "currentPassword")
     member.password_hash = password_hash
-    await session.execute(delete(PasswordReset).where(PasswordReset.member_uid == member.uid))
+    await revoke_codes(session, member.uid)
     await revoke_sessions(session, member, kept_session_id=caller.session_id)
 
 
 async def send_reset_code(security: SecurityContext, email: str) -> None:
     """Email a code if `email` belongs to an active member. The result is the same if not."""
-    session, now = security.session, security.now
+    session = security.session
     await count_attempt(
         security,
         [
@@ -43,32 +38,15 @@ async def send_reset_code(security: SecurityContext, email: str) -> None:
         ],
     )
     member = await session.scalar(select(Member).where(Member.email == email, Member.active))
-    if member is None:
-        return
-    code = generate_code()
-    values = {
-        "code_hash": hash_code(security.settings, code),
-        "expires_at": now + RESET_CODE_LIFETIME,
-    }
-    await session.execute(
-        insert(PasswordReset)
-        .values(member_uid=member.uid, **values)
-        .on_conflict_do_update(index_elements=[PasswordReset.member_uid], set_=values)
-    )
-    enqueue_email(
-        session,
-        firm_id=member.firm_id,
-        recipient=email,
-        subject="Your Tickbook password reset code",
-        template_name="password_reset",
-        variables={
-            "display_name": member.display_name,
-            "code": code,
-            "lifetime_minutes": RESET_CODE_LIFETIME // timedelta(minutes=1),
-        },
-        now=now,
-        lifetime=RESET_CODE_LIFETIME,
-    )
+    if member is not None:
+        await send_code(
+            security,
+            member,
+            PasswordReset,
+            recipient=email,
+            subject="Your Tickbook password reset code",
+            template_name="password_reset",
+        )
 
 
 async def reset_password(security: SecurityContext, body: PasswordResetCompletion) -> None:
@@ -98,7 +76,7 @@ async def reset_password(security: SecurityContext, body: PasswordResetCompletio
         raise InvalidInputError(
             "invalid_reset_code", "code is unknown, expired or used", field="code"
         )
-    member, password_reset = row
+    member, _ = row
     member.password_hash = password_hash
-    await session.delete(password_reset)
+    await revoke_codes(session, member.uid)
     await revoke_sessions(session, member)

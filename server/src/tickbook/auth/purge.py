@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tickbook.auth.models import AttemptCounter, AuthSession, PasswordReset
+from tickbook.auth.models import AttemptCounter, AuthSession, EmailChange, PasswordReset
 from tickbook.core.idempotency import IdempotencyRecord
 from tickbook.emails.models import OutboxEmail
 from tickbook.invites.models import Invite
@@ -20,6 +20,7 @@ async def purge_expired_rows(session: AsyncSession, now: datetime) -> None:
     for statement in (
         delete(AuthSession).where(AuthSession.expires_at <= now),
         delete(PasswordReset).where(PasswordReset.expires_at <= now),
+        delete(EmailChange).where(EmailChange.expires_at <= now),
         delete(AttemptCounter).where(AttemptCounter.expires_at <= now),
         # An expired invite stays listed for a while, so that it can be sent again.
         delete(Invite).where(Invite.expires_at <= now - RETENTION_PERIOD),

@@ -1,6 +1,9 @@
-from tickbook.auth import password_changes, service
+from tickbook.auth import email_changes, password_changes, service
 from tickbook.auth.context import AccountContext, MemberContext, RequestSecurity
 from tickbook.auth.schemas import (
+    AccountRead,
+    EmailChangeCompletion,
+    EmailChangeRequest,
     LoginRequest,
     PasswordChange,
     PasswordResetCompletion,
@@ -38,3 +41,19 @@ async def send_reset_code(security: RequestSecurity, body: PasswordResetRequest)
 @router.post("/auth/reset-password", status_code=204)
 async def reset_password(security: RequestSecurity, body: PasswordResetCompletion) -> None:
     await password_changes.reset_password(security, body)
+
+
+@router.post("/auth/email-code", status_code=204)
+async def send_email_code(
+    context: MemberContext, security: RequestSecurity, body: EmailChangeRequest
+) -> None:
+    """Send the code for `POST /auth/change-email` to the new address."""
+    await email_changes.send_email_code(security, context.caller, body)
+
+
+@router.post("/auth/change-email")
+async def change_email(
+    context: MemberContext, security: RequestSecurity, body: EmailChangeCompletion
+) -> AccountRead:
+    await email_changes.change_email(context, security, body.code)
+    return await service.read_account(context.session, context.caller.uid, context.now)

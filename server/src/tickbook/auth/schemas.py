@@ -38,3 +38,12 @@ class PasswordResetCompletion(RequestSchema):
     email: EmailAddress
     code: EnteredCode
     password: NewPassword
+
+
+class EmailChangeRequest(RequestSchema):
+    email: EmailAddress
+    current_password: EnteredPassword
+
+
+class EmailChangeCompletion(RequestSchema):
+    code: EnteredCode

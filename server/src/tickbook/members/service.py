@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context, SecurityContext
-from tickbook.auth.models import PasswordReset
+from tickbook.auth.emailed_codes import revoke_codes
 from tickbook.auth.service import confirm_password
 from tickbook.auth.sessions import Caller, revoke_sessions
 from tickbook.core.errors import ConflictError, NotFoundError
@@ -120,12 +120,13 @@ async def delete_account(security: SecurityContext, caller: Caller, password: st
     await _require_active_admin(session, member.firm_id)
     await delete_credential(session, member)
     await revoke_sessions(session, member)
+    await revoke_codes(session, member.uid)
     for statement in (
-        delete(PasswordReset).where(PasswordReset.member_uid == member.uid),
         delete(IdempotencyRecord).where(IdempotencyRecord.member_uid == member.uid),
         delete(Invite).where(Invite.firm_id == member.firm_id, Invite.email == email),
     ):
         await session.execute(statement)
     await delete_unsent_emails(session, member.firm_id, [email])
     is_team_write = IdempotencyRecord.operation.regexp_match(" /(members|invites)")
-    await erase_stored_responses(session, member.firm_id, [f'"{email}"'], is_team_write)
+    texts = [f'"{email}"', str(member.uid)]
+    await erase_stored_responses(session, member.firm_id, texts, is_team_write)
