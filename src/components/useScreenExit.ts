@@ -1,4 +1,9 @@
-import { type NavigationAction, StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 
 interface ScreenExit {
   closeScreen(): void;
@@ -8,9 +13,15 @@ interface ScreenExit {
 /** For leaving a screen after an awaited request. Does nothing if the user has left it meanwhile. */
 export function useScreenExit(): ScreenExit {
   const navigation = useNavigation();
-  // Without `target`, the stack applies the action to whichever screen is in front.
-  const dispatchForScreen = (action: NavigationAction): void =>
-    navigation.dispatch((state) => ({ ...action, target: state.key }));
+  const route = useRoute();
+
+  function dispatchForScreen(action: NavigationAction): void {
+    const stack = navigation.getState();
+    if (!stack?.routes.some(({ key }) => key === route.key)) return;
+    // Without `target`, the stack applies the action to whichever screen is in front.
+    navigation.dispatch({ ...action, target: stack.key });
+  }
+
   return {
     closeScreen: () => dispatchForScreen(StackActions.pop()),
     replaceScreen: (routeName, params) =>
