@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DISABLED_OPACITY, sizes } from '../theme/metrics';
+import { sizes } from '../theme/metrics';
 import { CHECK_MARK_SIZE, CheckMark, type CheckMarkProps } from './CheckMark';
 import { ScalePressable } from './ScalePressable';
 
 interface CheckboxProps extends CheckMarkProps {
   label: string;
   onChange(checked: boolean): void;
-  disabled?: boolean;
 }
 
-export function Checkbox({
-  label,
-  onChange,
-  disabled = false,
-  ...markProps
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, onChange, ...markProps }: CheckboxProps): ReactElement {
   return (
     <ScalePressable
       role="checkbox"
       label={label}
       aria-checked={markProps.checked}
-      disabled={disabled}
       onPress={() => onChange(!markProps.checked)}
-      style={[styles.touchTarget, disabled && styles.disabled]}
+      style={styles.touchTarget}
     >
       <CheckMark {...markProps} />
     </ScalePressable>
@@ -40,5 +33,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: DISABLED_OPACITY },
 });

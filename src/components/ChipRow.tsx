@@ -1,18 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import { useScreenMargin } from './useContentInsets';
 
-export function ChipRow({
-  wrap = false,
-  children,
-}: {
-  wrap?: boolean;
-  children: ReactNode;
-}): ReactElement {
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const margin = useScreenMargin();
-  if (wrap) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -27,7 +20,6 @@ export function ChipRow({
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scroller: { flexGrow: 0, marginVertical: -spacing.xs },
   content: { gap: spacing.sm },
 });

@@ -6,12 +6,12 @@ import { useTheme } from '../theme/theme';
 import { Clock } from './icons';
 import { Text } from './Text';
 
-export function PendingMark({ label = 'Pending' }: { label?: string }): ReactElement {
+export function PendingMark(): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.mark}>
       <Clock size={13} color={colors.textSecondary} />
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption">Pending</Text>
     </View>
   );
 }

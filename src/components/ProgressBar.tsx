@@ -9,25 +9,15 @@ interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */
   value: number;
   tone?: Tone;
-  /** Without it, the bar is hidden from screen readers. */
-  label?: string;
 }
 
-export function ProgressBar({ value, tone = 'accent', label }: ProgressBarProps): ReactElement {
+/** Hidden from screen readers, so the text beside it must give the value. */
+export function ProgressBar({ value, tone = 'accent' }: ProgressBarProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(value, 0), 1) * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-hidden={label === undefined}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
+    <View aria-hidden style={styles.track}>
       {value > 0 && (
         <View
           style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].graphic }]}

@@ -14,7 +14,6 @@ interface SearchFieldProps {
   /** Also the field's accessibility label. */
   placeholder: string;
   variant?: 'surface' | 'filled';
-  autoFocus?: boolean;
 }
 
 const MAX_SEARCH_LENGTH = 100;

@@ -21,7 +21,6 @@ interface StepListEditorProps {
   onChange(steps: EditableStep[]): void;
   /** Indexed like `steps`. */
   errors?: (string | undefined)[];
-  maxStepCount?: number;
 }
 
 export function createEditableStep(fields: Partial<EditableStep> = {}): EditableStep {
@@ -32,7 +31,6 @@ export function StepListEditor({
   steps,
   onChange,
   errors = [],
-  maxStepCount = MAX_STEP_COUNT,
 }: StepListEditorProps): ReactElement {
   const scrollViewRef = use(ScrollViewContext);
   const [menuStepId, setMenuStepId] = useState<string | null>(null);
@@ -114,7 +112,7 @@ export function StepListEditor({
             variant="text"
             icon={AddCircle}
             disabledReason={
-              steps.length >= maxStepCount ? `The limit is ${maxStepCount} steps.` : undefined
+              steps.length >= MAX_STEP_COUNT ? `The limit is ${MAX_STEP_COUNT} steps.` : undefined
             }
             onPress={addStep}
           />

@@ -7,7 +7,6 @@ export const generalWording: Record<string, string> = {
   internal_error: 'The server ran into a problem. Try again in a moment.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   not_found: 'Not found. It may have been deleted.',
-  forbidden: 'You don’t have permission to do that.',
   invalid_input: 'Some of this isn’t valid. Check it and try again.',
   storage_failed: 'This phone couldn’t store the change. Free up some space and try again.',
   dependency_not_saved: 'It belongs to something else that wasn’t saved.',

@@ -16,7 +16,6 @@ interface DateFieldProps extends FormFieldProps {
   minimumDate?: string;
   maximumDate?: string;
   clearable?: boolean;
-  disabled?: boolean;
   onChange?(date: string | null): void;
 }
 

@@ -26,7 +26,6 @@ interface RequestFormProps {
   clientName: string;
   /** Links the request to this job. Without it, the form offers the client's open jobs. */
   job: Job | undefined;
-  setAwaitingClient: boolean;
   onClose(): void;
 }
 
@@ -43,12 +42,7 @@ function canAwaitClient(job: Job | undefined): boolean {
   return job !== undefined && isJobOpen(job) && job.status !== 'awaitingClient';
 }
 
-function RequestForm({
-  job,
-  setAwaitingClient,
-  onClose,
-  ...recipient
-}: RequestFormProps): ReactElement {
+function RequestForm({ job, onClose, ...recipient }: RequestFormProps): ReactElement {
   const today = useToday();
   const saveRequest = useFormWrite(createRequest);
   const { thread } = useThread(recipient.threadId);
@@ -80,7 +74,7 @@ function RequestForm({
       title="Send a request"
       subtitle={[recipient.clientName, job?.title].filter(Boolean).join(' · ')}
       submitLabel="Send request"
-      initialValues={{ question: '', dueDate: null, jobId: null, setAwaitingClient }}
+      initialValues={{ question: '', dueDate: null, jobId: null, setAwaitingClient: true }}
       validationSchema={requestSchema}
       onSubmit={withFormErrors(submitRequest)}
     >
@@ -134,20 +128,17 @@ interface SendRequestSheetProps {
   /** The client's thread, when the request does not start from `job`. */
   thread?: Thread;
   job?: Job;
-  /** The initial state of the option that sets the linked job's status. */
-  setAwaitingClient?: boolean;
 }
 
 export function SendRequestSheet({
   visible,
   thread,
   job,
-  setAwaitingClient = true,
   onClose,
 }: SendRequestSheetProps): ReactElement | null {
   const threadId = thread?.id ?? job?.clientThreadId;
   const { clientId, clientName } = thread ?? job ?? {};
   if (!visible || !threadId || !clientId || !clientName) return null;
-  const formProps = { threadId, clientId, clientName, job, setAwaitingClient, onClose };
+  const formProps = { threadId, clientId, clientName, job, onClose };
   return <RequestForm {...formProps} />;
 }
