@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Job } from '../src/api/types';
-import { type JobAction, predictJob } from '../src/domain/jobRules';
+import { predictJob, toActor, type JobAction } from '../src/domain/jobRules';
 import { JobDetailScreen } from '../src/pages/jobDetail/JobDetailScreen';
 import { ADMIN, buildJob, buildPage, buildStep, NOW, PREPARER, REVIEWER } from './factories';
 import { createFakeServer } from './fakeServer';
@@ -33,7 +33,7 @@ export function buildReviewedJob(doneCount: number, fields: Partial<Job> = {}) {
 /** A server that holds one job and applies `member`'s writes to it. */
 export function createJobServer(initialJob: Job, member = PREPARER) {
   const server = createFakeServer();
-  const actor = { uid: member.uid, isAdmin: member.role === 'admin' };
+  const actor = toActor(member);
   let job = initialJob;
   const save = (changes: Partial<Job>) => (job = { ...job, ...changes, version: job.version + 1 });
   const apply = (action: JobAction) => save(predictJob(job, action, actor, NOW));

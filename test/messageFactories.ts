@@ -5,7 +5,7 @@ import type { Thread } from '../src/services/threads';
 import { buildMember, FIRM_ID, NOW } from './factories';
 
 export const THREAD_ID = '00000000-0000-4000-8000-0000000000b1';
-export const CLIENT_ID = '00000000-0000-4000-8000-0000000000c1';
+const CLIENT_ID = '00000000-0000-4000-8000-0000000000c1';
 export const OTHER_UID = '00000000-0000-4000-8000-0000000000d1';
 
 export function buildPortalMember() {

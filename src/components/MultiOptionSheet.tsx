@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { toggleItem } from '../domain/toggleItem';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { type Option, OptionRow } from './OptionRow';
@@ -21,12 +22,6 @@ export function MultiOptionSheet<Value>({
   onChange,
   ...sheetProps
 }: MultiOptionSheetProps<Value>): ReactElement {
-  function toggleValue(value: Value): void {
-    onChange(
-      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
-    );
-  }
-
   return (
     <Sheet
       {...sheetProps}
@@ -49,7 +44,7 @@ export function MultiOptionSheet<Value>({
             option={option}
             role="checkbox"
             checked={values.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => onChange(toggleItem(values, option.value))}
           />
         ))}
       </View>

@@ -10,7 +10,7 @@ const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
 
 export const CONTROL_CHARACTER_MESSAGE = 'Remove the hidden characters from this text.';
-export const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
+const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 // Text may hold tab, line feed and carriage return; a password holds no control character.
 const TEXT_CONTROL_CHARACTER_PATTERN = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/;

@@ -47,6 +47,10 @@ export type Refusal =
 type Action<TypeT> = Extract<JobAction, { type: TypeT }>;
 type Outcome = Job | Refusal;
 
+export function toActor({ uid, role }: components['schemas']['MemberRead']): Actor {
+  return { uid, isAdmin: role === 'admin' };
+}
+
 /** Returns `job` after `action`, or `job` itself if the action is refused or changes nothing. */
 export function predictJob(job: Job, action: JobAction, actor: Actor, now: string): Job {
   const outcome = applyAction(job, action, actor, now);

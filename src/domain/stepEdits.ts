@@ -66,7 +66,10 @@ export function isReviewBypassed(previous: Step[], steps: Step[]): boolean {
     if (reviewIndex === undefined || !steps[reviewIndex]?.needsReview) return true;
     return previous.some((step, previousIndex) => {
       const index = indexById.get(step.id);
-      return index !== undefined && index < reviewIndex !== previousIndex < previousReviewIndex;
+      if (index === undefined) return false;
+      const wasBeforeReview = previousIndex < previousReviewIndex;
+      const isBeforeReview = index < reviewIndex;
+      return isBeforeReview !== wasBeforeReview;
     });
   });
 }

@@ -10,6 +10,7 @@ export interface TaxPeriod {
   quarter: number | null;
 }
 
+export const CALENDAR_YEAR_END_MONTH = 12;
 const FIRST_TAX_YEAR = 2000;
 const CALENDAR_YEAR_FORMS: TaxForm[] = ['941', '940', 'W-2', '1099-NEC'];
 
@@ -43,6 +44,7 @@ export function describeFiscalYear(
   taxYear: number,
   fiscalYearEndMonth: number,
 ): string | null {
-  if (fiscalYearEndMonth === 12 || CALENDAR_YEAR_FORMS.includes(taxForm)) return null;
+  if (fiscalYearEndMonth === CALENDAR_YEAR_END_MONTH || CALENDAR_YEAR_FORMS.includes(taxForm))
+    return null;
   return `year ending ${formatMonth(addMonths(`${taxYear}-12`, fiscalYearEndMonth))}`;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { getDefaultTaxPeriod } from '../domain/taxPeriods';
+import { CALENDAR_YEAR_END_MONTH, getDefaultTaxPeriod } from '../domain/taxPeriods';
 import { useToday } from '../redux/clock';
 import { useAppDispatch } from '../redux/hooks';
 import { deadlinesApi } from '../services/deadlines';
@@ -16,7 +16,7 @@ export function useDeadlinePrefetch(): void {
     for (const { jobType, taxForm } of templates ?? []) {
       if (taxForm === null) continue;
       const period = getDefaultTaxPeriod(jobType, taxForm, today);
-      const query = { taxForm, ...period, fiscalYearEndMonth: 12 };
+      const query = { taxForm, ...period, fiscalYearEndMonth: CALENDAR_YEAR_END_MONTH };
       void dispatch(deadlinesApi.endpoints.getDeadline.initiate(query, { subscribe: false }));
     }
   }, [dispatch, templates, today]);

@@ -1,6 +1,6 @@
 import { clientWriteDefinitions } from './clients/clientWrites';
 import { jobWriteDefinitions } from './jobs/jobWrites';
-import { messageWriteDefinitions } from './messageWriteDefinitions';
+import { messageWriteDefinitions } from './messages/messageWriteDefinitions';
 import { timeEntryWriteDefinitions } from './timeEntries/timeEntryWrites';
 import type { WriteDefinition } from './writeDefinition';
 import type { QueueEntry } from './writeQueueSlice';

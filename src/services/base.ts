@@ -63,6 +63,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** The server's limit for the rows of one page. */
+export const MAX_PAGE_SIZE = 200;
+
 /** The page parameter of a list. The first page's is null, which axios leaves out. */
 export type Cursor = string | null;
 

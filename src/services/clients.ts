@@ -1,9 +1,6 @@
 import type { Client, ClientFilters, CountedPage, Schemas } from '../api/types';
-import { api, cursorPaging, type Cursor } from './base';
+import { api, cursorPaging, MAX_PAGE_SIZE, type Cursor } from './base';
 import { getListTag } from './listTags';
-
-// The largest page, so that most firms have all their clients in the cache for offline search.
-const PAGE_SIZE = 200;
 
 export const clientsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,7 +8,8 @@ export const clientsApi = api.injectEndpoints({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam }) => ({
         url: '/clients',
-        params: { ...queryArg, limit: PAGE_SIZE, cursor: pageParam },
+        // The largest page, so that most firms have all their clients cached for offline search.
+        params: { ...queryArg, limit: MAX_PAGE_SIZE, cursor: pageParam },
       }),
       providesTags: (data) => [getListTag('clients', data)],
     }),

@@ -1,10 +1,8 @@
 import type { JobFilters, Schemas } from '../api/types';
-import { api } from './base';
+import { api, MAX_PAGE_SIZE } from './base';
 
 /** A job as its client sees it. */
 export type Engagement = Schemas['ClientJobRead'];
-
-const MAX_PAGE_SIZE = 200;
 
 export const { useGetEngagementsQuery } = api.injectEndpoints({
   endpoints: (build) => ({

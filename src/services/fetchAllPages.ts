@@ -1,8 +1,6 @@
 import type { ApiError } from '../api/apiError';
 import type { Page } from '../api/types';
-import type { Cursor } from './base';
-
-const MAX_PAGE_SIZE = 200;
+import { MAX_PAGE_SIZE, type Cursor } from './base';
 
 type Result<Data> = { data: Data; error?: undefined } | { error: ApiError };
 type SendRequest = (request: { url: string; params: Record<string, unknown> }) => unknown;

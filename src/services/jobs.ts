@@ -1,6 +1,6 @@
 import type { CountedPage, Job, JobFilters, JobNote, Page, Schemas } from '../api/types';
 import { api, cursorPaging, JOB_DEPENDENT_TAGS, type Cursor } from './base';
-import { getListTag } from './listTags';
+import { getListTag, SHORT_LIST_TAGS } from './listTags';
 
 export const jobsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,6 +11,13 @@ export const jobsApi = api.injectEndpoints({
         params: { ...queryArg, cursor: pageParam },
       }),
       providesTags: (data) => [getListTag('jobs', data)],
+    }),
+    countJobs: build.query<number, JobFilters>({
+      query: (filters) => ({ url: '/jobs', params: { ...filters, limit: 1 } }),
+      transformResponse: (page: CountedPage<Job>) => page.totalCount,
+      providesTags: [SHORT_LIST_TAGS.jobs],
+      keepUnusedDataFor: 0,
+      extraOptions: { isSaved: false },
     }),
     getJob: build.query<Job, string>({
       query: (jobId) => ({ url: `/jobs/${jobId}` }),
@@ -43,5 +50,9 @@ export const jobsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetJobActivityInfiniteQuery, useDeleteJobMutation, useDeleteJobNoteMutation } =
-  jobsApi;
+export const {
+  useCountJobsQuery,
+  useGetJobActivityInfiniteQuery,
+  useDeleteJobMutation,
+  useDeleteJobNoteMutation,
+} = jobsApi;

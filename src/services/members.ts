@@ -1,43 +1,31 @@
 import { useCallback, useMemo } from 'react';
-import type { CountedPage, Job, JobFilters, Member, Schemas } from '../api/types';
+import type { Member, Schemas } from '../api/types';
 import { api } from './base';
 import { fetchAllPages } from './fetchAllPages';
-import { SHORT_LIST_TAGS } from './listTags';
 
 /** With `clientId`, a client's portal members or invites; without, the staff's. */
 export interface MemberScope {
   clientId?: string;
 }
 
-export const {
-  useListMembersQuery,
-  useUpdateMemberMutation,
-  useResetTwoStepMutation,
-  useCountJobsQuery,
-} = api.injectEndpoints({
-  endpoints: (build) => ({
-    listMembers: build.query<Member[], MemberScope>({
-      queryFn: (scope, _api, _options, baseQuery) =>
-        fetchAllPages<Member>(baseQuery, '/members', { ...scope }),
-      providesTags: ['Member'],
+export const { useListMembersQuery, useUpdateMemberMutation, useResetTwoStepMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      listMembers: build.query<Member[], MemberScope>({
+        queryFn: (scope, _api, _options, baseQuery) =>
+          fetchAllPages<Member>(baseQuery, '/members', { ...scope }),
+        providesTags: ['Member'],
+      }),
+      updateMember: build.mutation<Member, { uid: string; changes: Schemas['MemberUpdate'] }>({
+        query: ({ uid, changes }) => ({ url: `/members/${uid}`, method: 'PATCH', data: changes }),
+        invalidatesTags: ['Member', 'Me', 'Client', 'Report'],
+      }),
+      resetTwoStep: build.mutation<Member, string>({
+        query: (uid) => ({ url: `/members/${uid}/reset-two-step`, method: 'POST' }),
+        invalidatesTags: ['Member'],
+      }),
     }),
-    updateMember: build.mutation<Member, { uid: string; changes: Schemas['MemberUpdate'] }>({
-      query: ({ uid, changes }) => ({ url: `/members/${uid}`, method: 'PATCH', data: changes }),
-      invalidatesTags: ['Member', 'Me', 'Client', 'Report'],
-    }),
-    resetTwoStep: build.mutation<Member, string>({
-      query: (uid) => ({ url: `/members/${uid}/reset-two-step`, method: 'POST' }),
-      invalidatesTags: ['Member'],
-    }),
-    countJobs: build.query<number, JobFilters>({
-      query: (filters) => ({ url: '/jobs', params: { ...filters, limit: 1 } }),
-      transformResponse: (page: CountedPage<Job>) => page.totalCount,
-      providesTags: [SHORT_LIST_TAGS.jobs],
-      keepUnusedDataFor: 0,
-      extraOptions: { isSaved: false },
-    }),
-  }),
-});
+  });
 
 interface StaffMembers {
   /** Every staff member and admin, disabled ones too. Undefined until the first load. */

@@ -8,7 +8,7 @@ export interface RequestFilters {
   jobId?: string;
 }
 
-export const requestsApi = api.injectEndpoints({
+const requestsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getOpenRequests: build.infiniteQuery<CountedPage<ClientRequest>, RequestFilters, Cursor>({
       infiniteQueryOptions: cursorPaging,

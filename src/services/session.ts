@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types';
-import { createProfile, profileReceived } from '../redux/sessionSlice';
+import { storeAccount } from './account';
 import { api } from './base';
 
 export const sessionApi = api.injectEndpoints({
@@ -9,10 +9,7 @@ export const sessionApi = api.injectEndpoints({
       query: () => ({ url: '/me' }),
       providesTags: ['Me'],
       extraOptions: { isSaved: false },
-      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
-        const response = await queryFulfilled.catch(() => null);
-        if (response) dispatch(profileReceived(createProfile(response.data)));
-      },
+      onQueryStarted: storeAccount,
     }),
   }),
 });

@@ -1,12 +1,10 @@
 import type { Job, Page, TimeEntry } from '../api/types';
-import { api, cursorPaging, JOB_DEPENDENT_TAGS, type Cursor } from './base';
+import { api, cursorPaging, JOB_DEPENDENT_TAGS, MAX_PAGE_SIZE, type Cursor } from './base';
 
 export interface DateRange {
   from: string;
   to: string;
 }
-
-const PAGE_SIZE = 200;
 
 export const timeEntriesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -25,7 +23,7 @@ export const timeEntriesApi = api.injectEndpoints({
         params: {
           dateFrom: queryArg.from,
           dateTo: queryArg.to,
-          limit: PAGE_SIZE,
+          limit: MAX_PAGE_SIZE,
           cursor: pageParam,
         },
       }),

@@ -14,7 +14,8 @@ import {
   type QueryState,
 } from '../queryState';
 import { getCacheKey } from '../responseCache';
-import { useMergedList, useStableFilters } from '../useMergedList';
+import { useMergedList } from '../useMergedList';
+import { useStableFilters } from '../useStableFilters';
 import { clientSelectors } from './clientSelectors';
 
 /** The app's copy of server/src/tickbook/clients/filters.py. */

@@ -1,4 +1,5 @@
 import type { Client, Schemas } from '../../api/types';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import type { AppThunk } from '../../redux/hooks';
 import { refetchAfterWrite } from '../refetch';
 import { saveResponse } from '../responseCache';
@@ -17,7 +18,7 @@ export function predictCreatedClient(body: NewClient, firmId: string, createdAt:
     taxIdLast4: body.taxIdLast4 ?? null,
     email: body.email ?? null,
     phone: body.phone ?? null,
-    fiscalYearEndMonth: body.fiscalYearEndMonth ?? 12,
+    fiscalYearEndMonth: body.fiscalYearEndMonth ?? CALENDAR_YEAR_END_MONTH,
     archived: false,
     version: 0,
     createdAt,

@@ -16,8 +16,9 @@ import {
   type QueryState,
 } from '../queryState';
 import { useEntries } from '../queueHooks';
-import { useMergedList, useStableFilters } from '../useMergedList';
+import { useMergedList } from '../useMergedList';
 import { getCacheKey } from '../responseCache';
+import { useStableFilters } from '../useStableFilters';
 import { createJobListRules } from './jobListRules';
 import { jobSelectors } from './jobSelectors';
 import { addJobNote } from './jobWrites';
@@ -52,14 +53,14 @@ export function useJobList(filters: JobFilters): PagedQueryState & {
   };
 }
 
-export interface JobChange {
+interface PendingJobChange {
   /** Undefined for a job whose creation is queued. */
   before: Job | undefined;
   after: Job;
 }
 
 /** Returns each job that pending writes change, for adjusting counts that the server made. */
-export function usePendingJobChanges(): JobChange[] {
+export function usePendingJobChanges(): PendingJobChange[] {
   const { known, predicted } = useAppSelector(
     jobSelectors.selectOverlay,
     (a, b) => (a.predicted.size === 0 && b.predicted.size === 0) || a === b,

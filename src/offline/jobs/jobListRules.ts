@@ -1,11 +1,11 @@
 import type { Job, JobFilters } from '../../api/types';
 import { isJobOpen, isJobOverdue } from '../../domain/jobDates';
 import { compareText, matchesSearch } from '../../domain/search';
+import { isReturn } from '../../domain/taxPeriods';
 import type { ListRules } from '../mergeList';
 
 function isUnextendedReturn(job: Job): boolean {
-  const isReturn = job.jobType === 'individualReturn' || job.jobType === 'businessReturn';
-  return isReturn && isJobOpen(job) && job.originalDueDate === null;
+  return isReturn(job.jobType) && isJobOpen(job) && job.originalDueDate === null;
 }
 
 /** The app's copy of server/src/tickbook/jobs/filters.py. */

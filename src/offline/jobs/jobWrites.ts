@@ -1,5 +1,6 @@
 import type { Job, JobNote, Member, Page, Schemas } from '../../api/types';
-import { predictJob, type JobAction } from '../../domain/jobRules';
+import { JOB_FIELD_NAMES } from '../../domain/jobFieldNames';
+import { predictJob, toActor, type JobAction } from '../../domain/jobRules';
 import type { StepEdit } from '../../domain/stepEdits';
 import { type PagedData } from '../../services/base';
 import { prependToPages } from '../pagedData';
@@ -12,22 +13,8 @@ import { predictCreatedJob, type JobCreation } from './jobCreation';
 
 type JobUpdate = Schemas['JobUpdate'];
 
-const FIELD_NAMES: Record<keyof JobUpdate, string> = {
-  title: 'title',
-  jobType: 'job type',
-  taxYear: 'tax year',
-  taxForm: 'form',
-  quarter: 'quarter',
-  assigneeUid: 'assignee',
-  reviewerUid: 'reviewer',
-  dueDate: 'due date',
-  budgetMinutes: 'time budget',
-  status: 'status',
-};
-
 function predictAction(job: Job, action: JobAction, entry: QueueEntry, member: Member): Job {
-  const actor = { uid: member.uid, isAdmin: member.role === 'admin' };
-  return predictJob(job, action, actor, entry.createdAt);
+  return predictJob(job, action, toActor(member), entry.createdAt);
 }
 
 export const createJob: WriteDefinition<JobCreation, Job> = {
@@ -56,7 +43,7 @@ export const updateJob = defineJobWrite<{ changes: JobUpdate }>({
   kind: 'updateJob',
   describe({ changes }) {
     const fields = Object.keys(changes) as (keyof JobUpdate)[];
-    return `Change the ${fields.map((field) => FIELD_NAMES[field]).join(', ')}`;
+    return `Change the ${fields.map((field) => JOB_FIELD_NAMES[field]).join(', ')}`;
   },
   toRequest: ({ job, changes }) => ({ url: `/jobs/${job.id}`, method: 'PATCH', data: changes }),
   predict(job, entry, member) {

@@ -1,4 +1,4 @@
-import { predictJob } from '../../domain/jobRules';
+import { predictJob, toActor } from '../../domain/jobRules';
 import type { AppThunk } from '../../redux/hooks';
 import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
 import type { ClientRequest } from '../../services/requests';
@@ -38,12 +38,12 @@ export const createRequest: WriteDefinition<CreateRequestPayload, ClientRequest>
   }),
   predictJob: {
     getId: ({ request, setAwaitingClient }) => (setAwaitingClient && request.jobId) || undefined,
-    apply: (job, { createdAt }, { uid, role }) =>
+    apply: (job, { createdAt }, member) =>
       job &&
       predictJob(
         job,
         { type: 'setStatus', status: 'awaitingClient', hasOpenRequest: true },
-        { uid, isAdmin: role === 'admin' },
+        toActor(member),
         createdAt,
       ),
   },

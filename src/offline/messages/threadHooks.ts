@@ -22,7 +22,7 @@ import {
   type QueryState,
 } from '../queryState';
 import { useEntries } from '../queueHooks';
-import { useStableFilters } from '../useMergedList';
+import { useStableFilters } from '../useStableFilters';
 import { selectKnownThread } from './knownThreads';
 import { markThreadRead, sendMessage, subtractReadCount } from './messageWrites';
 

@@ -28,7 +28,7 @@ export async function waitForState<Value>(
 }
 
 /** Doubles from 1 s to 30 s, less a random part of up to half, so that devices spread out. */
-export function calculateRetryDelayMs(failureCount: number): number {
+function calculateRetryDelayMs(failureCount: number): number {
   const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
   return delayMs * (1 - Math.random() / 2);
 }

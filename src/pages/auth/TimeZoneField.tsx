@@ -1,27 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '../../components/form/PickerField';
 import { useFormField } from '../../components/form/useFormField';
 import { Global } from '../../components/icons';
-import { ListCell } from '../../components/ListCell';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryContent } from '../../components/QueryContent';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
-import { useListTimeZonesQuery, type TimeZone } from '../../services/firm';
+import { matchesSearch } from '../../domain/search';
+import { useListTimeZonesQuery } from '../../services/firm';
 
 /** Turns `America/New_York` into `New York`. */
 function getCityName(timeZoneId: string): string {
   return timeZoneId.slice(timeZoneId.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
-function filterTimeZones(timeZones: TimeZone[], search: string): TimeZone[] {
-  const words = search.toLowerCase().split(/\s+/);
-  return timeZones.filter(({ id, description }) => {
-    const text = `${id} ${description}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
 }
 
 interface TimeZoneListProps {
@@ -42,12 +34,10 @@ function TimeZoneList({ value, onSelect }: TimeZoneListProps): ReactElement {
       />
       <QueryContent data={data} error={error} onRetry={refetch}>
         {(timeZones) => (
-          <FlashList
-            CellRendererComponent={ListCell}
-            data={filterTimeZones(timeZones, search)}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
+          <SheetList
+            data={timeZones.filter(({ id, description }) =>
+              matchesSearch(search, [id, description]),
+            )}
             ListEmptyComponent={
               <Text color="textSecondary" align="center">
                 No matches. Try your country, or a large city nearby.

@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import type { ClientFilters } from '../../api/types';
 import { Button } from '../../components/Button';
 import { DebouncedSearchField } from '../../components/DebouncedSearchField';
-import { ListCell } from '../../components/ListCell';
 import { OptionRow } from '../../components/OptionRow';
 import { QueryContent } from '../../components/QueryContent';
 import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
+import { toggleItem } from '../../domain/toggleItem';
 import { useClientList } from '../../offline/clients/clientHooks';
 import { summarizeClient } from '../clients/describeClient';
 
@@ -31,14 +31,6 @@ export function ClientChecklistSheet({
   const search = searchText.trim();
   const { clients, error, refetch, fetchNextPage } = useClientList({ ...filters, search });
 
-  function toggleClient(clientId: string): void {
-    onChange(
-      markedIds.includes(clientId)
-        ? markedIds.filter((id) => id !== clientId)
-        : [...markedIds, clientId],
-    );
-  }
-
   return (
     <Sheet
       {...sheetProps}
@@ -54,12 +46,9 @@ export function ClientChecklistSheet({
       />
       <QueryContent data={clients} error={error} onRetry={refetch}>
         {(items) => (
-          <FlashList
+          <SheetList
             data={items}
-            CellRendererComponent={ListCell}
             extraData={markedIds}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
             onEndReached={fetchNextPage}
             renderItem={({ item: client }) => (
               <OptionRow
@@ -70,7 +59,7 @@ export function ClientChecklistSheet({
                 }}
                 role="checkbox"
                 checked={markedIds.includes(client.id)}
-                onPress={() => toggleClient(client.id)}
+                onPress={() => onChange(toggleItem(markedIds, client.id))}
               />
             )}
             ListEmptyComponent={

@@ -9,6 +9,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
 import { addDays, formatDate } from '../../domain/calendarDate';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import { useClient } from '../../offline/clients/clientHooks';
 import { extendJob, removeExtension } from '../../offline/jobs/jobWrites';
 import { useFormWrite, useQueuedWrite } from '../../offline/useWrite';
@@ -32,7 +33,7 @@ function ExtendedDateField({ job }: { job: Job }): ReactElement {
   const today = useToday();
   const { values, resetForm } = useFormikContext<ExtensionValues>();
   const { client } = useClient(job.clientId ?? undefined);
-  const fiscalYearEndMonth = job.clientId ? client?.fiscalYearEndMonth : 12;
+  const fiscalYearEndMonth = job.clientId ? client?.fiscalYearEndMonth : CALENDAR_YEAR_END_MONTH;
   const { federalDate: extendedDate, isUnavailable } = useDeadline(job, fiscalYearEndMonth, true);
   const unavailableHint = isUnavailable ? DEADLINE_UNAVAILABLE_HINT : undefined;
   const isFederal = values.dueDate === extendedDate;

@@ -8,8 +8,9 @@ import { UserAdd } from '../../components/icons';
 import { RowGroup } from '../../components/RowGroup';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import type { Tone } from '../../theme/theme';
-import { CALENDAR_YEAR_END_MONTH, getMonthName } from './describeClient';
+import { getMonthName } from './describeClient';
 
 const PORTAL_BADGES: Record<
   Exclude<Client['portalState'], 'none'>,

@@ -7,9 +7,10 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { Call } from '../../components/icons';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import { useNextField } from '../auth/useNextField';
 import type { ClientFormValues } from './clientFormValues';
-import { CALENDAR_YEAR_END_MONTH, CLIENT_KIND_LABELS, MONTH_OPTIONS } from './describeClient';
+import { CLIENT_KIND_LABELS, MONTH_OPTIONS } from './describeClient';
 
 const KIND_OPTIONS = (['individual', 'business'] as const).map((value) => ({
   value,

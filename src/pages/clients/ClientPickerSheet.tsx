@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,11 +7,11 @@ import { Button } from '../../components/Button';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Add, Buildings, Check } from '../../components/icons';
-import { ListCell } from '../../components/ListCell';
 import { QueryContent } from '../../components/QueryContent';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetList';
 import { Text } from '../../components/Text';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { useClientList } from '../../offline/clients/clientHooks';
@@ -83,16 +82,11 @@ export function ClientPickerSheet({
         />
         <QueryContent data={clients} error={error} onRetry={refetch}>
           {(items) => (
-            <FlashList
-              CellRendererComponent={ListCell}
+            <SheetList
               data={items}
               extraData={selectedId}
-              keyExtractor={({ id }) => id}
               renderItem={renderClient}
               onEndReached={fetchNextPage}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
-              maintainVisibleContentPosition={{ disabled: true }}
               ListHeaderComponent={
                 noneLabel && !search ? (
                   <Row

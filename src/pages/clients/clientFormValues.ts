@@ -7,7 +7,7 @@ import {
   SHORT_TEXT_MAX_LENGTH,
   shortText,
 } from '../../domain/fieldRules';
-import { CALENDAR_YEAR_END_MONTH } from './describeClient';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 
 export interface ClientFormValues {
   name: string;

@@ -20,7 +20,6 @@ const MONTH_NAMES = [
   'December',
 ];
 
-export const CALENDAR_YEAR_END_MONTH = 12;
 export const MONTH_OPTIONS = MONTH_NAMES.map((label, index) => ({ value: index + 1, label }));
 
 export function getMonthName(month: number): string {

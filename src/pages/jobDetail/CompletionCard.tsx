@@ -5,13 +5,9 @@ import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
 import type { Job } from '../../api/types';
 import { Check } from '../../components/icons';
 import { Text } from '../../components/Text';
-import {
-  countDaysBetween,
-  formatRelativeDate,
-  getDateAtOffset,
-  parseInstant,
-} from '../../domain/calendarDate';
+import { countDaysBetween, formatRelativeDate, parseInstant } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
+import { getFirmDate } from '../../domain/firmClock';
 import { formatCount } from '../../domain/plural';
 import { useToday } from '../../redux/clock';
 import { useFirm } from '../../redux/sessionHooks';
@@ -28,7 +24,7 @@ export function CompletionCard({ job, completedAt }: CompletionCardProps): React
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useToday();
-  const completionDate = getDateAtOffset(parseInstant(completedAt), useFirm().utcOffsetMinutes);
+  const completionDate = getFirmDate(useFirm(), parseInstant(completedAt));
   const earlyDayCount = countDaysBetween(completionDate, job.dueDate);
   const facts = [
     formatRelativeDate(completionDate, today),

@@ -16,6 +16,7 @@ import { showToast } from '../../components/toast';
 import { useScreenExit } from '../../components/useScreenExit';
 import { findRefusal } from '../../domain/jobRules';
 import { buildStepEdits } from '../../domain/stepEdits';
+import { describeJob } from '../../offline/jobs/defineJobWrite';
 import { editSteps } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
 import { JobLoader } from './JobLoader';
@@ -77,7 +78,7 @@ function StepsForm({ job }: { job: Job }): ReactElement {
     >
       <Screen
         title="Edit steps"
-        subtitle={[job.clientName, job.title].filter(Boolean).join(' · ')}
+        subtitle={describeJob(job)}
         footer={<FormFooter label="Save steps" />}
       >
         <StepListField />

@@ -10,6 +10,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { OptionRow } from '../../components/OptionRow';
 import { showToast } from '../../components/toast';
 import { longText } from '../../domain/fieldRules';
+import { toggleItem } from '../../domain/toggleItem';
 import { requestChanges } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
 import { useNames } from './useNames';
@@ -68,14 +69,7 @@ export function RequestChangesSheet({
                   role="checkbox"
                   option={{ value: id, label: title }}
                   checked={stepIds.includes(id)}
-                  onPress={() =>
-                    setFieldValue(
-                      'stepIds',
-                      stepIds.includes(id)
-                        ? stepIds.filter((other) => other !== id)
-                        : [...stepIds, id],
-                    )
-                  }
+                  onPress={() => setFieldValue('stepIds', toggleItem(stepIds, id))}
                 />
               ))}
             </View>

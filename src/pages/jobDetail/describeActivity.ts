@@ -16,6 +16,7 @@ import {
 import { JOB_STATUS_APPEARANCE, JOB_TYPE_OPTIONS } from '../../components/jobAppearance';
 import { formatDate } from '../../domain/calendarDate';
 import { formatDuration } from '../../domain/duration';
+import { JOB_FIELD_NAMES } from '../../domain/jobFieldNames';
 import type { Tone } from '../../theme/theme';
 
 type Activity = Schemas['ActivityRead'];
@@ -32,15 +33,6 @@ export interface ActivityContext {
   today: string;
   getFullName(uid: string): string;
 }
-
-const FIELD_NAMES: Record<Schemas['FieldActivity']['field'], string> = {
-  title: 'title',
-  jobType: 'job type',
-  taxYear: 'tax year',
-  taxForm: 'tax form',
-  quarter: 'quarter',
-  budgetMinutes: 'time budget',
-};
 
 export function describeActivity(
   { details, actorName, actorUid }: Activity,
@@ -102,7 +94,7 @@ export function describeActivity(
       const [previous, current] = [details.previous, details.current].map((value) =>
         value === null ? null : formatFieldValue(details.field, value),
       );
-      return describe(describeChange(FIELD_NAMES[details.field], previous, current), Edit2);
+      return describe(describeChange(JOB_FIELD_NAMES[details.field], previous, current), Edit2);
     }
     case 'timeLogged':
     case 'timeEdited':
@@ -118,7 +110,10 @@ function describeChange(name: string, previous?: string | null, current?: string
     : `set the ${name} to ${current}`;
 }
 
-function formatFieldValue(field: keyof typeof FIELD_NAMES, value: string | number): string {
+function formatFieldValue(
+  field: Schemas['FieldActivity']['field'],
+  value: string | number,
+): string {
   switch (field) {
     case 'title':
       return `“${value}”`;

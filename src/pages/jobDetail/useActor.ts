@@ -1,6 +1,6 @@
-import type { Actor } from '../../domain/jobRules';
-import { useIsAdmin, useMember } from '../../redux/sessionHooks';
+import { toActor, type Actor } from '../../domain/jobRules';
+import { useMember } from '../../redux/sessionHooks';
 
 export function useActor(): Actor {
-  return { uid: useMember().uid, isAdmin: useIsAdmin() };
+  return toActor(useMember());
 }

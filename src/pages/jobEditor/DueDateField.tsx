@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { DateField } from '../../components/form/DateField';
 import { Notice } from '../../components/Notice';
 import { formatDate } from '../../domain/calendarDate';
-import { describeFiscalYear } from '../../domain/taxPeriods';
+import { CALENDAR_YEAR_END_MONTH, describeFiscalYear } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
 import { DEADLINE_UNAVAILABLE_HINT, type Filing, useDeadline } from './useDeadline';
 
@@ -38,7 +38,8 @@ export function DueDateField({
     if (!isDueDateChosen && dueDate !== defaultDate) void setFieldValue('dueDate', defaultDate);
   }, [dueDate, defaultDate, isDueDateChosen, setFieldValue]);
 
-  const fiscalYear = taxForm && describeFiscalYear(taxForm, taxYear, fiscalYearEndMonth ?? 12);
+  const fiscalYear =
+    taxForm && describeFiscalYear(taxForm, taxYear, fiscalYearEndMonth ?? CALENDAR_YEAR_END_MONTH);
   const yearEnd = fiscalYear ? `, ${fiscalYear}` : '';
   const source = `${isExtended ? 'Extended' : 'Federal'} deadline for Form ${taxForm}${yearEnd}`;
   const isFederal = federalDate !== null && dueDate === federalDate;

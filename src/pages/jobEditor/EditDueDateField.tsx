@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
 import type { Job } from '../../api/types';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import { useClient } from '../../offline/clients/clientHooks';
 import { DueDateField, type DueDateValues } from './DueDateField';
 import { useDeadline } from './useDeadline';
@@ -10,7 +11,7 @@ import { useDeadline } from './useDeadline';
 export function EditDueDateField({ job }: { job: Job }): ReactElement {
   const { values, initialValues } = useFormikContext<DueDateValues>();
   const { client } = useClient(job.clientId ?? undefined);
-  const fiscalYearEndMonth = job.clientId ? client?.fiscalYearEndMonth : 12;
+  const fiscalYearEndMonth = job.clientId ? client?.fiscalYearEndMonth : CALENDAR_YEAR_END_MONTH;
   const isExtended = job.originalDueDate !== null;
   const { federalDate } = useDeadline(initialValues, fiscalYearEndMonth, isExtended);
   const savedDate = initialValues.dueDate ?? undefined;

@@ -7,6 +7,7 @@ import { DurationField } from '../../components/form/DurationField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { JOB_TYPE_OPTIONS } from '../../components/jobAppearance';
+import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 import { useToday } from '../../redux/clock';
 import type { Template } from '../../services/templates';
 import { ClientPickerField } from '../clients/ClientPickerField';
@@ -78,7 +79,9 @@ export function NewJobFields({ templates, members }: JobOptions): ReactElement {
       </Card>
       <Card variant="summary">
         <PeopleFields members={members} />
-        <DueDateField fiscalYearEndMonth={values.client?.fiscalYearEndMonth ?? 12} />
+        <DueDateField
+          fiscalYearEndMonth={values.client?.fiscalYearEndMonth ?? CALENDAR_YEAR_END_MONTH}
+        />
         <RepeatFields templates={templates} />
       </Card>
       <Card variant="summary">

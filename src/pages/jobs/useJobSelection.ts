@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { JobFilters } from '../../api/types';
+import { toggleItem } from '../../domain/toggleItem';
 
 interface ActionTarget {
   selection: { filters: JobFilters; excludedJobIds: string[] } | { jobIds: string[] };
@@ -55,9 +56,7 @@ export function useJobSelection(
   const count = isInverted ? totalCount - (listedIds.length - jobIds.size) : jobIds.size;
 
   function toggleJob(jobId: string): void {
-    const otherIds = toggledIds.filter((id) => id !== jobId);
-    const nextIds = toggledIdSet.has(jobId) ? otherIds : [...otherIds, jobId];
-    setState({ filtersKey, isInverted, toggledIds: nextIds });
+    setState({ filtersKey, isInverted, toggledIds: toggleItem(toggledIds, jobId) });
   }
 
   function openActions(): void {

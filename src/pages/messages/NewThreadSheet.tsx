@@ -10,6 +10,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { OptionRow } from '../../components/OptionRow';
 import { shortText } from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
+import { toggleItem } from '../../domain/toggleItem';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useCreateThreadMutation } from '../../services/threads';
 import { useColleagues } from './useColleagues';
@@ -20,10 +21,6 @@ interface ThreadValues {
 }
 
 const threadSchema = object({ title: shortText('Give the thread a subject.') });
-
-function toggleUid(uids: string[], uid: string): string[] {
-  return uids.includes(uid) ? uids.filter((other) => other !== uid) : [...uids, uid];
-}
 
 export function NewThreadSheet({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useNavigation();
@@ -66,7 +63,7 @@ export function NewThreadSheet({ onClose }: { onClose(): void }): ReactElement {
                     option={{ value: uid, label: displayName }}
                     role="checkbox"
                     checked={values.memberUids.includes(uid)}
-                    onPress={() => setFieldValue('memberUids', toggleUid(values.memberUids, uid))}
+                    onPress={() => setFieldValue('memberUids', toggleItem(values.memberUids, uid))}
                   />
                 ))}
               </View>

@@ -7,6 +7,7 @@ import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Briefcase, Lock, Messages2 } from '../../components/icons';
+import { PendingScreen } from '../../components/PendingScreen';
 import { RoundButton } from '../../components/RoundButton';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Screen } from '../../components/Screen';
@@ -128,9 +129,5 @@ export function ThreadScreen({
       </Screen>
     );
   }
-  return (
-    <Screen title="Thread">
-      {error === undefined ? <Skeleton /> : <ErrorState error={error} onRetry={refetch} />}
-    </Screen>
-  );
+  return <PendingScreen title="Thread" error={error} onRetry={refetch} />;
 }

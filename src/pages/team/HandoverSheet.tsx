@@ -8,7 +8,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { formatCount } from '../../domain/plural';
-import { useCountJobsQuery } from '../../services/members';
+import { useCountJobsQuery } from '../../services/jobs';
 import { type ScheduleFilters, useGetSchedulesQuery } from '../../services/schedules';
 import { BulkActionSheet } from '../bulk/BulkActionSheet';
 

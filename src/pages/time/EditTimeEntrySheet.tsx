@@ -9,6 +9,7 @@ import { Trash } from '../../components/icons';
 import { showResultToast } from '../../components/showResultToast';
 import { showToast } from '../../components/toast';
 import { formatDate } from '../../domain/calendarDate';
+import { pickChangedFields } from '../../domain/changedFields';
 import { formatDuration } from '../../domain/duration';
 import { describeJob } from '../../offline/jobs/defineJobWrite';
 import { useWriteState } from '../../offline/queueHooks';
@@ -34,11 +35,7 @@ export function EditTimeEntrySheet({ entry, onClose }: EditTimeEntrySheetProps):
   const isPending = useWriteState(entry.id) === 'pending';
 
   async function submitChanges({ minutes, date, note }: TimeEntryValues): Promise<void> {
-    const changes = {
-      ...(minutes !== entry.minutes && { minutes }),
-      ...(date !== entry.date && { date }),
-      ...(note.trim() !== entry.note && { note: note.trim() }),
-    };
+    const changes = pickChangedFields<TimeEntryValues>({ minutes, date, note: note.trim() }, entry);
     if (Object.keys(changes).length > 0) {
       await saveChanges({ entry, changes });
       showToast('Time entry updated');

@@ -1,7 +1,8 @@
 import type { Schemas } from '../../../api/types';
+import { CALENDAR_YEAR_END_MONTH } from '../../../domain/taxPeriods';
 import type { ImportResult } from '../../../services/clientImport';
 import type { Tone } from '../../../theme/theme';
-import { CALENDAR_YEAR_END_MONTH, describeClient, getMonthName } from '../describeClient';
+import { describeClient, getMonthName } from '../describeClient';
 
 export interface PreviewRow {
   rowNumber: number;

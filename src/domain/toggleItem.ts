@@ -1,0 +1,4 @@
+/** Returns `items` without `item` if it holds it, and otherwise with `item` at its end. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
