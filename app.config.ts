@@ -87,6 +87,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     icon: './assets/icon.png',
     primaryColor: ACCENT,
     extra: settings,
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: applicationId,
       supportsTablet: true,

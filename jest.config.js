@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES = [
   'iconsax-react-nativejs',
 ];
 
+const APP_SOURCE_PATTERN = String.raw`^(?!.*(/node_modules/|\.test\.)).*/src/.+\.tsx?$`;
+
 function createProject(platform) {
   return {
     displayName: platform,
@@ -22,6 +24,13 @@ function createProject(platform) {
     testPathIgnorePatterns: ['<rootDir>/test/faults/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // jest-expo does not read `experiments.reactCompiler`, and the tests must run what ships.
+    transform: {
+      [APP_SOURCE_PATTERN]: [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   };
 }

@@ -6,6 +6,7 @@ const config: ExpoConfig = {
   scheme: 'tickbook',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android', 'web'],
+  experiments: { reactCompiler: true },
   web: { output: 'single' },
 };
 

@@ -55,5 +55,5 @@ it.each([
   ['2027-03-05T18:00:00Z', 'Fri'],
   ['2027-03-03T18:00:00Z', 'Mar 3'],
 ])("formats the instant %s in the device's zone as %s", (instant, expected) => {
-  expect(formatShortTimestamp(instant, Date.parse('2027-03-10T20:00:00Z'))).toBe(expected);
+  expect(formatShortTimestamp(instant, '2027-03-10')).toBe(expected);
 });

@@ -7,6 +7,7 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -21,7 +22,7 @@ export function parseCalendarDate(date: string): Date {
 }
 
 export function toCalendarDate(localDate: Date): string {
-  return format(localDate, 'yyyy-MM-dd');
+  return formatISO(localDate, { representation: 'date' });
 }
 
 export function isCalendarDate(text: string): boolean {
@@ -112,14 +113,12 @@ export function formatTime(instant: string): string {
 }
 
 /** `Today, 9:41 AM` or `Apr 15, 9:41 AM` */
-export function formatTimestamp(instant: string, nowMs: number): string {
-  const today = toCalendarDate(new Date(nowMs));
+export function formatTimestamp(instant: string, today: string): string {
   return `${formatRelativeDate(getLocalDate(instant), today)}, ${formatTime(instant)}`;
 }
 
 /** `9:41 AM` today, then `Yesterday`, `Mon` within a week, and `Apr 15`. */
-export function formatShortTimestamp(instant: string, nowMs: number): string {
-  const today = toCalendarDate(new Date(nowMs));
+export function formatShortTimestamp(instant: string, today: string): string {
   const date = getLocalDate(instant);
   const ageInDays = countDaysBetween(date, today);
   if (ageInDays <= 0) return formatTime(instant);

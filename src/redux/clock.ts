@@ -1,5 +1,4 @@
-import { useCallback } from 'react';
-
+import { toCalendarDate } from '../domain/calendarDate';
 import { useAppSelector, useAppStore } from './hooks';
 import { selectServerTimeMs } from './sessionSlice';
 
@@ -8,8 +7,16 @@ export function useToday(): string {
   return useAppSelector((state) => state.session.today);
 }
 
-/** Returns a function that gives the server's current time in epoch milliseconds. */
+/** Returns today in the device's time zone, in which instants are shown, by the server's clock. */
+export function useLocalToday(): string {
+  return useAppSelector((state) => toCalendarDate(new Date(selectServerTimeMs(state))));
+}
+
+/**
+ * Returns a function that gives the server's current time in epoch milliseconds. Do not call that
+ * function while rendering: React Compiler would memoize its result.
+ */
 export function useServerClock(): () => number {
   const store = useAppStore();
-  return useCallback(() => selectServerTimeMs(store.getState()), [store]);
+  return () => selectServerTimeMs(store.getState());
 }

@@ -12,7 +12,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { formatTimestamp } from '../../domain/calendarDate';
 import { useIsCreationQueued } from '../../offline/queryState';
-import { useServerClock, useToday } from '../../redux/clock';
+import { useLocalToday, useToday } from '../../redux/clock';
 import { flattenPages } from '../../services/base';
 import { useGetJobActivityInfiniteQuery } from '../../services/jobs';
 import { spacing } from '../../theme/metrics';
@@ -58,7 +58,7 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
 
 function ActivityRow({ entry }: { entry: Schemas['ActivityRead'] }): ReactElement {
   const today = useToday();
-  const getNow = useServerClock();
+  const localToday = useLocalToday();
   const { getFullName } = useNames();
   const { sentence, quote, icon, tone } = describeActivity(entry, { today, getFullName });
   return (
@@ -67,7 +67,7 @@ function ActivityRow({ entry }: { entry: Schemas['ActivityRead'] }): ReactElemen
       <View style={styles.texts}>
         <Text variant="bodyMedium">{sentence}</Text>
         {quote ? <Text color="textSecondary">“{quote}”</Text> : null}
-        <Text variant="caption">{formatTimestamp(entry.createdAt, getNow())}</Text>
+        <Text variant="caption">{formatTimestamp(entry.createdAt, localToday)}</Text>
       </View>
     </View>
   );

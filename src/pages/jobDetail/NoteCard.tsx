@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { formatTimestamp } from '../../domain/calendarDate';
 import { useWriteState } from '../../offline/queueHooks';
-import { useServerClock } from '../../redux/clock';
+import { useLocalToday } from '../../redux/clock';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useDeleteJobNoteMutation } from '../../services/jobs';
 import { spacing } from '../../theme/metrics';
@@ -21,7 +21,7 @@ import { useActor } from './useActor';
 
 export function NoteCard({ note }: { note: JobNote }): ReactElement {
   const actor = useActor();
-  const getNow = useServerClock();
+  const localToday = useLocalToday();
   const isPending = useWriteState(note.id) === 'pending';
   const offlineReason = useOfflineReason('delete a note');
   const [deleteNote, { error }] = useDeleteJobNoteMutation();
@@ -40,7 +40,7 @@ export function NoteCard({ note }: { note: JobNote }): ReactElement {
         <Avatar name={note.authorName} size="compact" />
         <View style={styles.author}>
           <Text variant="label">{note.authorName}</Text>
-          <Text variant="caption">{formatTimestamp(note.createdAt, getNow())}</Text>
+          <Text variant="caption">{formatTimestamp(note.createdAt, localToday)}</Text>
         </View>
         {isPending && <PendingMark />}
         {isDeletable && (

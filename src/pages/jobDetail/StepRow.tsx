@@ -9,8 +9,8 @@ import { Lock } from '../../components/icons';
 import { PendingMark } from '../../components/PendingMark';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
-import { formatDate, formatTimestamp, getLocalDate, toInstant } from '../../domain/calendarDate';
-import { useServerClock } from '../../redux/clock';
+import { formatDate, formatTimestamp, getLocalDate } from '../../domain/calendarDate';
+import { useLocalToday } from '../../redux/clock';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -29,10 +29,9 @@ interface StepRowProps {
 const ROUND_NAMES = ['Second round', 'Third round', 'Fourth round'];
 
 /** `Today, 9:12 AM` on the same day, otherwise `Mar 8`. */
-function formatStepTime(instant: string, nowMs: number): string {
-  const today = getLocalDate(toInstant(nowMs));
+function formatStepTime(instant: string, today: string): string {
   const date = getLocalDate(instant);
-  return date === today ? formatTimestamp(instant, nowMs) : formatDate(date, today);
+  return date === today ? formatTimestamp(instant, today) : formatDate(date, today);
 }
 
 /** Compares `step` by value, because every response holds a new object for each step. */
@@ -54,7 +53,7 @@ export const StepRow = memo(function StepRow({
   const { colors } = useTheme();
   const actor = useActor();
   const { getShortName } = useNames();
-  const getNow = useServerClock();
+  const localToday = useLocalToday();
   const writeState = useVisibleWriteState(step.id);
   const isDone = step.doneAt !== null;
   const isLocked = step.needsReview && actor.uid !== reviewerUid;
@@ -62,7 +61,7 @@ export const StepRow = memo(function StepRow({
 
   function getCaption(): string {
     if (step.doneAt) {
-      return `${getShortName(step.doneBy)} · ${formatStepTime(step.doneAt, getNow())}`;
+      return `${getShortName(step.doneBy)} · ${formatStepTime(step.doneAt, localToday)}`;
     }
     const count = step.changeRequestCount;
     const round = count > 0 && (ROUND_NAMES[count - 1] ?? `Round ${count + 1}`);
@@ -109,7 +108,7 @@ export const StepRow = memo(function StepRow({
         <View accessible style={styles.note}>
           <Text variant="caption">
             {getShortName(step.changeRequestedBy)} asked for changes ·{' '}
-            {formatStepTime(step.changeRequestedAt, getNow())}
+            {formatStepTime(step.changeRequestedAt, localToday)}
           </Text>
           <Text variant="bodyMedium" selectable>
             {step.changeRequestNote}

@@ -6,9 +6,9 @@ import { ArrowDown2, Refresh } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
 import { useScreenMargin } from '../../components/useContentInsets';
-import { formatRelativeDate, toCalendarDate } from '../../domain/calendarDate';
+import { formatRelativeDate } from '../../domain/calendarDate';
 import type { ThreadMessages } from '../../offline/messages/messageHooks';
-import { useServerClock } from '../../redux/clock';
+import { useLocalToday } from '../../redux/clock';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -53,7 +53,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const styles = useStyles();
   const paddingHorizontal = useScreenMargin();
-  const getNowMs = useServerClock();
+  const localToday = useLocalToday();
   const items = useMemo(() => buildTimeline(history.messages), [history.messages]);
 
   function renderItem({ item }: { item: TimelineItem }): ReactElement {
@@ -62,7 +62,7 @@ export function MessageList({
       <View style={message.request || hasCaption ? styles.groupEnd : styles.groupedItem}>
         {separatorDate !== undefined && (
           <Text variant="caption" role="heading" align="center" style={styles.separator}>
-            {formatRelativeDate(separatorDate, toCalendarDate(new Date(getNowMs())))}
+            {formatRelativeDate(separatorDate, localToday)}
           </Text>
         )}
         {message.request ? (

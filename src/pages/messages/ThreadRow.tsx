@@ -10,7 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { formatShortTimestamp } from '../../domain/calendarDate';
 import { getFirstName } from '../../domain/names';
-import { useServerClock } from '../../redux/clock';
+import { useLocalToday } from '../../redux/clock';
 import { usePreference } from '../../redux/preferencesSlice';
 import { useMember } from '../../redux/sessionHooks';
 import type { Thread } from '../../services/threads';
@@ -51,11 +51,11 @@ function ThreadIcon({ thread, title }: ThreadRowProps): ReactElement {
 
 export function ThreadRow({ thread, title }: ThreadRowProps): ReactElement {
   const navigation = useNavigation();
-  const getNowMs = useServerClock();
+  const localToday = useLocalToday();
   const { unreadCount, lastMessageAt } = thread;
   const preview = usePreview(thread);
   const clientName = thread.jobId && !title ? thread.clientName : null;
-  const timeText = lastMessageAt && formatShortTimestamp(lastMessageAt, getNowMs());
+  const timeText = lastMessageAt && formatShortTimestamp(lastMessageAt, localToday);
   const unreadText = unreadCount > 0 && `${unreadCount} unread`;
   return (
     <Card

@@ -14,7 +14,7 @@ import { formatCount } from '../../domain/plural';
 import { discardWrite, retryWrite } from '../../offline/queueThunks';
 import type { QueueEntry } from '../../offline/writeQueueSlice';
 import { findDependents, getDefinition } from '../../offline/writeRegistry';
-import { useServerClock } from '../../redux/clock';
+import { useLocalToday } from '../../redux/clock';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme/metrics';
 
@@ -34,7 +34,7 @@ export function RefusedWriteCard({
   isBesideItem = false,
 }: RefusedWriteCardProps): ReactElement {
   const dispatch = useAppDispatch();
-  const getServerTimeMs = useServerClock();
+  const localToday = useLocalToday();
   const [isConfirming, setIsConfirming] = useState(false);
   const dependentCount = useAppSelector(
     (state) => findDependents(entry, state.writeQueue.entries).length,
@@ -49,7 +49,7 @@ export function RefusedWriteCard({
       <View style={styles.heading}>
         <Text variant="rowTitle">{title}</Text>
         {subject ? <Text variant="secondary">{subject}</Text> : null}
-        <Text variant="caption">{formatTimestamp(entry.createdAt, getServerTimeMs())}</Text>
+        <Text variant="caption">{formatTimestamp(entry.createdAt, localToday)}</Text>
       </View>
       {text ? <Text selectable>{text}</Text> : null}
       <Notice

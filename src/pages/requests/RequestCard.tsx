@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatShortTimestamp } from '../../domain/calendarDate';
-import { useServerClock } from '../../redux/clock';
+import { useLocalToday } from '../../redux/clock';
 import type { ClientRequest } from '../../services/requests';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, spacing } from '../../theme/metrics';
@@ -19,7 +19,7 @@ interface RequestCardProps {
 
 export function RequestCard({ request, actions }: RequestCardProps): ReactElement {
   const styles = useStyles();
-  const getNowMs = useServerClock();
+  const localToday = useLocalToday();
   const { question, answer, answeredAt, answeredByPhone, jobTitle } = request;
   const answererName = request.answeredByName ?? request.clientName;
   return (
@@ -43,7 +43,7 @@ export function RequestCard({ request, actions }: RequestCardProps): ReactElemen
           <Text selectable>{answer}</Text>
           <Text variant="caption">
             {answeredByPhone ? `By phone, noted by ${answererName}` : answererName} ·{' '}
-            {formatShortTimestamp(answeredAt, getNowMs())}
+            {formatShortTimestamp(answeredAt, localToday)}
           </Text>
         </View>
       )}
