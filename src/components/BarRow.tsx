@@ -6,6 +6,7 @@ import type { Tone } from '../theme/theme';
 import { ProgressBar } from './ProgressBar';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 interface BarRowProps {
   label: string;
@@ -27,18 +28,23 @@ export function BarRow({
   onPress,
 }: BarRowProps): ReactElement {
   const accessibilityLabel = `${label}, ${valueText}`;
+  const isCompact = useIsCompact();
+  const bar = <ProgressBar value={maxValue > 0 ? value / maxValue : 0} tone={tone} />;
   const content = (
     <>
       {leading}
-      <Text variant="bodyMedium" numberOfLines={2} style={styles.column}>
-        {label}
-      </Text>
-      <View style={styles.column}>
-        <ProgressBar value={maxValue > 0 ? value / maxValue : 0} tone={tone} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyMedium" numberOfLines={2} style={styles.column}>
+            {label}
+          </Text>
+          {!isCompact && <View style={styles.column}>{bar}</View>}
+          <Text variant="rowTitle" align="right" tabular style={styles.value}>
+            {valueText}
+          </Text>
+        </View>
+        {isCompact && bar}
       </View>
-      <Text variant="rowTitle" align="right" tabular style={styles.value}>
-        {valueText}
-      </Text>
     </>
   );
   if (!onPress) {
@@ -63,6 +69,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  lines: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { flex: 1 },
   value: { minWidth: 44 },
 });

@@ -18,6 +18,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   size?: 'large' | 'small';
   icon?: Icon;
+  /** For a label that holds a running clock. */
+  tabular?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disables the button and is printed under it. */
@@ -39,6 +41,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon: ButtonIcon,
+  tabular,
   busy = false,
   disabled = false,
   disabledReason,
@@ -75,6 +78,7 @@ export function Button({
           variant={isSmall ? 'label' : 'button'}
           color={content}
           align="center"
+          tabular={tabular}
           style={styles.label}
         >
           {label}
@@ -101,7 +105,11 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.card,
   },
-  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg, borderRadius: radii.pill },
+  small: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.pill,
+  },
   text: { paddingHorizontal: spacing.xs },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },

@@ -21,7 +21,7 @@ export function IconSummary({ icon, tone, title, message }: IconSummaryProps): R
       <Text variant="title" role="heading" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -30,5 +30,6 @@ export function IconSummary({ icon, tone, title, message }: IconSummaryProps): R
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.xs },
-  title: { marginTop: spacing.md },
+  title: { alignSelf: 'stretch', marginTop: spacing.md },
+  message: { alignSelf: 'stretch' },
 });

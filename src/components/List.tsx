@@ -7,7 +7,7 @@ import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { Refresh, SearchNormal1 } from './icons';
+import { Refresh, SearchStatus } from './icons';
 import { ListCell } from './ListCell';
 import { QueryContent } from './QueryContent';
 import { useContentInsets } from './useContentInsets';
@@ -41,7 +41,7 @@ const SCROLL_ANCHORING = { disabled: true };
 function NoMatchState({ onClear }: { onClear(): void }): ReactElement {
   return (
     <EmptyState
-      icon={SearchNormal1}
+      icon={SearchStatus}
       tone="neutral"
       title="No matches"
       message="Nothing fits this search or these filters."

@@ -6,6 +6,7 @@ import { type Tone, useTheme } from '../theme/theme';
 import { Danger, type Icon, InfoCircle, TickCircle } from './icons';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 interface NoticeProps {
   message: string;
@@ -22,31 +23,38 @@ export function Notice({ message, tone = 'info', title, action }: NoticeProps): 
   // The neutral background is nearly the screen's.
   const borderColor = tone === 'neutral' ? colors.border : background;
   const NoticeIcon = TONE_ICONS[tone] ?? InfoCircle;
+  const isActionBelow = useIsCompact() && action !== undefined;
   return (
     <View style={[styles.notice, { backgroundColor: background, borderColor }]}>
       <NoticeIcon size={18} color={color} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.texts}
-      >
-        {title ? (
-          <Text variant="label" style={{ color }}>
-            {title}
+      <View style={[styles.body, !isActionBelow && styles.row]}>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          style={[styles.texts, isActionBelow ? styles.textsAboveAction : styles.fill]}
+        >
+          {title ? (
+            <Text variant="label" style={{ color }}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" style={{ color }}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="secondary" style={{ color }}>
-          {message}
-        </Text>
+        </View>
+        {action && (
+          <ScalePressable
+            label={action.label}
+            onPress={action.onPress}
+            style={[styles.action, !isActionBelow && styles.sideAction]}
+          >
+            <Text variant="label" style={{ color }}>
+              {action.label}
+            </Text>
+          </ScalePressable>
+        )}
       </View>
-      {action && (
-        <ScalePressable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="label" style={{ color }}>
-            {action.label}
-          </Text>
-        </ScalePressable>
-      )}
     </View>
   );
 }
@@ -60,11 +68,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.tile,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  body: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  texts: { paddingVertical: spacing.md },
+  textsAboveAction: { paddingBottom: 0 },
+  sideAction: { maxWidth: '40%' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
     justifyContent: 'center',
   },
 });

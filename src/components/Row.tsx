@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextProps, View } from 'react-native';
 
 import { DISABLED_OPACITY, sizes, spacing } from '../theme/metrics';
 import { type Tone, useTheme } from '../theme/theme';
@@ -12,6 +12,8 @@ import { useHasLargeText } from './useHasLargeText';
 interface RowProps {
   title: string;
   subtitle?: string;
+  /** The line that holds an email address, which is shortened in the middle instead of wrapped. */
+  emailLine?: 'title' | 'subtitle';
   icon?: Icon;
   /** Draws `icon` in a tile of this tone. */
   tone?: Tone;
@@ -29,9 +31,16 @@ interface RowProps {
   checked?: boolean;
 }
 
+const EMAIL_TEXT_PROPS: TextProps = {
+  numberOfLines: 1,
+  ellipsizeMode: 'middle',
+  maxFontSizeMultiplier: 1.5,
+};
+
 export function Row({
   title,
   subtitle,
+  emailLine,
   icon: RowIcon,
   tone,
   leading,
@@ -64,13 +73,18 @@ export function Row({
       )}
       <View style={styles.texts}>
         <Text
+          {...(emailLine === 'title' && EMAIL_TEXT_PROPS)}
           variant={subtitle || tone ? 'rowTitle' : 'bodyMedium'}
           color={destructive ? 'danger' : 'text'}
           style={isDisabled && styles.disabled}
         >
           {title}
         </Text>
-        {description ? <Text variant="secondary">{description}</Text> : null}
+        {description ? (
+          <Text {...(emailLine === 'subtitle' && EMAIL_TEXT_PROPS)} variant="secondary">
+            {description}
+          </Text>
+        ) : null}
         {value && hasLargeText ? <Text variant="secondary">{value}</Text> : null}
       </View>
       {value && !hasLargeText ? (

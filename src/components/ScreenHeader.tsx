@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../theme/metrics';
 import { ArrowLeft2 } from './icons';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
+import { useTitleVariant } from './useTitleVariant';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -14,6 +15,8 @@ export interface ScreenHeaderProps {
   leading?: ReactNode;
   actions?: ReactNode;
 }
+
+const BUTTON_WIDTH = sizes.touchTarget + spacing.md;
 
 function BackButton(): ReactElement {
   const navigation = useNavigation();
@@ -27,17 +30,28 @@ export function ScreenHeader({
   leading,
   actions,
 }: ScreenHeaderProps & { variant: 'tab' | 'stack' }): ReactElement {
+  const isNarrow = useWindowDimensions().width < sizes.minRegularWidth;
+  const leadingControl = leading ?? (variant === 'stack' && <BackButton />);
+  const titleVariant = useTitleVariant(
+    title ?? '',
+    variant === 'tab' ? 'tabTitle' : 'title',
+    2 * spacing.screen + [leadingControl, actions].filter(Boolean).length * BUTTON_WIDTH,
+  );
   return (
-    <View style={styles.header}>
-      {leading ?? (variant === 'stack' && <BackButton />)}
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
+      {leadingControl}
       <View style={styles.texts}>
         {title ? (
-          <Text variant={variant === 'tab' ? 'tabTitle' : 'title'} role="heading" numberOfLines={2}>
+          <Text variant={titleVariant} role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant={isNarrow ? 'caption' : 'secondary'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -49,6 +63,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.input, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrowHeader: { gap: spacing.sm },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { hideToast } from './toast';
 import { useAndroidBackButton } from './useAndroidBackButton';
+import { useTitleVariant } from './useTitleVariant';
 
 export interface SheetPanelProps {
   onClose(): void;
@@ -28,6 +29,7 @@ export interface SheetPanelProps {
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
+const MARGINS_AND_CLOSE_BUTTON_WIDTH = 2 * spacing.screen + sizes.touchTarget + spacing.md;
 
 function SheetLayout({
   onClose,
@@ -41,6 +43,7 @@ function SheetLayout({
   const insets = useSafeAreaInsets();
   const { moveScreenReaderFocus } = useDevice();
   const titleRef = useRef<NativeText>(null);
+  const titleVariant = useTitleVariant(title, 'title', MARGINS_AND_CLOSE_BUTTON_WIDTH);
   useAndroidBackButton(onClose);
   // A screen reader cannot focus the title until it is on the screen.
   useEffect(() => {
@@ -87,7 +90,7 @@ function SheetLayout({
           >
             <View style={styles.header}>
               <View style={styles.fill}>
-                <Text ref={titleRef} variant="title" role="heading" numberOfLines={3}>
+                <Text ref={titleRef} variant={titleVariant} role="heading" numberOfLines={3}>
                   {title}
                 </Text>
                 {subtitle ? (

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import type { Colors } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { type TextVariant, typography } from '../theme/typography';
+import { MAX_TITLE_FONT_SCALE, type TextVariant, typography } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,13 +19,14 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, keyof Colors>> = {
   number: 'heading',
   tabTitle: 'heading',
   title: 'heading',
+  smallTitle: 'heading',
   secondary: 'textSecondary',
   section: 'textSecondary',
   caption: 'textSecondary',
   fieldLabel: 'textSecondary',
 };
 
-const LARGE_VARIANTS: TextVariant[] = ['display', 'number', 'tabTitle', 'title'];
+const LARGE_VARIANTS: TextVariant[] = ['display', 'number', 'tabTitle', 'title', 'smallTitle'];
 
 export function Text({
   variant = 'body',
@@ -38,9 +39,10 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.5 : 2}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : 2}
       {...props}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[color ?? DEFAULT_COLORS[variant] ?? 'text'], textAlign: align },
         tabular && styles.tabular,
@@ -52,6 +54,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   // iOS shrinks the font but not a fixed line height, so text that misses by rounding never fits.
   shrinkable: { lineHeight: undefined },

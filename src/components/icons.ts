@@ -58,6 +58,7 @@ export { default as Refresh } from 'iconsax-react-nativejs/dist/cjs/Refresh';
 export { default as Repeat } from 'iconsax-react-nativejs/dist/cjs/Repeat';
 export { default as RotateLeft } from 'iconsax-react-nativejs/dist/cjs/RotateLeft';
 export { default as SearchNormal1 } from 'iconsax-react-nativejs/dist/cjs/SearchNormal1';
+export { default as SearchStatus } from 'iconsax-react-nativejs/dist/cjs/SearchStatus';
 export { default as Send2 } from 'iconsax-react-nativejs/dist/cjs/Send2';
 export { default as Setting2 } from 'iconsax-react-nativejs/dist/cjs/Setting2';
 export { default as Setting4 } from 'iconsax-react-nativejs/dist/cjs/Setting4';

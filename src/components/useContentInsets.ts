@@ -13,11 +13,12 @@ export function useBottomInset(): number {
   return Math.max(use(BottomTabBarHeightContext) ?? 0, insets.bottom);
 }
 
-/** The screen margin, widened on a tablet to center the content. */
+/** The screen margin: less on a narrow phone, and more on a tablet to center the content. */
 export function useScreenMargin(): number {
   const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const minMargin = spacing.screen + Math.max(insets.left, insets.right);
+  const baseMargin = width < sizes.minRegularWidth ? spacing.lg : spacing.screen;
+  const minMargin = baseMargin + Math.max(insets.left, insets.right);
   return Math.max(minMargin, (width - sizes.maxContentWidth) / 2);
 }
 

@@ -9,6 +9,7 @@ export const sizes = {
   chip: 36,
   tile: 38,
   tabBar: 62,
+  minRegularWidth: 360,
   maxContentWidth: 640,
 };
 

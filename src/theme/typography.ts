@@ -17,6 +17,7 @@ export const typography = {
   number: { fontFamily: BOLD, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
   tabTitle: { fontFamily: BOLD, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   title: { fontFamily: BOLD, fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },
+  smallTitle: { fontFamily: BOLD, fontSize: 17, lineHeight: 21, letterSpacing: -0.3 },
   heading: { fontFamily: SEMIBOLD, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
   button: { fontFamily: BOLD, fontSize: 16, lineHeight: 21 },
   input: { fontFamily: REGULAR, fontSize: 16 },
@@ -37,5 +38,8 @@ export const typography = {
   },
   tiny: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
 } satisfies Record<string, TextStyle>;
+
+/** Titles are large already, so they follow the system's text size only up to this factor. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
 
 export type TextVariant = keyof typeof typography;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Client, Job } from '../../api/types';
 import { Badge } from '../../components/Badge';
@@ -12,6 +11,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatDate, getLocalDate } from '../../domain/calendarDate';
 import { isJobOverdue } from '../../domain/jobDates';
 import { formatCount } from '../../domain/plural';
@@ -20,29 +20,33 @@ import { useOfflineReason } from '../../redux/connectivitySlice';
 import type { ClientJobs } from './useClientJobs';
 
 const MAX_SHOWN_JOB_COUNT = 3;
-// In a narrower window, or with larger text, a status badge leaves the title one word a line.
-const MIN_WIDTH_FOR_BADGE = 360;
 
 function ClientJobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  // In a compact row, a badge would leave the title one word a line.
+  const hasBadge = !useIsCompact();
   const status = JOB_STATUS_APPEARANCE[job.status];
   const isOverdue = isJobOverdue(job, today);
   const dateText = job.completedAt
     ? `Done ${formatDate(getLocalDate(job.completedAt), today)}`
     : `Due ${formatDate(job.dueDate, today)}`;
-  const hasStatusBadge = !isOverdue && width / fontScale >= MIN_WIDTH_FOR_BADGE;
   const statusText = `${dateText} · ${status.label}`;
-  const statusBadge = hasStatusBadge ? <JobStatusBadge status={job.status} /> : undefined;
+  const badge = isOverdue ? (
+    <Badge label="Overdue" tone="danger" />
+  ) : (
+    <JobStatusBadge status={job.status} />
+  );
+  const subtitleBesideBadge = isOverdue ? statusText : dateText;
+  const subtitleWithoutBadge = isOverdue ? `Overdue · ${statusText}` : statusText;
   return (
     <Row
       title={job.title}
-      subtitle={hasStatusBadge ? dateText : statusText}
+      subtitle={hasBadge ? subtitleBesideBadge : subtitleWithoutBadge}
       label={`${job.title}, ${statusText}${isOverdue ? ', overdue' : ''}`}
       icon={JOB_TYPE_APPEARANCE[job.jobType].icon}
-      tone={status.tone}
-      trailing={isOverdue ? <Badge label="Overdue" tone="danger" /> : statusBadge}
+      tone={isOverdue && !hasBadge ? 'danger' : status.tone}
+      trailing={hasBadge ? badge : undefined}
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
     />
   );

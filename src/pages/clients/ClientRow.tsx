@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Client } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
@@ -8,17 +8,16 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { PendingMark } from '../../components/PendingMark';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatCount } from '../../domain/plural';
 import { useWriteState } from '../../offline/queueHooks';
 import { spacing } from '../../theme/metrics';
 import { describeClient, summarizeClient } from './describeClient';
 
-const MIN_TEXT_WIDTH = 120;
-
 export const ClientRow = memo(function ClientRow({ client }: { client: Client }): ReactElement {
   const navigation = useNavigation();
   const writeState = useWriteState(client.id);
-  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const { id, name, openJobCount } = client;
   const label = [
     name,
@@ -27,6 +26,11 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
     writeState === 'pending' && 'pending',
     writeState === 'notSaved' && 'not saved',
   ];
+  const badge = {
+    pending: <PendingMark />,
+    notSaved: <Badge label="Not saved" tone="danger" />,
+    saved: openJobCount > 0 && <Badge label={`${openJobCount} open`} tone="accent" />,
+  }[writeState];
 
   return (
     <Card
@@ -35,27 +39,25 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
       style={styles.card}
     >
       <Avatar name={name} />
-      <View style={styles.line}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
+      <View style={styles.texts}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {name}
+        </Text>
+        <View style={styles.summaryLine}>
+          <Text variant="secondary" numberOfLines={1} style={styles.summary}>
             {summarizeClient(client)}
           </Text>
+          {isCompact && badge}
         </View>
-        {writeState === 'pending' && <PendingMark />}
-        {writeState === 'notSaved' && <Badge label="Not saved" tone="danger" />}
-        {writeState === 'saved' && openJobCount > 0 && (
-          <Badge label={`${openJobCount} open`} tone="accent" />
-        )}
       </View>
+      {!isCompact && badge}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flex: 1 },
+  summaryLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -22,7 +22,7 @@ function ReviewRow({ job }: { job: Job }): ReactElement {
     <JobLinkRow
       jobId={job.id}
       title={heading}
-      caption={`${subheading} · from ${getFirstName(getMemberName(job.assigneeUid))}`}
+      captions={[subheading, `from ${getFirstName(getMemberName(job.assigneeUid))}`]}
       leading={<IconTile icon={JOB_TYPE_APPEARANCE[job.jobType].icon} tone="info" />}
     />
   );

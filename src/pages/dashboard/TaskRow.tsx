@@ -5,7 +5,6 @@ import type { Job, Step } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Checkbox } from '../../components/Checkbox';
 import { PendingMark } from '../../components/PendingMark';
-import { describeJob } from '../../offline/jobs/defineJobWrite';
 import { spacing } from '../../theme/metrics';
 import { useStepCompletion } from '../jobDetail/useStepCompletion';
 import { useVisibleWriteState } from '../jobDetail/useVisibleWriteState';
@@ -51,7 +50,7 @@ export const TaskRow = memo(function TaskRow({
         <JobLinkRow
           jobId={job.id}
           title={step.title}
-          caption={describeJob(job)}
+          captions={job.clientName === null ? [job.title] : [job.clientName, job.title]}
           trailing={trailingByState[writeState]}
         />
       </View>

@@ -4,7 +4,7 @@ import { Fragment, type ReactElement } from 'react';
 import { isNotFoundError } from '../../api/apiError';
 import type { Job } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchNormal1 } from '../../components/icons';
+import { Briefcase } from '../../components/icons';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useJob } from '../../offline/jobs/jobHooks';
@@ -25,7 +25,7 @@ export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
       <Screen title="Job">
         <NotSavedNotice itemId={jobId} />
         <EmptyState
-          icon={SearchNormal1}
+          icon={Briefcase}
           tone="neutral"
           title="Not found."
           message="This job may have been deleted."

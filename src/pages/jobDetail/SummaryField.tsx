@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/theme';
 interface SummaryFieldProps {
   label: string;
   value: string;
-  /** Shown instead of `value` in a narrow window. */
+  /** Shown instead of `value` in a narrow window, or if `value` is too long for its column. */
   shortValue: string;
   caption?: string;
   valueColor?: 'danger';
@@ -19,8 +19,9 @@ interface SummaryFieldProps {
   onPress(): void;
 }
 
-/** In a narrower window, a full name or a date with its weekday wraps onto a second line. */
+/** At the default text size. In a narrower window, a full name or a date with its weekday wraps. */
 const MIN_FULL_VALUE_WIDTH = 375;
+const MAX_FULL_VALUE_LENGTH = 13;
 
 /** A value of the summary card that opens its picker when pressed. */
 export function SummaryField({
@@ -34,7 +35,12 @@ export function SummaryField({
   onPress,
 }: SummaryFieldProps): ReactElement {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const fitsFullValue =
+    scaledWidth >= sizes.maxContentWidth ||
+    (scaledWidth >= MIN_FULL_VALUE_WIDTH && value.length <= MAX_FULL_VALUE_LENGTH);
+  const shownValue = fitsFullValue ? value : shortValue;
   return (
     <ScalePressable
       label={[`${label}: ${value}`, caption].filter(Boolean).join(', ')}
@@ -46,8 +52,8 @@ export function SummaryField({
         <Text variant="caption">{label}</Text>
         {!disabled && <ArrowDown2 size={10} color={colors.textSecondary} />}
       </View>
-      <Text variant="rowTitle" color={valueColor} numberOfLines={2}>
-        {width < MIN_FULL_VALUE_WIDTH ? shortValue : value}
+      <Text variant="rowTitle" color={valueColor} numberOfLines={shownValue.includes(' ') ? 2 : 1}>
+        {shownValue}
       </Text>
       {caption ? (
         <Text variant="caption" color={captionColor}>

@@ -13,6 +13,7 @@ import { PendingMark } from '../../components/PendingMark';
 import { ScalePressable } from '../../components/ScalePressable';
 import { StepBar } from '../../components/StepBar';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatDate, formatRelativeDate } from '../../domain/calendarDate';
 import { getCurrentStep, isJobOverdue } from '../../domain/jobDates';
 import { useWriteState } from '../../offline/queueHooks';
@@ -29,8 +30,7 @@ interface JobRowProps {
   isSelected?: boolean;
 }
 
-/** Widths are at the default text size. A narrower window moves the status to the last line. */
-const MIN_WIDE_LAYOUT_WIDTH = 360;
+/** At the default text size. */
 const MIN_STEP_WIDTH = 110;
 
 const WRITE_STATE_LABELS = { saved: undefined, pending: 'Pending', notSaved: 'Not saved' };
@@ -43,8 +43,8 @@ export const JobRow = memo(function JobRow({
   isSelected,
 }: JobRowProps): ReactElement {
   const cardStyles = useCardStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < MIN_WIDE_LAYOUT_WIDTH * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const today = useToday();
   const writeState = useWriteState(job.id);
 
@@ -88,7 +88,7 @@ export const JobRow = memo(function JobRow({
             <Text variant="rowTitle" numberOfLines={2} style={styles.fill}>
               {heading}
             </Text>
-            {!isNarrow && <JobStatusBadge status={job.status} />}
+            {!isCompact && <JobStatusBadge status={job.status} />}
           </View>
           <Text variant="secondary" numberOfLines={2}>
             {subheading}
@@ -101,13 +101,18 @@ export const JobRow = memo(function JobRow({
         tone={tone}
       />
       <View style={styles.footer}>
-        <View style={[styles.step, { flexBasis: isNarrow ? '100%' : MIN_STEP_WIDTH * fontScale }]}>
+        <View style={[styles.step, { flexBasis: isCompact ? '100%' : MIN_STEP_WIDTH * fontScale }]}>
           <Avatar name={assigneeName} size="small" tone="neutral" />
-          <Text variant="secondary" color="text" numberOfLines={1} style={styles.fill}>
+          <Text
+            variant="secondary"
+            color="text"
+            numberOfLines={isCompact ? 2 : 1}
+            style={styles.fill}
+          >
             {stepTitle}
           </Text>
         </View>
-        {isNarrow && <JobStatusBadge status={job.status} />}
+        {isCompact && <JobStatusBadge status={job.status} />}
         {writeState === 'pending' && <PendingMark />}
         {writeState === 'notSaved' && <Badge label="Not saved" tone="danger" />}
         <Text variant="secondary">{dueDate}</Text>

@@ -43,7 +43,9 @@ function AudienceLine({ audience }: { audience: Audience }): ReactElement | null
   const AudienceIcon = audience.type === 'team' ? Lock : Eye;
   return (
     <View style={styles.audience}>
-      <AudienceIcon size={14} color={color} variant="Bold" />
+      <View>
+        <AudienceIcon size={14} color={color} variant="Bold" />
+      </View>
       <Text variant="badge" numberOfLines={1} style={[styles.audienceText, { color }]}>
         {audience.reminder}
       </Text>

@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Clock, Logout, MessageQuestion, Repeat, Setting2 } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { formatDuration } from '../../domain/duration';
-import { useFirm, useIsAdmin, useMember } from '../../redux/sessionHooks';
+import { useFirm, useIsAdmin } from '../../redux/sessionHooks';
+import { ProfileRow } from '../settings/ProfileRow';
 import { useSignOut } from '../settings/useSignOut';
 import { useMyWeekMinutes } from '../time/useMyWeekMinutes';
 import { FirmSection } from './FirmSection';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
-  const { displayName, email } = useMember();
   const firm = useFirm();
   const isAdmin = useIsAdmin();
   const weekMinutes = useMyWeekMinutes();
@@ -24,12 +23,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen variant="tab" title="More" subtitle={firm.name}>
       <RowGroup>
-        <Row
-          title={displayName}
-          subtitle={`${isAdmin ? 'Admin' : 'Staff'} · ${email}`}
-          leading={<Avatar name={displayName} size="large" tone="accent" />}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <ProfileRow onPress={() => navigation.navigate('Settings')} />
       </RowGroup>
       <SectionHeader title="My work" />
       <RowGroup>

@@ -8,6 +8,7 @@ import { Divider } from '../../components/Divider';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { QueryContent } from '../../components/QueryContent';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { addMonths, formatMonth, getMonth } from '../../domain/calendarDate';
 import { useToday } from '../../redux/clock';
 import type { HoursReport } from '../../services/reports';
@@ -55,9 +56,10 @@ export function HoursCard({
   onRetry,
 }: HoursCardProps): ReactElement {
   const currentMonth = getMonth(useToday());
+  const isCompact = useIsCompact();
   return (
     <Card variant="summary" style={styles.card}>
-      <View style={styles.row}>
+      <View style={isCompact ? styles.stackedHeader : styles.row}>
         <Text variant="rowTitle" role="heading">
           Hours logged
         </Text>
@@ -78,6 +80,7 @@ export function HoursCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  stackedHeader: { gap: spacing.sm },
   row: {
     minHeight: sizes.input,
     flexDirection: 'row',

@@ -45,7 +45,7 @@ function OpenRequestRow({ request, actions }: OpenRequestRowProps): ReactElement
             {request.clientName}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {[request.authorName, request.jobTitle].filter(Boolean).join(' · ')}
+            {[request.jobTitle, request.authorName].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <ArrowRight2 size={18} color={colors.textSecondary} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Formik } from 'formik';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormFooter } from '../../components/form/FormFooter';
@@ -15,6 +16,7 @@ import { pickChangedFields } from '../../domain/changedFields';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useFirm, useMember } from '../../redux/sessionHooks';
 import { useUpdateFirmMutation } from '../../services/firm';
+import { spacing } from '../../theme/metrics';
 import { FirmFields, firmSchema } from '../auth/FirmFields';
 
 export function FirmDetailsScreen(): ReactElement {
@@ -45,7 +47,7 @@ export function FirmDetailsScreen(): ReactElement {
         >
           <FirmFields />
           <SectionHeader title="Security" />
-          <Card variant="summary">
+          <Card variant="summary" style={styles.card}>
             <SwitchField
               name="requireTwoStep"
               label="Require two-step sign-in"
@@ -64,3 +66,5 @@ export function FirmDetailsScreen(): ReactElement {
     </Formik>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingTop: spacing.xs } });

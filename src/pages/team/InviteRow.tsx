@@ -26,6 +26,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
       <Row
         title={invite.email}
         subtitle={subtitle}
+        emailLine="title"
         icon={Sms}
         tone={invite.expired ? 'danger' : 'waiting'}
         onPress={() => setIsMenuOpen(true)}

@@ -23,6 +23,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
     <Row
       title={title}
       subtitle={member.email ?? 'Account deleted'}
+      emailLine="subtitle"
       label={`${title}, ${roleLabel}, ${member.active ? 'active' : 'disabled'}`}
       leading={<Avatar name={member.displayName} tone={member.active ? activeTone : 'neutral'} />}
       value={isStaff && hasLargeText ? roleLabel : undefined}

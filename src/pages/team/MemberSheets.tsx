@@ -55,6 +55,7 @@ export function MemberSheets({
     if (await showResultToast(resetTwoStep(uid).unwrap(), 'Two-step sign-in reset')) closeSheet();
   }
 
+  const accessText = `${ROLE_LABELS[member.role]} · two-step sign-in ${member.twoStepEnabled ? 'on' : 'off'}`;
   const confirmProps = { onClose: closeSheet, disabledReason: offlineReason };
   return (
     <>
@@ -62,7 +63,7 @@ export function MemberSheets({
         visible={isMenuOpen}
         onClose={onCloseMenu}
         title={displayName}
-        subtitle={`${ROLE_LABELS[member.role]} · two-step sign-in ${member.twoStepEnabled ? 'on' : 'off'}`}
+        subtitle={[member.email, accessText].filter(Boolean).join('\n')}
         actions={[
           active &&
             !isClient && {

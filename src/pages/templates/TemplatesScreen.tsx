@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatCount } from '../../domain/plural';
 import { matchesSearch } from '../../domain/search';
 import { type Template, useGetTemplatesQuery } from '../../services/templates';
@@ -32,6 +33,7 @@ export function TemplatesScreen(): ReactElement {
   const navigation = useNavigation();
   const { data: templates, error, refetch } = useGetTemplatesQuery();
   const [search, setSearch] = useState('');
+  const isCompact = useIsCompact();
   const openNewTemplate = (): void => navigation.navigate('TemplateEditor');
 
   return (
@@ -60,6 +62,7 @@ export function TemplatesScreen(): ReactElement {
                   subtitle={describeTemplate(template)}
                   icon={JOB_TYPE_APPEARANCE[template.jobType].icon}
                   tone="accent"
+                  trailing={isCompact ? null : undefined}
                   onPress={() => navigation.navigate('TemplateEditor', { templateId: template.id })}
                 />
               ))}

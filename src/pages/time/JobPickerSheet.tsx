@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Job } from '../../api/types';
 import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchNormal1 } from '../../components/icons';
+import { SearchStatus } from '../../components/icons';
 import {
   FIRM_WORK_LABEL,
   JOB_STATUS_APPEARANCE,
@@ -33,7 +33,7 @@ export function JobPickerSheet({ onSelect, onClose }: JobPickerSheetProps): Reac
     if (jobs.length === 0) {
       return (
         <EmptyState
-          icon={SearchNormal1}
+          icon={SearchStatus}
           title={search ? 'No matches' : 'You have no open jobs'}
           message="Search by client or job name to log time on any job."
         />

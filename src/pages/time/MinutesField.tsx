@@ -7,6 +7,7 @@ import { useDurationField } from '../../components/form/useDurationField';
 import { Add, Minus } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
+import { useIsCompact } from '../../components/useIsCompact';
 import { formatDuration } from '../../domain/duration';
 import { formatCount } from '../../domain/plural';
 import { makeStyles } from '../../theme/makeStyles';
@@ -16,11 +17,13 @@ import { MAX_ENTRY_MINUTES } from './timeEntryForm';
 
 const STEP_MINUTES = 15;
 const PRESET_MINUTES = [15, 30, 60, 90, 120];
+const COMPACT_PRESET_MINUTES = [15, 30, 60, 120];
 
 /** The entry's `minutes`: typed, stepped to the next quarter hour, or picked from presets. */
 export function MinutesField(): ReactElement {
   const styles = useStyles();
   const { minutes, error, setMinutes, inputProps } = useDurationField('minutes');
+  const presets = useIsCompact() ? COMPACT_PRESET_MINUTES : PRESET_MINUTES;
   const shownMinutes = minutes || 0;
   const stepCount = shownMinutes / STEP_MINUTES;
 
@@ -62,7 +65,7 @@ export function MinutesField(): ReactElement {
         )}
       </View>
       <View style={styles.presets}>
-        {PRESET_MINUTES.map((preset) => (
+        {presets.map((preset) => (
           <Chip
             key={preset}
             label={formatDuration(preset)}

@@ -5,6 +5,7 @@ import type { TimeEntry } from '../../api/types';
 import { PendingMark } from '../../components/PendingMark';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatDuration } from '../../domain/duration';
 import { useWriteState } from '../../offline/queueHooks';
 
@@ -19,15 +20,19 @@ interface TimeEntryRowProps {
 export function TimeEntryRow({ entry, ...rowProps }: TimeEntryRowProps): ReactElement {
   const duration = formatDuration(entry.minutes);
   const isPending = useWriteState(entry.id) === 'pending';
+  const hasLargeText = useHasLargeText();
   return (
     <Row
       {...rowProps}
       label={`${rowProps.title}, ${rowProps.subtitle}, ${duration}`}
+      value={hasLargeText ? duration : undefined}
       trailing={
         <View style={styles.trailing}>
-          <Text variant="rowTitle" tabular>
-            {duration}
-          </Text>
+          {!hasLargeText && (
+            <Text variant="rowTitle" tabular>
+              {duration}
+            </Text>
+          )}
           {isPending && <PendingMark />}
         </View>
       }

@@ -19,6 +19,7 @@ function StopButton({ timer, onPress }: { timer: Timer; onPress(): void }): Reac
       accessibilityLabel={isRunning ? 'Stop timer' : 'Log timer'}
       variant="secondary"
       icon={StopIcon}
+      tabular
       onPress={onPress}
     />
   );

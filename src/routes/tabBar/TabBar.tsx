@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   Briefcase,
@@ -40,6 +40,7 @@ export function TabBar({
   accessory,
 }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < sizes.minRegularWidth;
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   const tabs = state.routes.map((route, index) => (
@@ -65,7 +66,11 @@ export function TabBar({
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={[
+        styles.container,
+        isNarrow && styles.narrowContainer,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
     >
       {accessory}
       <View role="tablist" style={styles.tabs}>
@@ -87,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.card,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { paddingHorizontal: spacing.sm },
   tabs: { flexDirection: 'row', gap: spacing.sm },
   pill: {
     height: sizes.tabBar,
