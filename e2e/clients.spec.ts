@@ -17,13 +17,7 @@ test('a new user creates a firm, imports 1,200 clients and gives each a return',
   app,
 }) => {
   const owner = { email: createEmailAddress(), password: 'correct horse #1' };
-  await app.open();
-  await app.pressButton('Create firm');
-  await app.getField('Firm name').fill('Okafor & Chen CPAs');
-  await app.getField('Your name').fill('Dan Okafor');
-  await app.getField('Email').fill(owner.email);
-  await app.getField('Password').fill(owner.password);
-  await app.pressButton('Create firm');
+  await app.createFirm(owner);
   await expect(app.getText('No jobs yet')).toBeVisible();
 
   await app.openTab('Clients');

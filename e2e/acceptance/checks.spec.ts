@@ -33,13 +33,7 @@ async function openClientThread(app: AppDriver, clientName: string) {
 
 test('1. an owner signs back in with a password that has symbols', async ({ app }) => {
   const owner = { email: createEmailAddress(), password: 'Tax#2024&ok"<' };
-  await app.open();
-  await app.pressButton('Create firm');
-  await app.getField('Firm name').fill('Okafor & Chen CPAs');
-  await app.getField('Your name').fill('Dan Okafor');
-  await app.getField('Email').fill(owner.email);
-  await app.getField('Password').fill(owner.password);
-  await app.pressButton('Create firm');
+  await app.createFirm(owner);
 
   await app.openTab('More');
   await app.pressButton('Sign out');

@@ -59,6 +59,17 @@ export class AppDriver {
     await expect(this.getField('Password')).toBeHidden();
   }
 
+  /** Launches the app and creates a firm through the form. */
+  async createFirm({ email, password }: Credentials): Promise<void> {
+    await this.open();
+    await this.pressButton('Create firm');
+    await this.getField('Firm name').fill('Okafor & Chen CPAs');
+    await this.getField('Your name').fill('Dan Okafor');
+    await this.getField('Email').fill(email);
+    await this.getField('Password').fill(password);
+    await this.pressButton('Create firm');
+  }
+
   /** Locates text on the screen that is in front. A string must match the whole text. */
   getText(text: Name): Locator {
     return this.page

@@ -10,7 +10,7 @@ import { getVariable } from './environment';
 const DELIVERY_TIMEOUT_MS = 45_000;
 
 /** Returns what the mail sink has received for `address`, oldest first. */
-export async function readEmails(address: string): Promise<Email[]> {
+async function readEmails(address: string): Promise<Email[]> {
   const directory = getVariable('E2E_MAIL_DIRECTORY');
   const fileNames = existsSync(directory) ? await readdir(directory) : [];
   const emails = await Promise.all(

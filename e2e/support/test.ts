@@ -30,7 +30,7 @@ export const test = base.extend<Fixtures>({
 
 export { expect };
 export { getDateFromToday } from './dates';
-export { readEmails, waitForCode, waitForEmail } from './mail';
+export { waitForCode, waitForEmail } from './mail';
 export { createEmailAddress, signInToApi } from './TestFirm';
 export type { AppDriver };
 export type { Schemas, TestMember } from './TestFirm';

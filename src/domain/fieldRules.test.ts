@@ -20,8 +20,11 @@ it('accepts an email address with a trailing space', () => {
   expect(emailAddress().validateSync('Owner@Firm.example ')).toBe('Owner@Firm.example');
 });
 
-it('accepts an empty optional email address, but not one without a domain', () => {
+it('accepts an empty optional email address', () => {
   expect(optionalEmailAddress().isValidSync('')).toBe(true);
+});
+
+it('rejects an email address without a top-level domain', () => {
   expect(optionalEmailAddress().isValidSync('owner@firm')).toBe(false);
 });
 

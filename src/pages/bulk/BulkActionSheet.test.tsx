@@ -50,7 +50,7 @@ it('shows the count before it changes anything', async () => {
 });
 
 it('names the skipped jobs and the reason after applying', async () => {
-  const { onApplied } = await openSheet();
+  await openSheet();
   await pressButton('File extension');
 
   await pressButton('Extend 2 jobs');
@@ -58,7 +58,15 @@ it('names the skipped jobs and the reason after applying', async () => {
   await screen.findByText('2 jobs extended');
   expect(screen.getByText('Already extended')).toBeOnTheScreen();
   expect(screen.getByText('Elena Vasquez · 2026 Individual return')).toBeOnTheScreen();
+});
+
+it('calls onApplied when the result is dismissed', async () => {
+  const { onApplied } = await openSheet();
+  await pressButton('File extension');
+  await pressButton('Extend 2 jobs');
+
   await pressButton('Done');
+
   expect(onApplied).toHaveBeenCalledTimes(1);
 });
 

@@ -1,14 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildClient } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
-import { selectOption } from '../../../test/formActions';
+import { fillFields, pressButton, pressControl, selectOption } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
 import { ClientEditorScreen } from './ClientEditorScreen';
-
-function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 function renderNewClient() {
   const server = createFakeServer();
@@ -18,10 +14,9 @@ function renderNewClient() {
 
 it('saves a new client and opens it', async () => {
   const { server, getCurrentRoute } = await renderNewClient();
-  fillField('Name', ' Elena Vasquez ');
-  fillField('Tax ID, last 4', '0042');
+  await fillFields({ Name: ' Elena Vasquez ', 'Tax ID, last 4': '0042' });
 
-  fireEvent.press(screen.getByText('Add client'));
+  await pressButton('Add client');
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('ClientDetail'));
   expect(server.getRequests('POST /clients')).toMatchObject([
@@ -35,10 +30,9 @@ it.each([
   ['Email', 'elena@', 'Enter an email address like name@example.com.'],
 ])('refuses %s "%s" under its field', async (label, text, message) => {
   const { server } = await renderNewClient();
-  fillField('Name', 'Elena Vasquez');
-  fillField(label, text);
+  await fillFields({ Name: 'Elena Vasquez', [label]: text });
 
-  fireEvent.press(screen.getByText('Add client'));
+  await pressButton('Add client');
 
   expect(await screen.findByText(message)).toBeVisible();
   expect(server.getRequests('POST /clients')).toEqual([]);
@@ -47,9 +41,9 @@ it.each([
 it('keeps the form when the server refuses it', async () => {
   const { server } = await renderNewClient();
   server.fail('POST /clients', 422, 'string_too_long', 'name');
-  fillField('Name', 'Elena Vasquez');
+  await fillFields({ Name: 'Elena Vasquez' });
 
-  fireEvent.press(screen.getByText('Add client'));
+  await pressButton('Add client');
 
   expect(await screen.findByText('This is too long.')).toBeVisible();
   expect(screen.getByDisplayValue('Elena Vasquez')).toBeVisible();
@@ -71,7 +65,7 @@ it('says that a new fiscal year end moves the open jobs', async () => {
 describe('for an existing business', () => {
   const client = buildClient({ email: 'jo@example.com', phone: '555-0142', fiscalYearEndMonth: 6 });
 
-  async function saveEdit(edit: () => void) {
+  async function saveEdit(edit: () => Promise<void>) {
     const server = createFakeServer();
     server.on('GET /clients/:id', () => client);
     server.on('PATCH /clients/:id', ({ body }) => ({ ...client, ...body, version: 2 }));
@@ -80,18 +74,18 @@ describe('for an existing business', () => {
       params: { clientId: client.id },
     });
     await screen.findByDisplayValue(client.name);
-    edit();
-    fireEvent.press(screen.getByText('Save client'));
+    await edit();
+    await pressButton('Save client');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
     return server.getRequests('PATCH /clients/:id').map(({ body }) => body);
   }
 
   it('sends only the changed fields', async () => {
-    expect(await saveEdit(() => fillField('Phone', ''))).toEqual([{ phone: null }]);
+    expect(await saveEdit(() => fillFields({ Phone: '' }))).toEqual([{ phone: null }]);
   });
 
   it('resets the fiscal year end when the type becomes Individual', async () => {
-    const bodies = await saveEdit(() => fireEvent.press(screen.getByText('Individual')));
+    const bodies = await saveEdit(() => pressControl('tab', 'Individual'));
 
     expect(bodies).toEqual([{ kind: 'individual', fiscalYearEndMonth: 12 }]);
   });

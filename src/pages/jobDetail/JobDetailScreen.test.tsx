@@ -152,14 +152,21 @@ describe('menu', () => {
     expect(await findStatus('In progress')).toBeOnTheScreen();
   });
 
-  it('names the hours lost before deleting, then leaves the screen', async () => {
-    const job = buildReviewedJob(1, { loggedMinutes: 190 });
-    const { server, getCurrentRoute } = await renderJobDetail(job, ADMIN);
-    server.on('DELETE /jobs/:id', () => undefined);
+  it('names the hours that a deletion loses', async () => {
+    await renderJobDetail(buildReviewedJob(1, { loggedMinutes: 190 }), ADMIN);
+    await pressButton('Job actions');
 
+    await pressButton('Delete job');
+
+    expect(await screen.findByText(/3h 10m of logged time/)).toBeOnTheScreen();
+  });
+
+  it('leaves the screen after a deletion', async () => {
+    const { server, getCurrentRoute } = await renderJobDetail(buildReviewedJob(1), ADMIN);
+    server.on('DELETE /jobs/:id', () => undefined);
     await pressButton('Job actions');
     await pressButton('Delete job');
-    expect(await screen.findByText(/3h 10m of logged time/)).toBeOnTheScreen();
+
     await pressButton('Delete job');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Previous'));

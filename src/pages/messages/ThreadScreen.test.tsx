@@ -53,12 +53,20 @@ function scrollTo(y: number) {
 installFakeTimers();
 
 describe('reading', () => {
-  it('separates days and names the author', async () => {
+  it('separates days', async () => {
     const messages = [buildMessage(1, { sentAt: '2027-03-01T18:00:00Z' }), buildMessage(2)];
+
     await renderScreen(ThreadScreen, { server: createServer(messages), params });
 
     expect(await screen.findByText('Mar 1')).toBeOnTheScreen();
-    expect(screen.getAllByText(/^Jo Harper · \d/)).toHaveLength(2);
+  });
+
+  it('names the author once for messages of the same minute', async () => {
+    const messages = [buildMessage(1), buildMessage(2)];
+
+    await renderScreen(ThreadScreen, { server: createServer(messages), params });
+
+    expect(await screen.findAllByText(/^Jo Harper · \d/)).toHaveLength(1);
   });
 
   it('fetches a message that it missed', async () => {

@@ -25,7 +25,12 @@ it('counts the days waiting in the firm’s time zone', async () => {
   await renderScreen(OpenRequestsScreen, { server: createServer() });
 
   expect(await screen.findByText('Waiting 4 days')).toBeOnTheScreen();
-  expect(screen.getByText('Open · was due Mar 9')).toBeOnTheScreen();
+});
+
+it('marks a request that is past its due date', async () => {
+  await renderScreen(OpenRequestsScreen, { server: createServer() });
+
+  expect(await screen.findByText('Open · was due Mar 9')).toBeOnTheScreen();
 });
 
 it('removes a request that is withdrawn', async () => {
