@@ -77,6 +77,14 @@ export function getEarlierSteps(job: Job, stepId: string): Step[] {
   return job.steps.slice(0, Math.max(index, 0));
 }
 
+/** Returns the reviewer's note on an open job that was sent back and is not in review again. */
+export function getChangeRequestNote(job: Job): string | null {
+  if (!isJobOpen(job) || job.status === 'inReview') return null;
+  return (
+    job.steps.find((step) => !step.doneAt && step.changeRequestNote)?.changeRequestNote ?? null
+  );
+}
+
 function applyAction(job: Job, action: JobAction, actor: Actor, now: string): Outcome {
   if (action.type === 'setStatus') return setStatus(job, action, actor);
   if (job.status === 'cancelled') return 'job_cancelled';
@@ -207,7 +215,7 @@ function replaceSteps(job: Job, steps: Step[]): Job {
   return { ...job, steps, status: isStillAwaiting ? 'awaitingClient' : status };
 }
 
-function deriveStatus(steps: Step[]): JobStatus {
+export function deriveStatus(steps: Step[]): JobStatus {
   const currentStep = getCurrentStep({ steps });
   if (!currentStep) return 'complete';
   return currentStep.needsReview ? 'inReview' : 'inProgress';

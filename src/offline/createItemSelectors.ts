@@ -32,6 +32,8 @@ interface ItemType<Item> {
   detailEndpointName: string;
   isItem(value: object): value is Item & object;
   getPrediction(definition: WriteDefinition): Prediction<unknown, Item> | undefined;
+  /** Returns what pending writes to other resources do to any item, or null without such writes. */
+  selectSideEffect?(state: RootState): ((item: Item) => Item) | null;
 }
 
 export interface ItemSelectors<Item> {
@@ -97,8 +99,13 @@ export function createItemSelectors<Item extends VersionedItem>(
   }
 
   const selectOverlay = createSelector(
-    [selectKnownItems, (state: RootState) => state.writeQueue.entries, selectMember],
-    (known, entries, member): ItemOverlay<Item> => {
+    [
+      selectKnownItems,
+      (state: RootState) => state.writeQueue.entries,
+      selectMember,
+      (state: RootState) => itemType.selectSideEffect?.(state),
+    ],
+    (known, entries, member, applySideEffect): ItemOverlay<Item> => {
       const predicted = new Map<string, Item>();
       for (const entry of entries) {
         const id = entry.error ? undefined : getItemId(entry);
@@ -109,6 +116,11 @@ export function createItemSelectors<Item extends VersionedItem>(
           predicted.get(id) ?? known.get(id)?.item ?? undefined,
         );
         if (item) predicted.set(id, item);
+      }
+      for (const id of applySideEffect ? [...known.keys(), ...predicted.keys()] : []) {
+        const item = predicted.get(id) ?? known.get(id)?.item;
+        const changedItem = item && applySideEffect?.(item);
+        if (changedItem && changedItem !== item) predicted.set(id, changedItem);
       }
       return { known, predicted };
     },

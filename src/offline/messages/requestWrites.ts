@@ -1,14 +1,22 @@
+import type { Job } from '../../api/types';
+import { isJobOpen } from '../../domain/jobDates';
 import { predictJob, toActor } from '../../domain/jobRules';
 import type { AppThunk } from '../../redux/hooks';
 import { api, JOB_DEPENDENT_TAGS } from '../../services/base';
 import type { ClientRequest } from '../../services/requests';
 import { refetchRequested } from '../refetch';
+import { updateResponses } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
+import { listSavedOpenRequests, predictResumedJob } from './awaitingJobs';
 import { storeRequest } from './storeResponses';
 
-/** Also refetches the thread and the jobs, whose events do not arrive while the socket is closed. */
-function storeOwnRequest(request: ClientRequest): AppThunk {
+/**
+ * The response holds no job, so `updateJob` keeps the predicted status until the refetch. The thread
+ * and the jobs are refetched because their events do not arrive while the socket is closed.
+ */
+function storeOwnRequest(request: ClientRequest, updateJob: (job: Job) => Job): AppThunk {
   return (dispatch) => {
+    dispatch(updateResponses('getJob', updateJob));
     dispatch(storeRequest(request));
     dispatch(api.util.invalidateTags([{ type: 'Message', id: request.threadId }]));
     dispatch(refetchRequested(['Thread', ...JOB_DEPENDENT_TAGS]));
@@ -47,7 +55,12 @@ export const createRequest: WriteDefinition<CreateRequestPayload, ClientRequest>
         createdAt,
       ),
   },
-  storeResult: storeOwnRequest,
+  storeResult: (request, { payload }) =>
+    storeOwnRequest(request, (job) =>
+      payload.setAwaitingClient && job.id === request.jobId && isJobOpen(job)
+        ? { ...job, status: 'awaitingClient' }
+        : job,
+    ),
 };
 
 export interface CloseRequestPayload {
@@ -67,5 +80,8 @@ export const closeRequest: WriteDefinition<CloseRequestPayload, ClientRequest> =
     answer === null
       ? { url: `/requests/${requestId}/withdraw`, method: 'POST' }
       : { url: `/requests/${requestId}/answer`, method: 'POST', data: { answer } },
-  storeResult: storeOwnRequest,
+  storeResult: (request) => (dispatch, getState) => {
+    const requests = [request, ...listSavedOpenRequests(getState().responseCache)];
+    dispatch(storeOwnRequest(request, (job) => predictResumedJob(job, requests, [request.id])));
+  },
 };

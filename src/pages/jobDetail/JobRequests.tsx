@@ -13,9 +13,12 @@ export function JobRequests({ job }: { job: Job }): ReactElement {
   const linkedRequests = clientRequests.filter(({ jobId }) => jobId === job.id);
   const isAwaitingOthers = linkedRequests.length === 0 && job.status === 'awaitingClient';
   const requests = isAwaitingOthers ? clientRequests : linkedRequests;
+  const hasOpenRequest = requests.some(({ state }) => state === 'open');
   return (
     <>
-      {requests.length > 0 && <SectionHeader title="Waiting for the client" />}
+      {requests.length > 0 && (
+        <SectionHeader title={hasOpenRequest ? 'Waiting for the client' : 'Requests'} />
+      )}
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} actions={actions} />
       ))}
