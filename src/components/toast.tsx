@@ -22,6 +22,8 @@ const LONG_DURATION_MS = 6000;
 /** Clears the main button of a sheet. */
 const MIN_BOTTOM_OFFSET = 96;
 
+let isUndoOffered = false;
+
 const BottomBarHeightContext = createContext(0);
 
 function useBottomOffset(): number {
@@ -33,17 +35,24 @@ function useBottomOffset(): number {
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  isUndoOffered = options.onUndo !== undefined;
   Toast.show({ type: 'success', text1: message, visibilityTime, props: options });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showErrorToast(message: string): void {
+  isUndoOffered = false;
   Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS, props: {} });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Has no effect on a toast without Undo. */
+export function hideUndoToast(): void {
+  if (isUndoOffered) hideToast();
 }
 
 function ToastCard({

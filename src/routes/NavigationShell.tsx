@@ -1,8 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentProps, type ReactElement } from 'react';
 
 import { BannerContext } from '../components/BannerContext';
 import { OverlayHost } from '../components/OverlayHost';
+import { hideUndoToast } from '../components/toast';
+import { useRefusedEntries } from '../offline/queueHooks';
 import { StatusBanners } from '../pages/notSaved/StatusBanners';
 import { useTheme } from '../theme/theme';
 import type { StackParamList } from './types';
@@ -10,6 +12,13 @@ import type { StackParamList } from './types';
 type NavigationShellProps = ComponentProps<typeof NavigationContainer<StackParamList>>;
 
 const STATUS_BANNERS = <StatusBanners />;
+
+/** Undo must not be offered for a write that the server has refused. */
+function UndoToastGuard(): null {
+  const refusedCount = useRefusedEntries().length;
+  useEffect(hideUndoToast, [refusedCount]);
+  return null;
+}
 
 /** Surrounds a navigator with its theme, the banners of every screen, sheets and toasts. */
 export function NavigationShell({
@@ -22,10 +31,16 @@ export function NavigationShell({
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
   return (
-    <NavigationContainer {...containerProps} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      {...containerProps}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={hideUndoToast}
+    >
       <BannerContext value={STATUS_BANNERS}>
         <OverlayHost>{children}</OverlayHost>
       </BannerContext>
+      <UndoToastGuard />
     </NavigationContainer>
   );
 }
