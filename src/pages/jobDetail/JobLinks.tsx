@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Job } from '../../api/types';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
+import { CountBadge } from '../../components/CountBadge';
 import { type Icon, Messages2, People, Repeat, TaskSquare, User } from '../../components/icons';
 import { Text } from '../../components/Text';
+import { useThread } from '../../offline/messages/threadHooks';
 import { sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
@@ -16,17 +18,9 @@ export function JobLinks({ job }: { job: Job }): ReactElement {
   return (
     <Columns minColumnWidth={134}>
       {clientThreadId && (
-        <LinkCard
-          label="Client thread"
-          icon={Messages2}
-          onPress={() => navigate('Thread', { threadId: clientThreadId })}
-        />
+        <ThreadLinkCard label="Client thread" icon={Messages2} threadId={clientThreadId} />
       )}
-      <LinkCard
-        label="Team thread"
-        icon={People}
-        onPress={() => navigate('Thread', { threadId })}
-      />
+      <ThreadLinkCard label="Team thread" icon={People} threadId={threadId} />
       {clientId && (
         <LinkCard
           label="Client details"
@@ -55,17 +49,45 @@ export function JobLinks({ job }: { job: Job }): ReactElement {
 interface LinkCardProps {
   label: string;
   icon: Icon;
+  unreadCount?: number;
   onPress(): void;
 }
 
-function LinkCard({ label, icon: LinkIcon, onPress }: LinkCardProps): ReactElement {
+function ThreadLinkCard({
+  threadId,
+  ...cardProps
+}: Pick<LinkCardProps, 'label' | 'icon'> & { threadId: string }): ReactElement {
+  const { navigate } = useNavigation();
+  const { thread } = useThread(threadId);
+  return (
+    <LinkCard
+      {...cardProps}
+      unreadCount={thread?.unreadCount}
+      onPress={() => navigate('Thread', { threadId })}
+    />
+  );
+}
+
+function LinkCard({
+  label,
+  icon: LinkIcon,
+  unreadCount = 0,
+  onPress,
+}: LinkCardProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Card label={label} onPress={onPress} style={styles.card}>
+    <Card
+      label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+      onPress={onPress}
+      style={styles.card}
+    >
       <LinkIcon size={20} color={colors.accentText} />
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
+      <View style={styles.badge}>
+        <CountBadge count={unreadCount} />
+      </View>
     </Card>
   );
 }
@@ -80,4 +102,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   label: { flex: 1 },
+  badge: { position: 'absolute', top: spacing.xs, left: spacing.xl + spacing.xs },
 });
