@@ -63,3 +63,13 @@ it('says when the requests could not be loaded', async () => {
 
   expect(await screen.findByText('Couldn’t check for open requests.')).toBeOnTheScreen();
 });
+
+it('says that the work is done when the only engagement is complete', async () => {
+  const server = createServer();
+  const completed = { ...engagement, status: 'complete' };
+  server.on('GET /jobs', ({ query }) => buildPage(query.open ? [] : [completed]));
+
+  await renderScreen(ClientHomeScreen, { server, member });
+
+  expect(await screen.findByText('All done')).toBeOnTheScreen();
+});

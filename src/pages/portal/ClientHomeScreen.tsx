@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Briefcase, Setting2 } from '../../components/icons';
+import { Briefcase, Setting2, TickCircle } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { RoundButton } from '../../components/RoundButton';
@@ -65,9 +65,21 @@ function RequestSection({
   );
 }
 
-function OpenEngagements({ engagements }: { engagements: Engagement[] }): ReactElement {
+interface OpenEngagementsProps {
+  engagements: Engagement[];
+  hasCompletedWork: boolean;
+}
+
+function OpenEngagements({ engagements, hasCompletedWork }: OpenEngagementsProps): ReactElement {
   if (engagements.length === 0) {
-    return (
+    return hasCompletedWork ? (
+      <EmptyState
+        icon={TickCircle}
+        tone="success"
+        title="All done"
+        message="We’ve finished your work for now. You’ll find it below."
+      />
+    ) : (
       <EmptyState
         icon={Briefcase}
         title="Nothing in progress"
@@ -94,6 +106,8 @@ export function ClientHomeScreen(): ReactElement {
     status: ['complete', 'cancelled'],
     dueFrom: addDays(useToday(), -FINISHED_DAY_COUNT),
   });
+  const finishedEngagements = finishedQuery.data ?? [];
+  const hasCompletedWork = finishedEngagements.some(({ status }) => status === 'complete');
   const queries = [requestQuery, threadQuery, openQuery, finishedQuery];
 
   return (
@@ -119,7 +133,9 @@ export function ClientHomeScreen(): ReactElement {
         onRetry={openQuery.refetch}
         skeleton={<Skeleton rowCount={2} />}
       >
-        {(engagements) => <OpenEngagements engagements={engagements} />}
+        {(engagements) => (
+          <OpenEngagements engagements={engagements} hasCompletedWork={hasCompletedWork} />
+        )}
       </QueryContent>
 
       <SectionHeader title="Messages" />
@@ -132,7 +148,7 @@ export function ClientHomeScreen(): ReactElement {
         {(threads) => threads.map((thread) => <ThreadRow key={thread.id} thread={thread} />)}
       </QueryContent>
 
-      <FinishedEngagements engagements={finishedQuery.data ?? []} />
+      <FinishedEngagements engagements={finishedEngagements} />
     </Screen>
   );
 }
