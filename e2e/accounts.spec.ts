@@ -1,5 +1,5 @@
 import type { AppDriver } from './support/AppDriver';
-import { expect, signInToApi, test, waitForCode } from './support/test';
+import { createEmailAddress, expect, signInToApi, test, waitForCode } from './support/test';
 import { generateTotpCode, setUpTwoStep } from './support/twoStep';
 
 async function openSettings(app: AppDriver) {
@@ -20,6 +20,21 @@ test('a forgotten password is reset with the emailed code', async ({ app, second
 
   await expect(app.getText('No jobs yet')).toBeVisible();
   await expect(secondApp.getText(/You’ve been signed out/)).toBeVisible();
+});
+
+test('a new email address is confirmed with the emailed code', async ({ app, firm }) => {
+  const email = createEmailAddress();
+  await app.signIn(firm.admin);
+  await openSettings(app);
+  await app.pressButton('Change email');
+  await app.getField('New email').fill(email);
+  await app.getField('Current password').fill(firm.admin.password);
+  await app.pressButton('Send code');
+  await app.getField('Code').fill(await waitForCode(email));
+  await app.pressButton('Change email');
+
+  await expect(app.getText('Email changed')).toBeVisible();
+  await expect(signInToApi({ ...firm.admin, email })).resolves.toBeDefined();
 });
 
 test('two-step sign-in is set up and then asked for', async ({ app, secondApp, firm }) => {
