@@ -14,3 +14,14 @@ it('loads the lists on reconnect when the app was launched offline', async () =>
 
   expect(app.server.getRequests('GET /clients')).toHaveLength(1);
 });
+
+it('loads the time entries of the current week', async () => {
+  const app = await createTestStore();
+
+  await renderStoreHook(app, useOfflineReadiness);
+
+  expect(app.server.getRequests('GET /time-entries')[0]?.query).toMatchObject({
+    dateFrom: '2027-03-08',
+    dateTo: '2027-03-14',
+  });
+});

@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 
+import { addDays, getWeekStart } from '../domain/calendarDate';
+import { useToday } from '../redux/clock';
 import { selectIsOnline } from '../redux/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { useMember } from '../redux/sessionHooks';
@@ -9,6 +11,7 @@ import { jobsApi } from '../services/jobs';
 import { useListMembersQuery } from '../services/members';
 import { useGetTemplatesQuery } from '../services/templates';
 import { threadsApi } from '../services/threads';
+import { timeEntriesApi } from '../services/timeEntries';
 import { useDeadlinePrefetch } from './useDeadlinePrefetch';
 
 const NO_RESULT = { selectFromResult: () => ({}) };
@@ -18,6 +21,7 @@ const ONCE = { subscribe: false };
 export function useOfflineReadiness(): void {
   const dispatch = useAppDispatch();
   const { uid, role } = useMember();
+  const weekStart = getWeekStart(useToday());
   const isActive = useAppSelector(
     (state) => selectIsOnline(state) && state.connectivity.isForeground,
   );
@@ -37,5 +41,7 @@ export function useOfflineReadiness(): void {
     void dispatch(clientsApi.endpoints.getClients.initiate({ archived: false }, ONCE));
     void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'internal' }, ONCE));
     void dispatch(threadsApi.endpoints.getThreads.initiate({ kind: 'client' }, ONCE));
-  }, [dispatch, isActive, role, uid]);
+    const week = { from: weekStart, to: addDays(weekStart, 6) };
+    void dispatch(timeEntriesApi.endpoints.getMyTimeEntries.initiate(week, ONCE));
+  }, [dispatch, isActive, role, uid, weekStart]);
 }
