@@ -12,11 +12,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsCompact } from '../../components/useIsCompact';
-import { formatDate, getLocalDate } from '../../domain/calendarDate';
+import { formatDate, parseInstant } from '../../domain/calendarDate';
+import { getFirmDate } from '../../domain/firmClock';
 import { isJobOverdue } from '../../domain/jobDates';
 import { formatCount } from '../../domain/plural';
 import { useToday } from '../../redux/clock';
 import { useOfflineReason } from '../../redux/connectivitySlice';
+import { useFirm } from '../../redux/sessionHooks';
 import type { ClientJobs } from './useClientJobs';
 
 const MAX_SHOWN_JOB_COUNT = 3;
@@ -24,12 +26,13 @@ const MAX_SHOWN_JOB_COUNT = 3;
 function ClientJobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const firm = useFirm();
   // In a compact row, a badge would leave the title one word a line.
   const hasBadge = !useIsCompact();
   const status = JOB_STATUS_APPEARANCE[job.status];
   const isOverdue = isJobOverdue(job, today);
   const dateText = job.completedAt
-    ? `Done ${formatDate(getLocalDate(job.completedAt), today)}`
+    ? `Done ${formatDate(getFirmDate(firm, parseInstant(job.completedAt)), today)}`
     : `Due ${formatDate(job.dueDate, today)}`;
   const statusText = `${dateText} · ${status.label}`;
   const badge = isOverdue ? (

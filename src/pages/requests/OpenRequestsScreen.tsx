@@ -9,7 +9,8 @@ import { List } from '../../components/List';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { countDaysBetween, getDateAtOffset, parseInstant } from '../../domain/calendarDate';
+import { countDaysBetween, parseInstant } from '../../domain/calendarDate';
+import { getFirmDate } from '../../domain/firmClock';
 import { formatCount } from '../../domain/plural';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useToday } from '../../redux/clock';
@@ -29,7 +30,7 @@ interface OpenRequestRowProps {
 function OpenRequestRow({ request, actions }: OpenRequestRowProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const sentDate = getDateAtOffset(parseInstant(request.createdAt), useFirm().utcOffsetMinutes);
+  const sentDate = getFirmDate(useFirm(), parseInstant(request.createdAt));
   const dayCount = countDaysBetween(sentDate, useToday());
   const waitText = dayCount > 0 ? `Waiting ${formatCount(dayCount, 'day')}` : 'Sent today';
   return (
