@@ -6,7 +6,6 @@ import {
   formatShortTimestamp,
   getMonthRange,
   getWeekStart,
-  isCalendarDate,
 } from './calendarDate';
 
 it('shows a due date as the same day on a device behind UTC', () => {
@@ -34,10 +33,6 @@ it('ends February of a leap year on the 29th', () => {
 
 it('starts the week of a Sunday on the Monday before it', () => {
   expect(getWeekStart('2027-03-14')).toBe('2027-03-08');
-});
-
-it.each(['2027-02-29', '2027-4-15', '2027-04-15T00:00', ''])('rejects %j as a date', (text) => {
-  expect(isCalendarDate(text)).toBe(false);
 });
 
 it.each([

@@ -8,7 +8,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
@@ -23,10 +22,6 @@ export function parseCalendarDate(date: string): Date {
 
 export function toCalendarDate(localDate: Date): string {
   return formatISO(localDate, { representation: 'date' });
-}
-
-export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseCalendarDate(text));
 }
 
 /** Returns the date at `epochMs` in a zone that is `utcOffsetMinutes` ahead of UTC. */
@@ -78,10 +73,6 @@ export function formatLongDate(date: string): string {
 /** `Thu` */
 export function formatWeekday(date: string): string {
   return format(parseCalendarDate(date), 'EEE');
-}
-
-export function formatDayOfMonth(date: string): string {
-  return format(parseCalendarDate(date), 'd');
 }
 
 /** `April 2027` */

@@ -1,8 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-import { useAppSelector } from '../redux/hooks';
-import { getDefinition } from './writeRegistry';
-
 export interface QueryState {
   /** True until there is something to show, or an error. */
   isLoading: boolean;
@@ -61,14 +58,4 @@ export function usePagedQueryState(query: PagedQueryResult, hasData: boolean): P
       else if (hasNextPage) fetchNextPage();
     }, [hasNextPage, isFetching, isFetchingNextPage, fetchNextPage]),
   };
-}
-
-/** Whether the server does not have `id` yet, so that a request for it would answer 404. */
-export function useIsCreationQueued(id: string | undefined): boolean {
-  return useAppSelector((state) =>
-    state.writeQueue.entries.some(
-      (entry) =>
-        id !== undefined && getDefinition(entry).getCreatedIds?.(entry.payload).includes(id),
-    ),
-  );
 }

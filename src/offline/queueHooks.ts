@@ -58,3 +58,13 @@ export function useRefusedEntries(itemId?: string): QueueEntry[] {
     shallowEqual,
   );
 }
+
+/** Whether the server does not have `id` yet, so that a request for it would answer 404. */
+export function useIsCreationQueued(id: string | undefined): boolean {
+  return useAppSelector((state) =>
+    state.writeQueue.entries.some(
+      (entry) =>
+        id !== undefined && getDefinition(entry).getCreatedIds?.(entry.payload).includes(id),
+    ),
+  );
+}

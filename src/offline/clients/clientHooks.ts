@@ -7,12 +7,12 @@ import { useAppSelector } from '../../redux/hooks';
 import { clientsApi } from '../../services/clients';
 import type { ListRules } from '../mergeList';
 import {
-  useIsCreationQueued,
   usePagedQueryState,
   useQueryState,
   type PagedQueryState,
   type QueryState,
 } from '../queryState';
+import { useIsCreationQueued } from '../queueHooks';
 import { getCacheKey } from '../responseCache';
 import { useMergedList } from '../useMergedList';
 import { useStableFilters } from '../useStableFilters';

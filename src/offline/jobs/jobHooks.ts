@@ -9,13 +9,12 @@ import { useMember } from '../../redux/sessionHooks';
 import { flattenPages } from '../../services/base';
 import { jobsApi } from '../../services/jobs';
 import {
-  useIsCreationQueued,
   usePagedQueryState,
   useQueryState,
   type PagedQueryState,
   type QueryState,
 } from '../queryState';
-import { useEntries } from '../queueHooks';
+import { useEntries, useIsCreationQueued } from '../queueHooks';
 import { useMergedList } from '../useMergedList';
 import { getCacheKey } from '../responseCache';
 import { useStableFilters } from '../useStableFilters';

@@ -15,13 +15,12 @@ import {
   type UnreadCounts,
 } from '../../services/threads';
 import {
-  useIsCreationQueued,
   usePagedQueryState,
   useQueryState,
   type PagedQueryState,
   type QueryState,
 } from '../queryState';
-import { useEntries } from '../queueHooks';
+import { useEntries, useIsCreationQueued } from '../queueHooks';
 import { useStableFilters } from '../useStableFilters';
 import { selectKnownThread } from './knownThreads';
 import { markThreadRead, sendMessage, subtractReadCount } from './messageWrites';

@@ -4,7 +4,7 @@ import type { AppThunk } from '../../redux/hooks';
 import { selectNeedsTwoStepSetup } from '../../redux/sessionSlice';
 import { api, TAG_TYPES, type Tag } from '../../services/base';
 import { jobEventHandlers } from '../jobs/jobEventHandlers';
-import { messageEventHandlers } from '../messageEventHandlers';
+import { messageEventHandlers } from '../messages/messageEventHandlers';
 import { refetchRequested } from '../refetch';
 import type { SocketEventHandlers } from '../socketEventHandlers';
 import { refreshProfile } from './keepDataCurrent';

@@ -7,8 +7,8 @@ import { compareText } from '../../domain/search';
 import { useMember } from '../../redux/sessionHooks';
 import { flattenPages, type PagedData } from '../../services/base';
 import { timeEntriesApi, type DateRange } from '../../services/timeEntries';
-import { useIsCreationQueued, usePagedQueryState, type PagedQueryState } from '../queryState';
-import { useEntries } from '../queueHooks';
+import { usePagedQueryState, type PagedQueryState } from '../queryState';
+import { useEntries, useIsCreationQueued } from '../queueHooks';
 import { isMemberEntryInRange } from './timeEntryCache';
 import { logTime, updateTimeEntry } from './timeEntryWrites';
 

@@ -11,7 +11,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { formatTimestamp } from '../../domain/calendarDate';
-import { useIsCreationQueued } from '../../offline/queryState';
+import { useIsCreationQueued } from '../../offline/queueHooks';
 import { useLocalToday, useToday } from '../../redux/clock';
 import { flattenPages } from '../../services/base';
 import { useGetJobActivityInfiniteQuery } from '../../services/jobs';

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-libr
 import { buildPage, NOW } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
 import { installFakeTimers } from '../../../test/fakeTimers';
+import { pressButton, pressControl } from '../../../test/formActions';
 import { buildMessage, buildThread, THREAD_ID } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
 import { MessagesScreen } from './MessagesScreen';
@@ -39,12 +40,19 @@ it('shows previews and unread counts', async () => {
   expect(screen.getByText('3 unread')).toBeOnTheScreen();
 });
 
-it('lists client threads and links to the open requests', async () => {
-  const app = await renderScreen(MessagesScreen, { server: createServer() });
+it('lists client threads under Clients', async () => {
+  await renderScreen(MessagesScreen, { server: createServer() });
 
-  fireEvent.press(screen.getByText('Clients'));
-  await screen.findByText('Harbor Light Bakery');
-  await act(async () => fireEvent.press(screen.getByText('Open requests')));
+  await pressControl('tab', /^Clients/);
+
+  expect(await screen.findByText('Harbor Light Bakery')).toBeOnTheScreen();
+});
+
+it('links to the open requests from the client threads', async () => {
+  const app = await renderScreen(MessagesScreen, { server: createServer() });
+  await pressControl('tab', /^Clients/);
+
+  await pressButton(/^Open requests/);
 
   expect(app.getCurrentRoute()?.name).toBe('OpenRequests');
 });

@@ -84,7 +84,8 @@ export function PreviewStep({
 }): ReactElement {
   const { preview } = draft;
   const groups = useMemo(() => buildPreviewGroups(preview), [preview]);
-  const [selectedGroup, setSelectedGroup] = useState(groups[0]);
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const selectedGroup = groups.find(({ label }) => label === selectedLabel) ?? groups[0];
   // Back returns to the columns, and waits while the import runs.
   usePreventRemove(true, () => {
     if (!flow.isBusy) flow.returnToColumns(draft);
@@ -102,7 +103,7 @@ export function PreviewStep({
               key={group.label}
               label={`${group.label} ${group.rowCount.toLocaleString('en-US')}`}
               selected={group === selectedGroup}
-              onPress={() => setSelectedGroup(group)}
+              onPress={() => setSelectedLabel(group.label)}
             />
           ))}
         </ChipRow>

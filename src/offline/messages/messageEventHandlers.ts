@@ -1,5 +1,5 @@
-import { storeMessages, storeReadMark, storeRequest } from './messages/storeResponses';
-import type { SocketEventHandlers } from './socketEventHandlers';
+import { storeMessages, storeReadMark, storeRequest } from './storeResponses';
+import type { SocketEventHandlers } from '../socketEventHandlers';
 
 export const messageEventHandlers: SocketEventHandlers = {
   'message.new': storeMessages,
