@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Trash } from '../../components/icons';
 import { InputButton } from '../../components/InputButton';
+import { LinkedText } from '../../components/LinkedText';
 import { PendingMark } from '../../components/PendingMark';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -47,7 +48,9 @@ export function NoteCard({ note }: { note: JobNote }): ReactElement {
           <InputButton icon={Trash} label="Delete note" onPress={() => setIsConfirming(true)} />
         )}
       </View>
-      <Text selectable>{note.body}</Text>
+      <Text selectable>
+        <LinkedText text={note.body} />
+      </Text>
       <ConfirmSheet
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LinkedText } from '../../components/LinkedText';
 import { PendingMark } from '../../components/PendingMark';
 import { Text } from '../../components/Text';
 import { formatTime } from '../../domain/calendarDate';
@@ -17,7 +18,7 @@ function MentionText({ body, isOwn }: { body: string; isOwn: boolean }): ReactNo
   const names = [useMember(), ...useColleagues()].map(({ displayName }) => displayName);
   return splitMentions(body, names).map((part, index) =>
     index % 2 === 0 ? (
-      part
+      <LinkedText key={index} text={part} />
     ) : (
       <Text key={index} variant="rowTitle" color={isOwn ? 'surface' : 'info'}>
         {part}
@@ -55,7 +56,7 @@ export const MessageBubble = memo(function MessageBubble({
           {isInternal && message.body.includes('@') ? (
             <MentionText body={message.body} isOwn={isOwn} />
           ) : (
-            message.body
+            <LinkedText text={message.body} />
           )}
         </Text>
       </View>

@@ -15,6 +15,7 @@ import {
 } from '../../../test/messageFactories';
 import { renderScreen } from '../../../test/render';
 import { restartTestStore } from '../../../test/testStore';
+import { LinkedText } from '../../components/LinkedText';
 import type { Message } from '../../services/messageHistory';
 import { ThreadScreen } from './ThreadScreen';
 
@@ -33,7 +34,7 @@ function createServer(messages: Message[] = [], thread = buildThread()) {
 function getShownBodies() {
   return screen
     .getAllByText(/^Message \d+$/)
-    .map((text) => text.props.children)
+    .map((text) => text.findByType(LinkedText).props.text)
     .reverse();
 }
 

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Briefcase, Setting2, TickCircle } from '../../components/icons';
+import { LinkedText } from '../../components/LinkedText';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { RoundButton } from '../../components/RoundButton';
@@ -53,7 +54,9 @@ function RequestSection({
             <RequestBadge request={request} />
           </View>
           <View style={styles.question}>
-            <Text variant="heading">{request.question}</Text>
+            <Text variant="heading">
+              <LinkedText text={request.question} />
+            </Text>
             {request.jobTitle !== null && <Text variant="secondary">For {request.jobTitle}</Text>}
           </View>
           <RequestButtons request={request} actions={actions} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { LinkedText } from '../../components/LinkedText';
 import { Text } from '../../components/Text';
 import { formatShortTimestamp } from '../../domain/calendarDate';
 import { useLocalToday } from '../../redux/clock';
@@ -34,13 +35,15 @@ export function RequestCard({ request, actions }: RequestCardProps): ReactElemen
           color={request.state === 'withdrawn' ? 'textSecondary' : 'text'}
           selectable
         >
-          {question}
+          <LinkedText text={question} />
         </Text>
         {jobTitle !== null && <Text variant="caption">For {jobTitle}</Text>}
       </View>
       {answeredAt !== null && (
         <View style={styles.answer}>
-          <Text selectable>{answer}</Text>
+          <Text selectable>
+            <LinkedText text={answer ?? ''} />
+          </Text>
           <Text variant="caption">
             {answeredByPhone ? `By phone, noted by ${answererName}` : answererName} ·{' '}
             {formatShortTimestamp(answeredAt, localToday)}
