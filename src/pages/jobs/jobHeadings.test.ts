@@ -13,6 +13,12 @@ it('adds the type and year to a title that lacks them', () => {
   expect(getJobHeadings(job).subheading).toBe('CP2000 notice · 2025 Advisory');
 });
 
+it('adds only the year for the type Other', () => {
+  const job = buildJob({ title: 'Sales tax notice', jobType: 'other', taxYear: 2027 });
+
+  expect(getJobHeadings(job).subheading).toBe('Sales tax notice · 2027');
+});
+
 it('heads a job without a client with its title', () => {
   const job = buildJob({ clientName: null, title: 'Renew the license', taxYear: 2027 });
 

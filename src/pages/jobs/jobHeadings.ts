@@ -7,7 +7,8 @@ export function getJobHeadings({ clientName, title, jobType, taxYear }: Job): {
   subheading: string;
 } {
   if (clientName === null) return { heading: title, subheading: `${FIRM_WORK_LABEL} · ${taxYear}` };
-  const missingTerms = [String(taxYear), JOB_TYPE_APPEARANCE[jobType].label].filter(
+  const typeLabels = jobType === 'other' ? [] : [JOB_TYPE_APPEARANCE[jobType].label];
+  const missingTerms = [String(taxYear), ...typeLabels].filter(
     (term) => !title.toLowerCase().includes(term.toLowerCase()),
   );
   return {
