@@ -7,6 +7,7 @@ import { sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 import { BareTextInput } from './BareTextInput';
+import { Divider } from './Divider';
 import { FieldError } from './form/Field';
 import { HamburgerMenu, More, TickCircle } from './icons';
 import { InputButton } from './InputButton';
@@ -96,16 +97,16 @@ export function StepEditorRow({
           <FieldError message={error} />
         </View>
       ) : null}
+      <View style={styles.divider}>
+        <Divider />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  container: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  container: { backgroundColor: colors.surface },
+  divider: { paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
   handle: {
     width: sizes.touchTarget,
