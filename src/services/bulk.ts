@@ -14,6 +14,8 @@ export interface BulkResult {
   jobCount: number;
   /** The recurring jobs that change hands together with the jobs. */
   scheduleCount: number;
+  /** The jobs whose assignee and reviewer become the same person. */
+  selfReviewCount: number;
   skipped: SkippedItem[];
 }
 
@@ -30,10 +32,12 @@ interface ConfirmedRequest {
 function toBulkResult(
   response: Schemas['BulkCreateResult'] | Schemas['BulkUpdateResult'],
 ): BulkResult {
-  const { skipped } = response;
-  return 'createdCount' in response
-    ? { jobCount: response.createdCount, scheduleCount: 0, skipped }
-    : { jobCount: response.updatedCount, scheduleCount: response.scheduleCount, skipped };
+  if ('createdCount' in response) {
+    const { createdCount: jobCount, skipped } = response;
+    return { jobCount, scheduleCount: 0, selfReviewCount: 0, skipped };
+  }
+  const { updatedCount: jobCount, ...result } = response;
+  return { ...result, jobCount };
 }
 
 const bulkApi = api.injectEndpoints({

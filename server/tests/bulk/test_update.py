@@ -75,7 +75,7 @@ async def test_update_raises_the_version_and_records_what_a_single_edit_does(adm
 async def test_dry_run_counts_and_changes_nothing(admin, create_job, get_jobs):
     result = await update_jobs(admin, [await create_job()], reassign_to(admin), dryRun=True)
 
-    assert result == {"updatedCount": 1, "scheduleCount": 0, "skipped": []}
+    assert result == {"updatedCount": 1, "scheduleCount": 0, "selfReviewCount": 0, "skipped": []}
     assert await get_jobs(assignee_uid=admin.member.uid) == []
 
 
@@ -95,7 +95,12 @@ async def test_retry_with_an_expected_count_returns_the_first_result(admin, crea
 
     response = await admin.post("/jobs/bulk/update", json=body, headers=headers)
 
-    assert response.json() == {"updatedCount": 1, "scheduleCount": 0, "skipped": []}
+    assert response.json() == {
+        "updatedCount": 1,
+        "scheduleCount": 0,
+        "selfReviewCount": 0,
+        "skipped": [],
+    }
 
 
 async def test_due_date_changes(admin, create_job, get_jobs):
@@ -211,3 +216,22 @@ async def test_new_reviewer_of_waiting_jobs_gets_one_email(
     await update_jobs(admin, jobs, {"action": "changeReviewer", "reviewerUid": new_reviewer.uid})
 
     assert len(await mailbox.receive(new_reviewer.member.email)) == 1
+
+
+async def test_dry_run_counts_the_jobs_that_their_reviewer_would_take_over(
+    admin, reviewer, create_job
+):
+    result = await update_jobs(admin, [await create_job()], reassign_to(reviewer), dryRun=True)
+
+    assert result["selfReviewCount"] == 1
+
+
+async def test_dry_run_counts_the_jobs_that_their_assignee_would_review(
+    admin, preparer, create_job
+):
+    jobs = [await create_job(), await create_job(assignee=admin)]
+    change = {"action": "changeReviewer", "reviewerUid": preparer.uid}
+
+    result = await update_jobs(admin, jobs, change, dryRun=True)
+
+    assert (result["updatedCount"], result["selfReviewCount"]) == (2, 1)

@@ -146,3 +146,15 @@ it('disables the actions offline', async () => {
 
   expect(screen.getByRole('button', { name: /^Reassign.*offline/ })).toBeDisabled();
 });
+
+it('warns before one person becomes both assignee and reviewer', async () => {
+  const { server } = await openSheet();
+  server.on(ROUTE, () => ({ updatedCount: 3, scheduleCount: 0, selfReviewCount: 2, skipped: [] }));
+
+  await pressButton('Reassign');
+  await pressButton(REVIEWER.displayName);
+
+  expect(
+    await screen.findByText('One person will both prepare and review 2 jobs.'),
+  ).toBeOnTheScreen();
+});

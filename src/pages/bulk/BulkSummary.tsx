@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Layer, Repeat, TickCircle } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/plural';
 import type { BulkResult } from '../../services/bulk';
@@ -80,6 +81,11 @@ export function BulkSummary({ result, outcome, isApplied }: BulkSummaryProps): R
             <Text variant="secondary">Future jobs go to the same person</Text>
           </View>
         </View>
+      )}
+      {result.selfReviewCount > 0 && (
+        <Notice
+          message={`One person ${isApplied ? 'now prepares and reviews' : 'will both prepare and review'} ${formatCount(result.selfReviewCount, 'job')}.`}
+        />
       )}
       {groupByReason(result.skipped).map((group) => (
         <SkippedNames key={group.reason} {...group} />

@@ -113,4 +113,7 @@ class BulkUpdateResult(ResponseSchema):
     schedule_count: int = Field(
         description="The schedules that change person too, when `filters` select a member's work."
     )
+    self_review_count: int = Field(
+        description="The updated jobs whose assignee and reviewer become the same member."
+    )
     skipped: list[SkippedJob]

@@ -62,16 +62,25 @@ async def update_jobs(context: Context, body: BulkJobUpdate) -> BulkUpdateResult
         if job_id not in known_ids
     ]
     check_expected_count(len(entries), body.expected_count)
+    updated_ids = {job_id for job_id, _ in entries}
+    updated_jobs = [job for job, _ in rows if job.id in updated_ids]
     if entries and not body.dry_run:
         await _apply_changes(context, change, entries)
         if isinstance(change, ReviewerChange):
-            updated_ids = {job_id for job_id, _ in entries}
-            updated_jobs = [job for job, _ in rows if job.id in updated_ids]
             await _notify_new_reviewer(context, change.reviewer_uid, updated_jobs)
     schedule_count = await hand_over_schedules(context, body)
     return BulkUpdateResult(
-        updated_count=len(entries), schedule_count=schedule_count, skipped=skipped
+        updated_count=len(entries),
+        schedule_count=schedule_count,
+        self_review_count=sum(_is_self_review(job, change) for job in updated_jobs),
+        skipped=skipped,
     )
+
+
+def _is_self_review(job: Job, change: JobChange) -> bool:
+    if isinstance(change, AssigneeChange):
+        return change.assignee_uid == job.reviewer_uid
+    return isinstance(change, ReviewerChange) and change.reviewer_uid == job.assignee_uid
 
 
 async def _load_jobs(context: Context, body: BulkJobUpdate) -> list[tuple[Job, Client | None]]:
