@@ -12,6 +12,10 @@ it.each([
   ],
   [{ type: 'statusChanged', current: 'inReview' }, 'Sam moved the job to In review'],
   [
+    { type: 'statusChanged', previous: 'awaitingClient', current: 'inProgress' },
+    'Sam ended the wait, which moved the job to In progress',
+  ],
+  [
     { type: 'extensionFiled', previous: '2027-04-15', current: '2027-10-15' },
     'Sam filed an extension from Apr 15 to Oct 15',
   ],

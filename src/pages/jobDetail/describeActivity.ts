@@ -76,7 +76,12 @@ export function describeActivity(
     }
     case 'statusChanged': {
       const { label, icon, tone } = JOB_STATUS_APPEARANCE[details.current];
-      return describe(`moved the job to ${label}`, icon, tone);
+      // The actor can be the client, whose answer resumed the job.
+      const isResumed =
+        details.previous === 'awaitingClient' &&
+        ['inProgress', 'inReview'].includes(details.current);
+      const predicate = isResumed ? 'ended the wait, which moved the job' : 'moved the job';
+      return describe(`${predicate} to ${label}`, icon, tone);
     }
     case 'dueDateChanged':
     case 'extensionFiled':
