@@ -1,8 +1,9 @@
 """Conversion of `ClientFilters` to SQL conditions."""
 
 import re
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select
 
 from tickbook.clients.models import Client
 from tickbook.clients.name_keys import match_name_key
@@ -12,13 +13,20 @@ _MAX_SEARCH_WORD_COUNT = 8
 _NUMBER_PATTERN = re.compile(r"[()+.-]*[0-9][0-9()+.-]*")
 
 
-def match_client_name(word: str) -> ColumnElement[bool]:
-    """Return the condition that the name contains `word`, ignoring case and accents."""
-    return match_name_key(Client.name_key, word)
+def match_client_id(
+    client_id: SQLColumnExpression[UUID | None], firm_id: UUID, word: str
+) -> ColumnElement[bool]:
+    """Return the condition that the name of client `client_id` contains `word`."""
+    ids = select(Client.id).where(Client.firm_id == firm_id, match_name_key(Client.name_key, word))
+    # PostgreSQL hashes the subquery once, so a short word that matches most clients costs no more.
+    return client_id.in_(ids.correlate(None))
 
 
 def _match_search_word(word: str) -> ColumnElement[bool]:
-    alternatives = [match_client_name(word), func.strpos(Client.email, word.lower()) > 0]
+    alternatives = [
+        match_name_key(Client.name_key, word),
+        func.strpos(Client.email, word.lower()) > 0,
+    ]
     if _NUMBER_PATTERN.fullmatch(word):
         digits = re.sub(r"\D", "", word)
         phone_digits = func.translate(Client.phone, "()+.- ", "")

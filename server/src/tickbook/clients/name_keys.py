@@ -23,7 +23,7 @@ def build_name_key(text: ColumnElement[str]) -> ColumnElement[str]:
     return func.left(key, _MAX_KEY_LENGTH, type_=Text)
 
 
-def match_name_key(key: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
+def match_name_key(key: SQLColumnExpression[str | None], word: str) -> ColumnElement[bool]:
     """Return the condition that `key` contains the key of `word`."""
     # As a subquery, the word's key is computed once and not for every row.
     word_key = select(build_name_key(literal(word))).scalar_subquery()

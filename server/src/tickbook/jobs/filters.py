@@ -3,10 +3,9 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal_column, not_, or_, select
+from sqlalchemy import ColumnElement, and_, literal_column, not_
 
-from tickbook.clients.filters import match_client_name
-from tickbook.clients.models import Client
+from tickbook.clients.filters import match_client_id
 from tickbook.clients.name_keys import match_name_key
 from tickbook.jobs.enums import CLOSED_STATUSES, RETURN_JOB_TYPES, JobStatus
 from tickbook.jobs.models import Job
@@ -50,12 +49,9 @@ def build_job_conditions(
         conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
     if filters.search:
         words = dict.fromkeys(filters.search.split())
-        conditions += [match_job_word(word, firm_id) for word in words]
+        conditions += [_match_search_word(word, firm_id) for word in words]
     return conditions
 
 
-def match_job_word(word: str, firm_id: UUID) -> ColumnElement[bool]:
-    """Return the condition that the job's title or its client's name contains `word`."""
-    client_ids = select(Client.id).where(Client.firm_id == firm_id, match_client_name(word))
-    # PostgreSQL hashes the subquery once, so a short word that matches most clients costs no more.
-    return or_(Job.client_id.in_(client_ids.correlate(None)), match_name_key(Job.title_key, word))
+def _match_search_word(word: str, firm_id: UUID) -> ColumnElement[bool]:
+    return match_client_id(Job.client_id, firm_id, word) | match_name_key(Job.title_key, word)

@@ -21,7 +21,7 @@ from tickbook.core.database import Base, PrimaryKey
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
 _IS_OPEN = text("status NOT IN ('complete', 'cancelled')")
-_SEARCH_COLUMNS = ["client_id", "title_key"]
+_SEARCH_COLUMNS = ["client_id", "title_key", "status", "job_type"]
 
 
 class Job(Base):
@@ -39,13 +39,7 @@ class Job(Base):
             "firm_id",
             "due_date",
             "id",
-            postgresql_include=[
-                *_SEARCH_COLUMNS,
-                "status",
-                "assignee_uid",
-                "job_type",
-                "original_due_date",
-            ],
+            postgresql_include=[*_SEARCH_COLUMNS, "assignee_uid", "original_due_date"],
             postgresql_where=_IS_OPEN,
         ),
         Index("ix_jobs_open_assignee", "assignee_uid", "due_date", "id", postgresql_where=_IS_OPEN),

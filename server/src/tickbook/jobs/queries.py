@@ -1,15 +1,12 @@
 """Reading and locking jobs, always within what the caller may see."""
 
-from collections.abc import Awaitable, Callable, Sequence
-from datetime import date
+from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from pydantic import NonNegativeInt, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
-    Row,
     Select,
     SQLColumnExpression,
     and_,
@@ -17,7 +14,6 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
-    tuple_,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import selectinload
@@ -25,22 +21,15 @@ from sqlalchemy.orm import selectinload
 from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
 from tickbook.clients.models import Client
-from tickbook.core.errors import InvalidInputError, NotFoundError
-from tickbook.core.pagination import decode_cursor, split_page
-from tickbook.jobs.filters import IS_OPEN, build_job_conditions
+from tickbook.core.errors import NotFoundError
+from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job, Step
-from tickbook.jobs.schemas import ClientJobPage, ClientJobRead, JobListQuery, JobPage, JobRead
-from tickbook.members.models import Role
+from tickbook.jobs.schemas import ClientJobRead, JobRead
 from tickbook.threads.models import Thread
 
-# The sort key and the first page's total, which later pages repeat instead of counting again.
-_CURSOR_ADAPTER = TypeAdapter(tuple[date, UUID, NonNegativeInt])
 _CACHED_FIRM_COUNT = 256
 
-# Filtering on any other field would reveal what `ClientJobRead` leaves out.
-_CLIENT_QUERY_FIELDS = frozenset(
-    {"search", "status", "open", "client_id", "due_from", "due_to", "overdue", "cursor", "limit"}
-)
+JOB_ORDER = (Job.due_date, Job.id)
 
 
 def _build_subquery(
@@ -50,7 +39,7 @@ def _build_subquery(
 
 
 # Subqueries in the select list run only for the rows that remain after the LIMIT.
-_SELECT_JOB_READS = select(
+SELECT_JOB_READS = select(
     *(column for column in Job.__table__.columns if column.name in JobRead.model_fields),
     and_(IS_OPEN, Job.due_date < bindparam("today")).label("overdue"),
     _build_subquery("client_name", Client.name, Client.id == Job.client_id),
@@ -62,7 +51,7 @@ _SELECT_JOB_READS = select(
         Step.job_id == Job.id,
     ),
 )
-_SELECT_CLIENT_JOB_READS = select(Job.id, Job.title, Job.status, Job.due_date)
+SELECT_CLIENT_JOB_READS = select(Job.id, Job.title, Job.status, Job.due_date)
 
 
 def _match_owner(firm_id: UUID, client_id: UUID | None) -> ColumnElement[bool]:
@@ -106,7 +95,7 @@ def _select_locked_job(firm_id: UUID, client_id: UUID | None) -> Select[Job]:
 
 @lru_cache(_CACHED_FIRM_COUNT)
 def _select_job_read(firm_id: UUID, client_id: UUID | None) -> Select[*tuple[Any, ...]]:
-    return _SELECT_JOB_READS.where(_match_owner(firm_id, client_id), Job.id == bindparam("id"))
+    return SELECT_JOB_READS.where(_match_owner(firm_id, client_id), Job.id == bindparam("id"))
 
 
 async def lock_jobs(context: Context, *conditions: ColumnElement[bool]) -> Sequence[Job]:
@@ -127,15 +116,13 @@ async def read_jobs(
     context: Context, *conditions: ColumnElement[bool], limit: int | None = None
 ) -> list[JobRead]:
     """Read the matching jobs for a staff member, by due date, in one statement."""
-    rows = await _fetch_rows(context, _SELECT_JOB_READS, conditions, limit)
+    statement = (
+        SELECT_JOB_READS.where(build_visibility_condition(context.caller), *conditions)
+        .order_by(*JOB_ORDER)
+        .limit(limit)
+    )
+    rows = await context.session.execute(statement, {"today": context.today})
     return [JobRead.model_validate(row._asdict()) for row in rows]
-
-
-async def read_client_jobs(
-    context: Context, *conditions: ColumnElement[bool], limit: int | None = None
-) -> list[ClientJobRead]:
-    rows = await _fetch_rows(context, _SELECT_CLIENT_JOB_READS, conditions, limit)
-    return [ClientJobRead.model_validate(row._asdict()) for row in rows]
 
 
 async def read_job(context: Context, job_id: UUID) -> JobRead:
@@ -148,60 +135,10 @@ async def read_job(context: Context, job_id: UUID) -> JobRead:
 
 
 async def read_client_job(context: Context, job_id: UUID) -> ClientJobRead:
-    jobs = await read_client_jobs(context, Job.id == job_id)
-    if not jobs:
+    statement = SELECT_CLIENT_JOB_READS.where(
+        build_visibility_condition(context.caller), Job.id == job_id
+    )
+    row = (await context.session.execute(statement)).first()
+    if row is None:
         raise NotFoundError("Job", job_id)
-    return jobs[0]
-
-
-async def count_jobs(context: Context, *conditions: ColumnElement[bool]) -> int:
-    statement = select(func.count()).where(build_visibility_condition(context.caller), *conditions)
-    return (await context.session.execute(statement)).scalar_one()
-
-
-async def list_jobs(context: Context, query: JobListQuery) -> JobPage | ClientJobPage:
-    if context.caller.role is Role.CLIENT:
-        _check_client_filters(query)
-        return ClientJobPage(**await _read_page(context, query, read_client_jobs))
-    return JobPage(**await _read_page(context, query, read_jobs))
-
-
-async def _read_page(
-    context: Context,
-    query: JobListQuery,
-    read_items: Callable[..., Awaitable[Sequence[JobRead | ClientJobRead]]],
-) -> dict[str, Any]:
-    conditions = build_job_conditions(query, context.caller.firm_id, context.today)
-    if query.cursor:
-        due_date, job_id, total_count = decode_cursor(query.cursor, _CURSOR_ADAPTER)
-        is_after_cursor = tuple_(Job.due_date, Job.id) > (due_date, job_id)
-        jobs = await read_items(context, *conditions, is_after_cursor, limit=query.limit + 1)
-    else:
-        jobs = await read_items(context, *conditions, limit=query.limit + 1)
-        is_only_page = len(jobs) <= query.limit
-        total_count = len(jobs) if is_only_page else await count_jobs(context, *conditions)
-    items, next_cursor = split_page(
-        jobs, query.limit, lambda job: (job.due_date, job.id, total_count)
-    )
-    return {"items": items, "next_cursor": next_cursor, "total_count": total_count}
-
-
-def _check_client_filters(query: JobListQuery) -> None:
-    for name, value in query:
-        if value and name not in _CLIENT_QUERY_FIELDS:
-            alias = JobListQuery.model_fields[name].alias
-            raise InvalidInputError("staff_filter", f"{alias} is a filter for staff", field=alias)
-
-
-async def _fetch_rows(
-    context: Context,
-    statement: Select[*tuple[Any, ...]],
-    conditions: Sequence[ColumnElement[bool]],
-    limit: int | None,
-) -> Sequence[Row[*tuple[Any, ...]]]:
-    statement = (
-        statement.where(build_visibility_condition(context.caller), *conditions)
-        .order_by(Job.due_date, Job.id)
-        .limit(limit)
-    )
-    return (await context.session.execute(statement, {"today": context.today})).all()
+    return ClientJobRead.model_validate(row._asdict())

@@ -7,7 +7,17 @@ from tickbook.auth.context import IDEMPOTENT, AdminContext, MemberContext, Staff
 from tickbook.core.pagination import PageQuery
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
-from tickbook.jobs import activity, creation, deletion, editing, extensions, notes, queries, steps
+from tickbook.jobs import (
+    activity,
+    creation,
+    deletion,
+    editing,
+    extensions,
+    listing,
+    notes,
+    queries,
+    steps,
+)
 from tickbook.jobs.activity_schemas import ActivityRead
 from tickbook.jobs.schemas import (
     ChangeRequestCreate,
@@ -35,7 +45,7 @@ async def list_jobs(
     context: MemberContext, query: Annotated[JobListQuery, Query()]
 ) -> JobPage | ClientJobPage:
     """List jobs by due date. A client member gets their own jobs in the reduced schema."""
-    return await queries.list_jobs(context, query)
+    return await listing.list_jobs(context, query)
 
 
 @router.post("/jobs", status_code=201, dependencies=IDEMPOTENT)

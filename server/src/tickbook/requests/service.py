@@ -16,12 +16,12 @@ from tickbook.jobs.schemas import JobUpdate
 from tickbook.members.models import Role
 from tickbook.notifications.requests import notify_new_request
 from tickbook.requests.models import ClientRequest, RequestState
-from tickbook.requests.queries import read_request, select_visible_requests
+from tickbook.requests.queries import build_request_visibility, read_request
 from tickbook.requests.schemas import RequestAnswer, RequestCreate, RequestRead
 from tickbook.threads.access import lock_thread
 from tickbook.threads.messages import append_message
-from tickbook.threads.models import Message, MessageKind, Thread
-from tickbook.threads.read_marks import advance_read_mark, list_read_marks
+from tickbook.threads.models import Message, MessageKind, ReadMark, Thread
+from tickbook.threads.read_marks import advance_read_mark
 
 
 async def _publish_request(context: Context, request: ClientRequest) -> RequestRead:
@@ -68,7 +68,9 @@ async def create_request(context: Context, body: RequestCreate) -> RequestRead:
 
 
 async def _lock_open_request(context: Context, request_id: UUID) -> tuple[Thread, ClientRequest]:
-    statement = select_visible_requests(context.caller).where(ClientRequest.id == request_id)
+    statement = select(ClientRequest).where(
+        build_request_visibility(context.caller), ClientRequest.id == request_id
+    )
     thread_id = await context.session.scalar(statement.with_only_columns(ClientRequest.thread_id))
     if thread_id is None:
         raise NotFoundError("Request", request_id)
@@ -91,19 +93,21 @@ async def _close_request(
 async def _mark_answered_requests_read(context: Context, thread: Thread) -> None:
     """Advance the caller's read mark up to the first unread message that they have not answered."""
     uid = context.caller.uid
-    [read_mark] = await list_read_marks(context, [thread.id])
+    last_read_sequence = select(ReadMark.last_read_sequence).where(
+        ReadMark.thread_id == thread.id, ReadMark.uid == uid
+    )
     first_unread_sequence = await context.session.scalar(
         select(func.min(Message.sequence))
         .outerjoin(ClientRequest, ClientRequest.id == Message.request_id)
         .where(
             Message.thread_id == thread.id,
-            Message.sequence > read_mark.last_read_sequence,
+            Message.sequence > func.coalesce(last_read_sequence.scalar_subquery(), 0),
             Message.author_uid != uid,
             ClientRequest.answered_by.is_distinct_from(uid),
         )
     )
     sequence = thread.last_sequence if first_unread_sequence is None else first_unread_sequence - 1
-    await advance_read_mark(context, thread.id, sequence)
+    await advance_read_mark(context, thread, sequence)
 
 
 async def answer_request(context: Context, request_id: UUID, body: RequestAnswer) -> RequestRead:

@@ -25,8 +25,19 @@ class Thread(Base):
     __tablename__ = "threads"
     __table_args__ = (
         CheckConstraint("(kind = 'client') = (client_id IS NOT NULL)", name="client_kind"),
-        Index(None, "firm_id", "kind", "last_message_at", "id"),
-        Index(None, "firm_id", "last_message_at", "id", postgresql_where=text("title IS NOT NULL")),
+        Index(
+            None,
+            "firm_id",
+            "kind",
+            "last_message_at",
+            "id",
+            postgresql_include=["client_id", "job_client_id", "job_title_key", "title"],
+        ),
+        Index(
+            "ix_threads_empty_open",
+            "firm_id",
+            postgresql_where=text("last_message_at IS NULL AND job_is_open"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -42,6 +53,11 @@ class Thread(Base):
     last_message_at: Mapped[datetime | None]
     """Until its first message, an ad hoc thread has its creation time and any other has null."""
     last_sequence: Mapped[int] = mapped_column(server_default="0")
+
+    # Copies of the job's fields, written by the triggers of migration 0004.
+    job_client_id: Mapped[UUID | None] = mapped_column(deferred=True)
+    job_title_key: Mapped[str | None] = mapped_column(deferred=True)
+    job_is_open: Mapped[bool | None] = mapped_column(deferred=True)
 
 
 class ThreadParticipant(Base):

@@ -21,6 +21,7 @@ from tickbook.threads.models import Message, ReadMark, Thread, ThreadKind
 from tickbook.threads.schemas import ReadMarkRead, UnreadCounts
 
 LAST_READ_SEQUENCE = func.coalesce(ReadMark.last_read_sequence, 0)
+_message = aliased(Message)
 
 _RAISE_UNREAD_COUNTS = (
     insert(ReadMark)
@@ -45,13 +46,12 @@ def match_read_mark(uid: UUID) -> ColumnElement[bool]:
 def count_messages_after(
     thread_id: ColumnElement[UUID] | UUID, sequence: ColumnElement[int] | int, reader_uid: UUID
 ) -> ColumnElement[int]:
-    message = aliased(Message)
     return (
         select(func.count())
         .where(
-            message.thread_id == thread_id,
-            message.sequence > sequence,
-            message.author_uid != reader_uid,
+            _message.thread_id == thread_id,
+            _message.sequence > sequence,
+            _message.author_uid != reader_uid,
         )
         .scalar_subquery()
     )
@@ -111,10 +111,12 @@ async def list_read_marks(context: Context, thread_ids: list[UUID]) -> list[Read
     return [ReadMarkRead.model_validate(row) for row in await context.session.execute(statement)]
 
 
-async def advance_read_mark(context: Context, thread_id: UUID, sequence: int) -> ReadMarkRead:
-    """Move the caller's mark to `sequence`, at most to the last message and never backward."""
+async def advance_read_mark(context: Context, thread: Thread, sequence: int) -> None:
+    """Move the caller's mark to `sequence`, at most to the last message and never backward.
+
+    `thread` must come from `lock_thread`.
+    """
     caller = context.caller
-    thread = await lock_thread(context, thread_id)
     sequence = min(sequence, thread.last_sequence)
     position = {"last_read_sequence": sequence, "last_read_at": context.now}
     remaining_count = count_messages_after(thread.id, sequence, caller.uid)
@@ -132,5 +134,9 @@ async def advance_read_mark(context: Context, thread_id: UUID, sequence: int) ->
         await publish_event(
             context.session, EventType.THREAD_READ, caller.firm_id, [thread.id], caller.uid
         )
-    [read_mark] = await list_read_marks(context, [thread.id])
+
+
+async def update_read_mark(context: Context, thread_id: UUID, sequence: int) -> ReadMarkRead:
+    await advance_read_mark(context, await lock_thread(context, thread_id), sequence)
+    [read_mark] = await list_read_marks(context, [thread_id])
     return read_mark

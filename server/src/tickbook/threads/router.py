@@ -64,4 +64,4 @@ async def update_read_mark(
     context: MemberContext, thread_id: UUID, body: ReadMarkUpdate
 ) -> ReadMarkRead:
     """Move the caller's read mark forward. An earlier position changes nothing."""
-    return await read_marks.advance_read_mark(context, thread_id, body.last_read_sequence)
+    return await read_marks.update_read_mark(context, thread_id, body.last_read_sequence)

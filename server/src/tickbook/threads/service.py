@@ -24,6 +24,7 @@ ThreadSelect = Select[*tuple[Any, ...]]
 
 _PREVIEW_LENGTH = 200
 NAME_KEY = func.coalesce(Client.name_key, "")
+SUBJECT_CLIENT_ID = func.coalesce(Thread.client_id, Thread.job_client_id)
 _author = aliased(Member)
 
 
@@ -65,7 +66,7 @@ def select_thread_rows(caller: Caller) -> ThreadSelect:
             build_unread_count(caller).label("unread_count"),
         )
         .outerjoin_from(Thread, Job, Job.id == Thread.job_id)
-        .outerjoin(Client, Client.id == func.coalesce(Thread.client_id, Job.client_id))
+        .outerjoin(Client, Client.id == SUBJECT_CLIENT_ID)
         .outerjoin(
             Message, (Message.thread_id == Thread.id) & (Message.sequence == Thread.last_sequence)
         )
