@@ -5,6 +5,7 @@ from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from sqlalchemy.ext.asyncio import create_async_engine as create_sqlalchemy_engine
@@ -64,6 +65,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=10,
         # Parameters hold password hashes and users' text, which must not reach a log.
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": CONNECTION_OPTIONS, **CONNECTION_TIMEOUTS},
     )
     event.listen(engine.sync_engine, "handle_error", redact_database_error)

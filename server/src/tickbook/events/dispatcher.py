@@ -113,7 +113,8 @@ class EventDispatcher:
         if not connections:
             return
         now = self._clock()
-        async with self._session_factory() as session:
+        # `begin` commits. After a rollback psycopg discards the connection's prepared statements.
+        async with self._session_factory.begin() as session:
             if authorized := await _authorize_connections(session, connections, now):
                 await deliver_events(session, authorized, events, now)
 

@@ -5,13 +5,14 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 CHANNEL = "tickbook_events"
 
 # A NOTIFY payload holds under 8,000 bytes, and an id takes 39.
 _MAX_IDS_PER_NOTIFICATION = 150
+_NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class EventType(StrEnum):
@@ -47,4 +48,4 @@ async def publish_event(
     for start in range(0, len(ids), _MAX_IDS_PER_NOTIFICATION):
         batch = list(ids[start : start + _MAX_IDS_PER_NOTIFICATION])
         event = Event(type=event_type, firm_id=firm_id, ids=batch, owner_id=owner_id)
-        await session.execute(select(func.pg_notify(CHANNEL, event.model_dump_json())))
+        await session.execute(_NOTIFY, {"payload": event.model_dump_json()})

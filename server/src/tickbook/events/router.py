@@ -85,7 +85,7 @@ async def _serve_connection(websocket: WebSocket, connection: Connection) -> Non
 async def serve_socket(websocket: WebSocket) -> None:
     state = websocket.app.state
     try:
-        async with state.session_factory() as session:
+        async with state.session_factory.begin() as session:
             caller = (await _authenticate(websocket, session)).caller
     except (UnauthorizedError, ForbiddenError) as error:
         body = error.to_schema().model_dump(mode="json")
