@@ -92,12 +92,12 @@ async def create_clients(firm: DemoFirm) -> None:
     firm.clock.now = firm.get_working_instant(1 - HISTORY_DAY_COUNT)
     businesses = [*FEATURED_BUSINESSES, *BUSINESSES, ARCHIVED_NAME]
     for index, name in enumerate([*businesses, *FEATURED_INDIVIDUALS, *INDIVIDUALS]):
-        mailbox = ".".join(re.findall(r"[a-z]+", name.lower().replace(" and ", " "))[:2])
+        local_part = ".".join(re.findall(r"[a-z]+", name.lower().replace(" and ", " "))[:2])
         body = {
             "name": name,
             "kind": "business" if name in businesses else "individual",
             "taxIdLast4": f"{firm.random.randrange(10_000):04}",
-            "email": f"{mailbox}@example.com",
+            "email": f"{local_part}@example.com",
             "phone": f"(555) 010-01{index:02}",
         } | _OVERRIDES.get(name, {})
         firm.clients[name] = await firm.send_request("Dan", "POST", "/clients", body)

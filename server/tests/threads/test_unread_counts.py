@@ -42,6 +42,12 @@ async def test_mention_raises_the_count_from_that_message_on(admin, preparer, jo
     assert await get_total(admin) == 2
 
 
+async def test_mention_by_staff_counts_in_a_client_thread(admin, preparer, client_thread_id):
+    await post_message(admin, client_thread_id, "@Sam Patel will call you")
+
+    assert await get_total(preparer) == 1
+
+
 async def test_client_cannot_mention_staff(portal_user, preparer, client_thread_id):
     await post_message(portal_user, client_thread_id, "@Sam Patel")
 

@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from tickbook.auth.context import Context
 from tickbook.bulk.limits import check_expected_count
 from tickbook.bulk.schemas import BulkCreateResult, BulkRequest, SkippedClient
 from tickbook.clients.models import Client
+from tickbook.core.locks import lock_firm_operation
 from tickbook.jobs.creation import NewJob, insert_jobs
 from tickbook.jobs.enums import RETURN_JOB_TYPES
 from tickbook.jobs.equivalence import is_equivalent_job, is_same_return, load_comparable_jobs
@@ -23,9 +24,7 @@ async def insert_missing_jobs(
     """Insert the job of each candidate whose client is active and has no equivalent job."""
     session, caller = context.session, context.caller
     if not request.dry_run:
-        # Serializes a firm's bulk creations, so that each sees the jobs of the one before.
-        lock_key = func.hashtextextended(f"bulk_create/{caller.firm_id}", 0)
-        await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        await lock_firm_operation(session, caller.firm_id, "bulk_create")
     jobs_by_client = await load_comparable_jobs(
         session, caller.firm_id, [job for _, job in candidates]
     )

@@ -3,8 +3,6 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import func, select
-
 from tickbook.auth.context import Context
 from tickbook.client_import.columns import format_for_display
 from tickbook.client_import.duplicates import Identity, split_duplicates
@@ -21,6 +19,7 @@ from tickbook.client_import.schemas import (
 from tickbook.clients.models import Client, ClientKind
 from tickbook.clients.service import insert_clients, select_visible_clients
 from tickbook.core.errors import InvalidInputError, TooLargeError
+from tickbook.core.locks import lock_firm_operation
 
 _MAX_LISTED_ROW_COUNT = 1000
 # Each worker can start a process of up to MAX_WORKBOOK_MEMORY_BYTES.
@@ -39,12 +38,6 @@ async def _parse_upload(form: ImportForm) -> ParsedFile:
         has_header=form.has_header,
     )
     return await get_running_loop().run_in_executor(_PARSE_EXECUTOR, parse_content)
-
-
-async def _lock_firm_imports(context: Context) -> None:
-    """Wait for the firm's other imports, so that this one sees the clients that they create."""
-    lock_key = func.hashtextextended(f"client_import:{context.caller.firm_id}", 0)
-    await context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 async def _read_identities(context: Context) -> list[Identity]:
@@ -102,7 +95,7 @@ async def import_clients(context: Context, form: ImportForm) -> ImportResult:
     if not form.dry_run:
         if parsed.ambiguity is not None:
             raise InvalidInputError(parsed.ambiguity.code, parsed.ambiguity.message)
-        await _lock_firm_imports(context)
+        await lock_firm_operation(context.session, context.caller.firm_id, "client_import")
     stored_clients = await _read_identities(context)
     new_records, duplicates = await to_thread(split_duplicates, parsed.records, stored_clients)
     if not form.dry_run:

@@ -8,7 +8,7 @@ from tickbook.clients.schemas import ClientRead, ClientUpdate
 from tickbook.clients.service import read_client, select_visible_clients
 from tickbook.core.errors import NotFoundError
 from tickbook.jobs.deadlines import follow_fiscal_year_change
-from tickbook.schedules.service import stop_client_schedules
+from tickbook.schedules.editing import pause_client_schedules
 
 
 async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -> ClientRead:
@@ -30,6 +30,6 @@ async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -
             context, client_id, previous_end_month, client.fiscal_year_end_month
         )
     if body.archived:
-        await stop_client_schedules(context.session, client_id)
+        await pause_client_schedules(context.session, client_id)
     await context.session.flush()
     return await read_client(context, client_id)

@@ -42,7 +42,7 @@ ERASED_RESPONSE = {
     "status_code": NotFoundError.status_code,
     "body": _ERASED_ERROR.model_dump_json().encode(),
 }
-"""The column values that replace a stored response about a deleted client or account."""
+"""The column values that replace a stored response about a deleted job, client or account."""
 
 _INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 

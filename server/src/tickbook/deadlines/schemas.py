@@ -1,7 +1,6 @@
 from datetime import date
 
-from pydantic import Field
-
+from tickbook.clients.schemas import Month
 from tickbook.core.schemas import RequestSchema, ResponseSchema
 from tickbook.jobs.enums import TaxForm
 from tickbook.jobs.schemas import Quarter, TaxYear
@@ -10,7 +9,7 @@ from tickbook.jobs.schemas import Quarter, TaxYear
 class DeadlineQuery(RequestSchema):
     tax_form: TaxForm
     tax_year: TaxYear
-    fiscal_year_end_month: int = Field(default=12, ge=1, le=12)
+    fiscal_year_end_month: Month = 12
     quarter: Quarter | None = None
 
 

@@ -70,7 +70,8 @@ async def delete_firm(security: SecurityContext, caller: Caller, body: FirmDelet
     if _normalize_name(body.name) != _normalize_name(firm.name):
         raise InvalidInputError("wrong_firm_name", "name is not the firm's name", field="name")
     members = (await session.scalars(select(Member).where(Member.firm_id == firm.id))).all()
-    if any(m.role is Role.ADMIN and m.active and m.uid != caller.uid for m in members):
+    admin_uids = {member.uid for member in members if member.role is Role.ADMIN and member.active}
+    if admin_uids - {caller.uid}:
         raise ConflictError("not_last_admin", f"Firm {firm.id} has another active admin")
     # References to members and clients do not cascade, so those two tables go last, with the firm.
     for table in reversed(metadata.sorted_tables):

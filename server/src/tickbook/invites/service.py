@@ -12,6 +12,7 @@ from tickbook.auth.context import Context, SecurityContext
 from tickbook.auth.rate_limits import count_attempt
 from tickbook.auth.sessions import Caller
 from tickbook.clients.service import get_client
+from tickbook.clients.validation import check_not_archived
 from tickbook.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import EmailAddress, Page
@@ -58,9 +59,7 @@ async def _lock_invite(context: Context, invite_id: UUID) -> Invite:
 async def _check_invitee(context: Context, invite: Invite) -> None:
     """Check within the caller's firm only, so as not to reveal an account at another firm."""
     if invite.client_id is not None:
-        client = await get_client(context, invite.client_id)
-        if client.archived:
-            raise ConflictError("client_archived", f"Client {client.id} is archived")
+        check_not_archived(await get_client(context, invite.client_id))
     members = select_visible_members(context.caller).where(Member.email == invite.email)
     if await context.session.scalar(members) is not None:
         raise ConflictError(

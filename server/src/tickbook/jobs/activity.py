@@ -18,7 +18,7 @@ from tickbook.jobs.queries import check_job_visible
 from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member
 
-_SORT_KEY = TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**63)]])
+_SORT_KEY_ADAPTER = TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**63)]])
 
 
 async def insert_activity(
@@ -45,7 +45,7 @@ async def list_activity(context: Context, job_id: UUID, query: PageQuery) -> Pag
         .limit(query.limit + 1)
     )
     if query.cursor:
-        (sequence_number,) = decode_cursor(query.cursor, _SORT_KEY)
+        (sequence_number,) = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
         statement = statement.where(JobActivity.sequence_number < sequence_number)
     rows = (await context.session.execute(statement)).all()
     page_rows, next_cursor = split_page(rows, query.limit, lambda row: (row.sequence_number,))

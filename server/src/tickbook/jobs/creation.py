@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context
 from tickbook.clients.service import get_client
-from tickbook.core.errors import ConflictError, InvalidInputError
+from tickbook.clients.validation import check_not_archived
+from tickbook.core.errors import InvalidInputError
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import CreationActivity
@@ -110,9 +111,8 @@ async def build_new_job(context: Context, body: JobCreate) -> NewJob:
     """Validate `body` for the caller, and fill in what it leaves to the template."""
     check_tax_year(body.tax_year, context.today)
     check_job_type(body.job_type, body.client_id)
-    if body.client_id is not None and (await get_client(context, body.client_id)).archived:
-        message = f"Client {body.client_id} is archived"
-        raise ConflictError("client_archived", message, field="clientId")
+    if body.client_id is not None:
+        check_not_archived(await get_client(context, body.client_id), "clientId")
     template = await _resolve_template(context, body)
     if body.step_ids is not None and not (
         len(body.step_ids) == len(set(body.step_ids)) == len(template.steps)

@@ -16,7 +16,7 @@ from tickbook.jobs.saving import touch_job
 from tickbook.jobs.schemas import JobRead, NoteCreate, NoteRead, NoteResult
 from tickbook.members.models import Member
 
-_SORT_KEY = TypeAdapter(tuple[datetime, UUID])
+_SORT_KEY_ADAPTER = TypeAdapter(tuple[datetime, UUID])
 
 
 async def list_notes(context: Context, job_id: UUID, query: PageQuery) -> Page[NoteRead]:
@@ -29,7 +29,7 @@ async def list_notes(context: Context, job_id: UUID, query: PageQuery) -> Page[N
         .limit(query.limit + 1)
     )
     if query.cursor:
-        sort_key = decode_cursor(query.cursor, _SORT_KEY)
+        sort_key = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
         statement = statement.where(tuple_(JobNote.created_at, JobNote.id) < sort_key)
     rows = (await context.session.execute(statement)).all()
     page_rows, next_cursor = split_page(rows, query.limit, lambda row: (row.created_at, row.id))

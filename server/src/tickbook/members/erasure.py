@@ -1,4 +1,4 @@
-"""Removal of the copies of a deleted client's or account's details."""
+"""Removal of the copies of a deleted job's, client's or account's details."""
 
 from collections.abc import Collection
 from uuid import UUID

@@ -15,7 +15,7 @@ from tickbook.auth.service import read_account
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
 from tickbook.events.directory import DIRECTORY_WRITE, publish_directory_change
-from tickbook.members import service
+from tickbook.members import deletion, service
 from tickbook.members.schemas import MemberQuery, MemberRead, MemberUpdate, ProfileUpdate
 
 router = create_router("members")
@@ -36,7 +36,7 @@ async def update_profile(context: MemberContext, body: ProfileUpdate) -> Account
 async def delete_account(
     context: AccountContext, security: RequestSecurity, body: PasswordConfirmation
 ) -> None:
-    await service.delete_account(security, context.caller, body.password)
+    await deletion.delete_account(security, context.caller, body.password)
     await publish_directory_change(context.session, context.caller.firm_id)
 
 

@@ -1,27 +1,19 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, delete, exists, select, tuple_
+from sqlalchemy import Select, exists, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tickbook.auth.context import Context, SecurityContext
-from tickbook.auth.emailed_codes import revoke_codes
-from tickbook.auth.service import confirm_password
+from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller, revoke_sessions
 from tickbook.core.errors import ConflictError, NotFoundError
-from tickbook.core.idempotency import IdempotencyRecord
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page, SearchText
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.firms.models import Firm
-from tickbook.invites.models import Invite
-from tickbook.members.erasure import delete_unsent_emails, erase_stored_responses
 from tickbook.members.models import Member, Role
 from tickbook.members.schemas import MemberQuery, MemberRead, MemberUpdate, ProfileUpdate
-from tickbook.two_step.credentials import delete_credential
-
-DELETED_DISPLAY_NAME = "Former member"
 
 _SORT_KEY_ADAPTER = TypeAdapter(tuple[SearchText, UUID])
 
@@ -71,7 +63,7 @@ async def list_members(context: Context, query: MemberQuery) -> Page[MemberRead]
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def _require_active_admin(session: AsyncSession, firm_id: UUID) -> None:
+async def require_active_admin(session: AsyncSession, firm_id: UUID) -> None:
     """Refuse the transaction's changes if they leave the firm without an active admin.
 
     The lock on the firm orders concurrent checks, and the later one sees the earlier's commit.
@@ -94,7 +86,7 @@ async def update_member(context: Context, uid: UUID, body: MemberUpdate) -> Memb
         raise ConflictError("client_role_fixed", f"Member {uid} has role client", field="role")
     for name, value in changes.items():
         setattr(member, name, value)
-    await _require_active_admin(session, member.firm_id)
+    await require_active_admin(session, member.firm_id)
     if member.active:
         await publish_event(session, EventType.MEMBER_ACCESS_CHANGED, member.firm_id, [uid])
     else:
@@ -106,27 +98,3 @@ async def update_profile(context: Context, body: ProfileUpdate) -> None:
     member = await lock_member(context, context.caller.uid)
     for name, value in body.get_changes().items():
         setattr(member, name, value)
-
-
-async def delete_account(security: SecurityContext, caller: Caller, password: str) -> None:
-    """Erase the sign-in and personal details. The row stays, for the firm's records."""
-    session = security.session
-    member = await confirm_password(security, caller, password)
-    email = str(member.email)
-    member.active = False
-    member.display_name = DELETED_DISPLAY_NAME
-    member.email = None
-    member.password_hash = None
-    await _require_active_admin(session, member.firm_id)
-    await delete_credential(session, member)
-    await revoke_sessions(session, member)
-    await revoke_codes(session, member.uid)
-    for statement in (
-        delete(IdempotencyRecord).where(IdempotencyRecord.member_uid == member.uid),
-        delete(Invite).where(Invite.firm_id == member.firm_id, Invite.email == email),
-    ):
-        await session.execute(statement)
-    await delete_unsent_emails(session, member.firm_id, [email])
-    is_team_write = IdempotencyRecord.operation.regexp_match(" /(members|invites)")
-    texts = [f'"{email}"', str(member.uid)]
-    await erase_stored_responses(session, member.firm_id, texts, is_team_write)

@@ -5,8 +5,12 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from tickbook.auth.context import Context
 from tickbook.clients.models import Client
+from tickbook.clients.validation import check_not_archived
 from tickbook.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from tickbook.jobs.people import People, check_people
 from tickbook.jobs.validation import check_active_staff, get_actor
@@ -31,8 +35,8 @@ async def update_schedule(
     schedule, client = await get_schedule(context, schedule_id, for_update=True)
     if schedule.state is ScheduleState.ENDED:
         raise ConflictError("schedule_ended", f"Schedule {schedule_id} has state ended")
-    if body.state is ScheduleState.ACTIVE and client is not None and client.archived:
-        raise ConflictError("client_archived", f"Client {client.id} is archived")
+    if body.state is ScheduleState.ACTIVE and client is not None:
+        check_not_archived(client)
     schedule.next_period_index = get_next_period_index(schedule, client, context.today)
     if body.model_fields_set & _ANCHOR_FIELDS:
         _move_anchor(schedule, client, body, context.today)
@@ -43,6 +47,15 @@ async def update_schedule(
     await context.session.flush()
     await create_pending_jobs(context.session, [schedule.id], context.now)
     return build_schedule_read(schedule, client, context.today)
+
+
+async def pause_client_schedules(session: AsyncSession, client_id: UUID) -> None:
+    """Pause the schedules of an archived client. Restoring the client does not resume them."""
+    await session.execute(
+        update(Schedule)
+        .where(Schedule.client_id == client_id, Schedule.state == ScheduleState.ACTIVE)
+        .values(state=ScheduleState.PAUSED)
+    )
 
 
 def _move_anchor(

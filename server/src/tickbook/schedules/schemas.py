@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from tickbook.clients.schemas import Month
 from tickbook.core.pagination import PageQuery
 from tickbook.core.schemas import (
     CalendarDate,
@@ -33,7 +34,7 @@ class SchedulePreviewRequest(RequestSchema):
     tax_form: TaxForm | None = None
     tax_year: TaxYear | None = Field(default=None, description="Default: firstDueDate's year.")
     quarter: Quarter | None = None
-    fiscal_year_end_month: int = Field(default=12, ge=1, le=12)
+    fiscal_year_end_month: Month = 12
 
 
 class PeriodRead(ResponseSchema):

@@ -17,7 +17,7 @@ from tickbook.members.models import Member, Role
 from tickbook.requests.queries import load_requests
 from tickbook.threads.access import get_thread, lock_thread
 from tickbook.threads.mentions import find_mentioned_uids
-from tickbook.threads.models import Message, MessageKind, Thread, ThreadKind
+from tickbook.threads.models import Message, MessageKind, Thread
 from tickbook.threads.participants import add_participants, read_active_staff_names
 from tickbook.threads.read_marks import raise_unread_counts
 from tickbook.threads.schemas import MAX_SEQUENCE, MessageCreate, MessageQuery, MessageRead
@@ -74,11 +74,11 @@ async def list_messages(
     return Page(items=await _build_messages(context.session, rows), next_cursor=next_cursor)
 
 
-async def _add_author_and_mentions(context: Context, thread: Thread, body: str) -> None:
+async def _add_author_and_mentions(context: Context, thread_id: UUID, body: str) -> None:
     uids = {context.caller.uid}
-    if thread.kind is ThreadKind.INTERNAL and "@" in body:
+    if "@" in body:
         uids.update(find_mentioned_uids(body, await read_active_staff_names(context)))
-    await add_participants(context, thread.id, uids)
+    await add_participants(context, thread_id, uids)
 
 
 async def append_message(
@@ -108,7 +108,7 @@ async def append_message(
     context.session.add(message)
     await context.session.flush()
     if caller.role is not Role.CLIENT:
-        await _add_author_and_mentions(context, thread, body)
+        await _add_author_and_mentions(context, thread.id, body)
     await raise_unread_counts(context, thread.id)
     await publish_event(context.session, EventType.MESSAGE_NEW, caller.firm_id, [message.id])
     return message

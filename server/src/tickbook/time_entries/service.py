@@ -27,7 +27,7 @@ from tickbook.time_entries.schemas import (
     TimeEntryUpdate,
 )
 
-_SORT_KEY = TypeAdapter(tuple[date, datetime, UUID])
+_SORT_KEY_ADAPTER = TypeAdapter(tuple[date, datetime, UUID])
 _SORT_COLUMNS = (TimeEntry.date, TimeEntry.created_at, TimeEntry.id)
 
 
@@ -111,7 +111,9 @@ async def _list_time_entries(
         .limit(query.limit + 1)
     )
     if query.cursor:
-        statement = statement.where(tuple_(*_SORT_COLUMNS) < decode_cursor(query.cursor, _SORT_KEY))
+        statement = statement.where(
+            tuple_(*_SORT_COLUMNS) < decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
+        )
     rows = (await context.session.execute(statement)).all()
     page_rows, next_cursor = split_page(
         rows, query.limit, lambda row: (row.date, row.created_at, row.id)
