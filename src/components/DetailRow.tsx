@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import { Text } from './Text';
+import { useFitsOnLine } from './useFitsOnLine';
 import { useHasLargeText } from './useHasLargeText';
-import { useIsCompact } from './useIsCompact';
-
-/** A longer text goes under its label, where an email address has the full width. */
-const MAX_INLINE_LENGTH = { compact: 22, regular: 28 };
 
 export function DetailRow({
   label,
@@ -17,9 +14,10 @@ export function DetailRow({
   children: ReactNode;
 }): ReactElement {
   const hasLargeText = useHasLargeText();
-  const maxInlineLength = MAX_INLINE_LENGTH[useIsCompact() ? 'compact' : 'regular'];
-  const isStacked =
-    hasLargeText || (typeof children === 'string' && children.length > maxInlineLength);
+  const line = typeof children === 'string' ? label + children : label;
+  const fitsOnLine = useFitsOnLine(line, 'bodyMedium', 2 * spacing.card + spacing.lg);
+  // Under its label, a long email address has the full width.
+  const isStacked = hasLargeText || !fitsOnLine;
   return (
     <View style={isStacked ? styles.column : styles.row}>
       <Text color="textSecondary">{label}</Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import type { Tone } from '../theme/theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -19,12 +19,15 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
     <Card variant="summary" style={styles.card}>
-      <IconSummary icon={icon} tone={tone} title={title} message={message} />
-      {action && <Button {...action} />}
+      <View style={styles.content}>
+        <IconSummary icon={icon} tone={tone} title={title} message={message} />
+        {action && <Button {...action} />}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xl, padding: spacing.xl, paddingVertical: spacing.xxl },
+  card: { alignItems: 'center', padding: spacing.xl, paddingVertical: spacing.xxl },
+  content: { width: '100%', maxWidth: sizes.maxFormWidth, gap: spacing.xl },
 });

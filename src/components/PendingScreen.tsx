@@ -8,13 +8,19 @@ interface PendingScreenProps {
   title: string;
   error: unknown;
   onRetry(): unknown;
+  skeleton?: ReactElement;
 }
 
 /** Stands in for a form until the data that sets its initial values has loaded. */
-export function PendingScreen({ title, error, onRetry }: PendingScreenProps): ReactElement {
+export function PendingScreen({
+  title,
+  error,
+  onRetry,
+  skeleton = <Skeleton />,
+}: PendingScreenProps): ReactElement {
   return (
     <Screen title={title}>
-      {error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton />}
+      {error ? <ErrorState error={error} onRetry={onRetry} /> : skeleton}
     </Screen>
   );
 }

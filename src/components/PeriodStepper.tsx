@@ -43,7 +43,13 @@ export function PeriodStepper({
   return (
     <View style={[styles.stepper, variant === 'filled' && styles.filled]}>
       {renderButton(ArrowLeft2, -1, true)}
-      <Text variant="label" align="center" aria-live="polite" style={styles.label}>
+      <Text
+        variant="label"
+        align="center"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
       {renderButton(ArrowRight2, 1, hasNext)}

@@ -6,7 +6,7 @@ import { sizes, spacing } from '../theme/metrics';
 import { ArrowLeft2 } from './icons';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
-import { useTitleVariant } from './useTitleVariant';
+import { useFitsOnLine } from './useFitsOnLine';
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -17,6 +17,11 @@ export interface ScreenHeaderProps {
 }
 
 const BUTTON_WIDTH = sizes.touchTarget + spacing.md;
+
+const TITLE_VARIANTS = {
+  tab: { regular: 'tabTitle', small: 'title' },
+  stack: { regular: 'title', small: 'smallTitle' },
+} as const;
 
 function BackButton(): ReactElement {
   const navigation = useNavigation();
@@ -32,17 +37,15 @@ export function ScreenHeader({
 }: ScreenHeaderProps & { variant: 'tab' | 'stack' }): ReactElement {
   const isNarrow = useWindowDimensions().width < sizes.minRegularWidth;
   const leadingControl = leading ?? (variant === 'stack' && <BackButton />);
-  const titleVariant = useTitleVariant(
-    title ?? '',
-    variant === 'tab' ? 'tabTitle' : 'title',
-    2 * spacing.screen + [leadingControl, actions].filter(Boolean).length * BUTTON_WIDTH,
-  );
+  const { regular, small } = TITLE_VARIANTS[variant];
+  const buttonCount = [leadingControl, actions].filter(Boolean).length;
+  const fitsOnLine = useFitsOnLine(title ?? '', regular, buttonCount * BUTTON_WIDTH);
   return (
     <View style={[styles.header, isNarrow && styles.narrowHeader]}>
       {leadingControl}
       <View style={styles.texts}>
         {title ? (
-          <Text variant={titleVariant} role="heading" numberOfLines={2}>
+          <Text variant={fitsOnLine ? regular : small} role="heading" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

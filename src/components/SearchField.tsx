@@ -31,6 +31,7 @@ export function SearchField({ variant = 'surface', ...props }: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_SEARCH_LENGTH}
         style={styles.input}
       />

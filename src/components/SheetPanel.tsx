@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
-import { Keyboard, Pressable, StyleSheet, type Text as NativeText, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  type Text as NativeText,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +22,7 @@ import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { hideToast } from './toast';
 import { useAndroidBackButton } from './useAndroidBackButton';
-import { useTitleVariant } from './useTitleVariant';
+import { useFitsOnLine } from './useFitsOnLine';
 
 export interface SheetPanelProps {
   onClose(): void;
@@ -29,7 +36,7 @@ export interface SheetPanelProps {
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
-const MARGINS_AND_CLOSE_BUTTON_WIDTH = 2 * spacing.screen + sizes.touchTarget + spacing.md;
+const CLOSE_BUTTON_WIDTH = sizes.touchTarget + spacing.md;
 
 function SheetLayout({
   onClose,
@@ -43,7 +50,8 @@ function SheetLayout({
   const insets = useSafeAreaInsets();
   const { moveScreenReaderFocus } = useDevice();
   const titleRef = useRef<NativeText>(null);
-  const titleVariant = useTitleVariant(title, 'title', MARGINS_AND_CLOSE_BUTTON_WIDTH);
+  const titleVariant = useFitsOnLine(title, 'title', CLOSE_BUTTON_WIDTH) ? 'title' : 'smallTitle';
+  const isDialog = useWindowDimensions().width > sizes.maxContentWidth;
   useAndroidBackButton(onClose);
   // A screen reader cannot focus the title until it is on the screen.
   useEffect(() => {
@@ -70,7 +78,11 @@ function SheetLayout({
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={[styles.container, { paddingTop: insets.top + spacing.md }]}
+          style={[
+            styles.container,
+            { paddingTop: insets.top + spacing.md },
+            isDialog && styles.centered,
+          ]}
         >
           <Pressable
             aria-hidden
@@ -85,7 +97,9 @@ function SheetLayout({
             style={[
               styles.panel,
               !scrollable && styles.fill,
-              { paddingBottom: insets.bottom + spacing.md },
+              isDialog
+                ? [styles.dialog, { marginBottom: insets.bottom + spacing.md }]
+                : { paddingBottom: insets.bottom + spacing.md },
             ]}
           >
             <View style={styles.header}>
@@ -114,7 +128,10 @@ function SheetLayout({
   );
 }
 
-/** A bottom sheet that is open for as long as it is mounted and its screen has the focus. */
+/**
+ * A bottom sheet, or on a tablet a centered dialog, that is open for as long as it is mounted and
+ * its screen has the focus.
+ */
 export function SheetPanel(props: SheetPanelProps): ReactElement | null {
   const isScreenFocused = useIsFocused();
   // Runs before the content mounts, so an input with autoFocus still opens the keyboard.
@@ -138,11 +155,17 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   panel: {
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+  },
+  centered: { justifyContent: 'center' },
+  dialog: {
+    maxWidth: sizes.maxDialogWidth,
+    maxHeight: sizes.maxDialogHeight,
+    paddingBottom: spacing.xl,
+    borderRadius: radii.sheet,
   },
   fill: { flex: 1 },
   header: {

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { makeStyles } from '../theme/makeStyles';
-import { radii, sizes, spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import { Card } from './Card';
+import { SkeletonBlock } from './SkeletonBlock';
 
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
-  const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={[styles.row, { opacity: 1 - index / (rowCount + 1) }]}>
-          <View style={styles.tile} />
+          <SkeletonBlock width={sizes.tile} height={sizes.tile} radius="tile" />
           <View style={styles.lines}>
-            <View style={[styles.line, styles.titleLine]} />
-            <View style={styles.line} />
+            <SkeletonBlock width="65%" height={12} color="border" />
+            <SkeletonBlock width="40%" height={10} />
           </View>
         </Card>
       ))}
@@ -22,16 +21,8 @@ export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement 
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.lg },
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    borderRadius: radii.tile,
-    backgroundColor: colors.input,
-  },
   lines: { flex: 1, gap: spacing.sm },
-  line: { width: '40%', height: 10, borderRadius: radii.pill, backgroundColor: colors.input },
-  titleLine: { width: '65%', height: 12, backgroundColor: colors.border },
-}));
+});

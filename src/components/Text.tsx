@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import type { Colors } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import { MAX_TITLE_FONT_SCALE, type TextVariant, typography } from '../theme/typography';
+import { getMaxFontScale, type TextVariant, typography } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,8 +26,6 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, keyof Colors>> = {
   fieldLabel: 'textSecondary',
 };
 
-const LARGE_VARIANTS: TextVariant[] = ['display', 'number', 'tabTitle', 'title', 'smallTitle'];
-
 export function Text({
   variant = 'body',
   color,
@@ -39,7 +37,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_TITLE_FONT_SCALE : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         styles.text,

@@ -10,6 +10,9 @@ export const sizes = {
   tile: 38,
   tabBar: 62,
   minRegularWidth: 360,
+  maxFormWidth: 440,
+  maxDialogWidth: 540,
+  maxDialogHeight: 720,
   maxContentWidth: 640,
 };
 

@@ -39,7 +39,11 @@ export const typography = {
   tiny: { fontFamily: SEMIBOLD, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
 } satisfies Record<string, TextStyle>;
 
-/** Titles are large already, so they follow the system's text size only up to this factor. */
-export const MAX_TITLE_FONT_SCALE = 1.5;
-
 export type TextVariant = keyof typeof typography;
+
+const LARGE_VARIANTS: TextVariant[] = ['display', 'number', 'tabTitle', 'title', 'smallTitle'];
+
+/** The factor up to which `variant` follows the system's text size. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return LARGE_VARIANTS.includes(variant) ? 1.5 : 2;
+}

@@ -70,63 +70,67 @@ export function SignInScreen(): ReactElement {
   const wasExpired = useAppSelector((state) => state.session.wasExpired);
   const [passwordRef, focusPasswordProps] = useNextField();
   const { signIn, codeSheet } = useSignIn();
+  const isTablet = useWindowDimensions().width > sizes.maxContentWidth;
   return (
-    <Screen variant="plain" hasInlineSubmit>
-      <Brand />
-      {wasExpired && <Notice message="You’ve been signed out. Sign in again to continue." />}
-      <Formik
-        initialValues={{ email: '', password: '' }}
-        validationSchema={signInSchema}
-        onSubmit={withFormErrors(signIn)}
-      >
-        {({ values, submitForm }) => (
-          <Card variant="summary">
-            <EmailField
-              name="email"
-              label="Email"
-              autoComplete="username"
-              {...focusPasswordProps}
-            />
-            <View>
-              <PasswordField
-                ref={passwordRef}
-                name="password"
-                label="Password"
-                purpose="current"
-                returnKeyType="go"
-                onSubmitEditing={submitForm}
+    <Screen variant="plain" centered={isTablet} hasInlineSubmit>
+      <View style={styles.form}>
+        <Brand />
+        {wasExpired && <Notice message="You’ve been signed out. Sign in again to continue." />}
+        <Formik
+          initialValues={{ email: '', password: '' }}
+          validationSchema={signInSchema}
+          onSubmit={withFormErrors(signIn)}
+        >
+          {({ values, submitForm }) => (
+            <Card variant="summary">
+              <EmailField
+                name="email"
+                label="Email"
+                autoComplete="username"
+                {...focusPasswordProps}
               />
-              <View style={styles.forgotPassword}>
-                <Button
-                  label="Forgot password"
-                  variant="text"
-                  onPress={() => navigation.navigate('ForgotPassword', { email: values.email })}
+              <View>
+                <PasswordField
+                  ref={passwordRef}
+                  name="password"
+                  label="Password"
+                  purpose="current"
+                  returnKeyType="go"
+                  onSubmitEditing={submitForm}
                 />
+                <View style={styles.forgotPassword}>
+                  <Button
+                    label="Forgot password"
+                    variant="text"
+                    onPress={() => navigation.navigate('ForgotPassword', { email: values.email })}
+                  />
+                </View>
               </View>
-            </View>
-            <FormError />
-            <SubmitButton label="Sign in" />
-          </Card>
-        )}
-      </Formik>
-      <Columns minColumnWidth={150}>
-        <LinkCard
-          icon={Ticket}
-          label="Accept invite"
-          onPress={() => navigation.navigate('AcceptInvite')}
-        />
-        <LinkCard
-          icon={Buildings}
-          label="Create firm"
-          onPress={() => navigation.navigate('CreateFirm')}
-        />
-      </Columns>
+              <FormError />
+              <SubmitButton label="Sign in" />
+            </Card>
+          )}
+        </Formik>
+        <Columns minColumnWidth={150}>
+          <LinkCard
+            icon={Ticket}
+            label="Accept invite"
+            onPress={() => navigation.navigate('AcceptInvite')}
+          />
+          <LinkCard
+            icon={Buildings}
+            label="Create firm"
+            onPress={() => navigation.navigate('CreateFirm')}
+          />
+        </Columns>
+      </View>
       {codeSheet}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: sizes.maxFormWidth, alignSelf: 'center', gap: spacing.md },
   brand: {
     alignItems: 'center',
     gap: spacing.lg,

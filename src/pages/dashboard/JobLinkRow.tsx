@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ArrowRight2 } from '../../components/icons';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { useFitsOnLine } from '../../components/useFitsOnLine';
 import { useHasLargeText } from '../../components/useHasLargeText';
-import { useIsCompact } from '../../components/useIsCompact';
 import { sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
@@ -20,7 +20,8 @@ interface JobLinkRowProps {
   trailing?: ReactNode;
 }
 
-const MAX_CAPTION_LINE_LENGTH = { compact: 32, regular: 40 };
+/** The card's padding, the checkbox or tile, and the chevron. */
+const WIDTH_BESIDE_TEXT = 100;
 
 /** A compact Dashboard row that opens its job. */
 export function JobLinkRow({
@@ -32,10 +33,9 @@ export function JobLinkRow({
 }: JobLinkRowProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const maxLineLength = MAX_CAPTION_LINE_LENGTH[useIsCompact() ? 'compact' : 'regular'];
   const hasLargeText = useHasLargeText();
   const caption = captions.join(' · ');
-  const captionLines = caption.length <= maxLineLength ? [caption] : captions;
+  const captionLines = useFitsOnLine(caption, 'caption', WIDTH_BESIDE_TEXT) ? [caption] : captions;
   return (
     <ScalePressable
       label={`${title}, ${caption}`}

@@ -9,6 +9,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useJob } from '../../offline/jobs/jobHooks';
 import { NotSavedNotice } from '../notSaved/NotSavedNotice';
+import { JobSkeleton } from './JobSkeleton';
 
 interface JobLoaderProps {
   jobId: string;
@@ -36,5 +37,5 @@ export function JobLoader({ jobId, children }: JobLoaderProps): ReactElement {
   }
   // A link to another job changes `jobId` on the same screen, whose forms must not carry over.
   if (job) return <Fragment key={job.id}>{children(job, refetch)}</Fragment>;
-  return <PendingScreen title="Job" error={error} onRetry={refetch} />;
+  return <PendingScreen title="Job" error={error} onRetry={refetch} skeleton={<JobSkeleton />} />;
 }

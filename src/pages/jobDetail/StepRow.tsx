@@ -9,6 +9,7 @@ import { Lock } from '../../components/icons';
 import { PendingMark } from '../../components/PendingMark';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatDate, formatTimestamp, getLocalDate } from '../../domain/calendarDate';
 import { useLocalToday } from '../../redux/clock';
 import { makeStyles } from '../../theme/makeStyles';
@@ -55,6 +56,7 @@ export const StepRow = memo(function StepRow({
   const { getShortName } = useNames();
   const localToday = useLocalToday();
   const writeState = useVisibleWriteState(step.id);
+  const hasLargeText = useHasLargeText();
   const isDone = step.doneAt !== null;
   const isLocked = step.needsReview && actor.uid !== reviewerUid;
   const currentTone = step.needsReview ? 'info' : 'accent';
@@ -70,6 +72,13 @@ export const StepRow = memo(function StepRow({
     return [lock, round].filter(Boolean).join(' · ') || position || '';
   }
   const caption = getCaption();
+  const badge = {
+    pending: <PendingMark />,
+    notSaved: <Badge label="Not saved" tone="danger" />,
+    saved: step.needsReview && (
+      <Badge label={isDone ? 'Approved' : 'Review'} tone={isDone ? 'success' : 'info'} />
+    ),
+  }[writeState];
 
   return (
     <View>
@@ -97,12 +106,9 @@ export const StepRow = memo(function StepRow({
             {step.title}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
+          {hasLargeText && <View style={styles.badgeLine}>{badge}</View>}
         </View>
-        {writeState === 'pending' && <PendingMark />}
-        {writeState === 'notSaved' && <Badge label="Not saved" tone="danger" />}
-        {writeState === 'saved' && step.needsReview && (
-          <Badge label={isDone ? 'Approved' : 'Review'} tone={isDone ? 'success' : 'info'} />
-        )}
+        {!hasLargeText && badge}
       </ScalePressable>
       {!isDone && step.changeRequestNote && step.changeRequestedAt ? (
         <View accessible style={styles.note}>
@@ -136,6 +142,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.input,
   },
   texts: { flex: 1 },
+  badgeLine: { flexDirection: 'row' },
   note: {
     gap: 2,
     marginLeft: CHECK_MARK_SIZE + spacing.md,

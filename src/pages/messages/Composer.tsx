@@ -46,7 +46,12 @@ function AudienceLine({ audience }: { audience: Audience }): ReactElement | null
       <View>
         <AudienceIcon size={14} color={color} variant="Bold" />
       </View>
-      <Text variant="badge" numberOfLines={1} style={[styles.audienceText, { color }]}>
+      <Text
+        variant="badge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.audienceText, { color }]}
+      >
         {audience.reminder}
       </Text>
     </View>

@@ -8,6 +8,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { Briefcase, Messages2, People } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatShortTimestamp } from '../../domain/calendarDate';
 import { getFirstName } from '../../domain/names';
 import { useLocalToday } from '../../redux/clock';
@@ -55,44 +56,48 @@ export function ThreadRow({ thread, title }: ThreadRowProps): ReactElement {
   const { unreadCount, lastMessageAt } = thread;
   const preview = usePreview(thread);
   const clientName = thread.jobId && !title ? thread.clientName : null;
+  const heading = title ?? clientName ?? thread.title;
+  const jobTitle = clientName ? thread.title : null;
   const timeText = lastMessageAt && formatShortTimestamp(lastMessageAt, localToday);
   const unreadText = unreadCount > 0 && `${unreadCount} unread`;
+  const hasLargeText = useHasLargeText();
+  const detailLineCount = hasLargeText ? 2 : 1;
+  const time = timeText ? (
+    <Text variant="caption" maxFontSizeMultiplier={1.5}>
+      {timeText}
+    </Text>
+  ) : null;
   return (
     <Card
-      label={[title ?? thread.title, clientName, unreadText, preview, timeText]
-        .filter(Boolean)
-        .join(', ')}
+      label={[heading, jobTitle, unreadText, preview, timeText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
       style={styles.card}
     >
-      <ThreadIcon thread={thread} title={title} />
+      {!hasLargeText && <ThreadIcon thread={thread} title={title} />}
       <View style={styles.texts}>
-        <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
-            {title ?? thread.title}
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle" numberOfLines={detailLineCount + 1} style={styles.fill}>
+            {heading}
           </Text>
-          {timeText ? (
-            <Text variant="caption" maxFontSizeMultiplier={1.3}>
-              {timeText}
-            </Text>
-          ) : null}
+          {!hasLargeText && time}
         </View>
-        {clientName ? (
-          <Text variant="caption" numberOfLines={1}>
-            {clientName}
+        {jobTitle ? (
+          <Text variant="caption" numberOfLines={detailLineCount}>
+            {jobTitle}
           </Text>
         ) : null}
         <View style={styles.line}>
           <Text
             variant="secondary"
             color={unreadCount > 0 ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={detailLineCount}
             style={styles.fill}
           >
             {preview}
           </Text>
           <CountBadge count={unreadCount} />
         </View>
+        {hasLargeText && time}
       </View>
     </Card>
   );
@@ -101,6 +106,7 @@ export function ThreadRow({ thread, title }: ThreadRowProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
 });

@@ -11,7 +11,6 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { RoundButton } from '../../components/RoundButton';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useContentInsets } from '../../components/useContentInsets';
 import { useThreadMessages, type ThreadMessages } from '../../offline/messages/messageHooks';
 import { useThread } from '../../offline/messages/threadHooks';
@@ -24,6 +23,7 @@ import { MessageList } from './MessageList';
 import type { MessageRouteParams } from './routeParams';
 import { getAudience, type Audience } from './threadAudience';
 import { useMessageScroll } from './useMessageScroll';
+import { ThreadSkeleton } from './ThreadSkeleton';
 import { useReadMark } from './useReadMark';
 
 /** Opens the job or the client that the thread belongs to. */
@@ -54,7 +54,7 @@ function EmptyThread({ history, audience }: EmptyThreadProps): ReactElement {
   const hasFailed = !history.isLoading && !history.savedMessages && history.error !== undefined;
   return (
     <ScrollView contentContainerStyle={useContentInsets()} keyboardShouldPersistTaps="handled">
-      {history.isLoading && <Skeleton rowCount={3} />}
+      {history.isLoading && <ThreadSkeleton />}
       {hasFailed && <ErrorState error={history.error} onRetry={history.refetch} />}
       {!history.isLoading && !hasFailed && (
         <EmptyState
@@ -115,6 +115,7 @@ function LoadedThread({ thread }: { thread: Thread }): ReactElement {
 export function ThreadScreen({
   route,
 }: StaticScreenProps<MessageRouteParams['Thread']>): ReactElement {
+  const navigation = useNavigation();
   const { thread, error, refetch } = useThread(route.params.threadId);
   if (thread) return <LoadedThread key={thread.id} thread={thread} />;
   if (isNotFoundError(error)) {
@@ -125,9 +126,12 @@ export function ThreadScreen({
           tone="neutral"
           title="Not found."
           message="This thread doesn’t exist, or it isn’t shared with you."
+          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
   }
-  return <PendingScreen title="Thread" error={error} onRetry={refetch} />;
+  return (
+    <PendingScreen title="Thread" error={error} onRetry={refetch} skeleton={<ThreadSkeleton />} />
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { JobStatus } from '../../api/types';
 import { Badge } from '../../components/Badge';
@@ -22,8 +22,12 @@ const CLIENT_STATUS_WORDING: Record<JobStatus, { label: string; line: string }> 
   cancelled: { label: 'Cancelled', line: 'We’re no longer working on this.' },
 };
 
+/** At the default text size. With less, the badge goes under the texts. */
+const MIN_TEXT_WIDTH = 130;
+
 export function EngagementCard({ engagement }: { engagement: Engagement }): ReactElement {
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { label, line } = CLIENT_STATUS_WORDING[engagement.status];
   const { tone } = JOB_STATUS_APPEARANCE[engagement.status];
   return (
@@ -31,7 +35,7 @@ export function EngagementCard({ engagement }: { engagement: Engagement }): Reac
       <View style={styles.header}>
         <IconTile icon={Briefcase} tone={tone} />
         <View style={styles.summary}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text variant="rowTitle">{engagement.title}</Text>
             <Text variant="secondary">Due {formatDate(engagement.dueDate, today)}</Text>
           </View>
@@ -54,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

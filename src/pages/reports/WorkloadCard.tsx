@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../components/useHasLargeText';
 import { formatDuration } from '../../domain/duration';
 import { useToday } from '../../redux/clock';
 import type { MemberWorkload } from '../../services/reports';
@@ -26,6 +27,7 @@ export function WorkloadCard({ workload, maxRemainingMinutes }: WorkloadCardProp
   const navigation = useNavigation();
   const styles = useStyles();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const { uid, displayName, remainingBudgetMinutes } = workload;
   const { myOpen, dueSoon, overdue, myReviews } = buildDashboardFilters(uid, 'mine', today);
   const counts = [
@@ -34,7 +36,10 @@ export function WorkloadCard({ workload, maxRemainingMinutes }: WorkloadCardProp
     { label: 'Overdue', count: workload.overdueCount, filters: overdue },
     { label: 'To review', count: workload.waitingForReviewCount, filters: myReviews },
   ];
-  const budgetText = `${formatDuration(remainingBudgetMinutes)} of budget left`;
+  const budgetText =
+    remainingBudgetMinutes > 0
+      ? `${formatDuration(remainingBudgetMinutes)} of budget left`
+      : 'No budgeted time ahead';
 
   function openJobs(label: string, filters: JobFilters): void {
     navigation.navigate('FilteredJobs', { title: `${label} · ${displayName}`, filters });
@@ -61,7 +66,7 @@ export function WorkloadCard({ workload, maxRemainingMinutes }: WorkloadCardProp
             key={label}
             label={`${displayName}, ${label}, ${count}`}
             onPress={() => openJobs(label, filters)}
-            style={styles.count}
+            style={[styles.count, hasLargeText && styles.halfWidth]}
           >
             <Text
               variant="title"
@@ -84,6 +89,7 @@ const useStyles = makeStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  halfWidth: { flexBasis: '40%' },
   count: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
 import { Lock, Logout, ShieldTick, Sms, Trash } from '../../components/icons';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFirm, useMember } from '../../redux/sessionHooks';
-import { ROLE_LABELS } from '../team/roles';
 import { ChangeEmailSheet } from './ChangeEmailSheet';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { NotificationSettings } from './NotificationSettings';
+import { ProfileRow } from './ProfileRow';
 import { ProfileSheet } from './ProfileSheet';
 import { useSignOut } from './useSignOut';
 
@@ -24,11 +23,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings" subtitle={firm.name}>
       <RowGroup>
-        <Row
-          title={member.displayName}
-          subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+        <ProfileRow
           label={`Edit profile, ${member.displayName}`}
-          leading={<Avatar name={member.displayName} size="large" tone="accent" />}
           onPress={() => setOpenSheet('profile')}
         />
       </RowGroup>

@@ -18,7 +18,7 @@ import { useElapsedSeconds, useTimer } from './useTimer';
 
 function ElapsedTime({ timer }: { timer: Timer }): ReactElement {
   return (
-    <Text variant="button" color="accentText" tabular>
+    <Text variant="button" color="accentText" tabular maxFontSizeMultiplier={1.3}>
       {formatElapsedTime(useElapsedSeconds(timer))}
     </Text>
   );
@@ -43,7 +43,13 @@ export function TimerBar(): ReactElement | null {
       >
         <StateIcon size={20} color={colors.accentText} />
         <ElapsedTime timer={timer} />
-        <Text variant="secondary" color="text" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="secondary"
+          color="text"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {timer.job.clientName ?? timer.job.title}
         </Text>
       </ScalePressable>
