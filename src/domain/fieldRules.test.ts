@@ -1,40 +1,46 @@
-import { emailAddress, longText, newPassword, optionalEmailAddress, shortText } from './fieldRules';
+import {
+  createLongTextSchema,
+  createShortTextSchema,
+  emailAddressSchema,
+  newPasswordSchema,
+  optionalEmailAddressSchema,
+} from './fieldRules';
 import { FULL_TAX_ID_MESSAGE } from './taxId';
 
 it.each(['Tax#2024&ok"<', 'a+b=c%20d&e', 'secret12 ', '🔑'.repeat(128)])(
   'accepts the password %j unchanged',
   (password) => {
-    expect(newPassword().validateSync(password)).toBe(password);
+    expect(newPasswordSchema.validateSync(password)).toBe(password);
   },
 );
 
 it('counts a password of four emoji as too short', () => {
-  expect(() => newPassword().validateSync('🔑🔑🔑🔑')).toThrow('Use at least 8 characters.');
+  expect(() => newPasswordSchema.validateSync('🔑🔑🔑🔑')).toThrow('Use at least 8 characters.');
 });
 
 it('rejects a password with a control character', () => {
-  expect(newPassword().isValidSync('secret12\t')).toBe(false);
+  expect(newPasswordSchema.isValidSync('secret12\t')).toBe(false);
 });
 
 it('accepts an email address with a trailing space', () => {
-  expect(emailAddress().validateSync('Owner@Firm.example ')).toBe('Owner@Firm.example');
+  expect(emailAddressSchema.validateSync('Owner@Firm.example ')).toBe('Owner@Firm.example');
 });
 
 it('accepts an empty optional email address', () => {
-  expect(optionalEmailAddress().isValidSync('')).toBe(true);
+  expect(optionalEmailAddressSchema.isValidSync('')).toBe(true);
 });
 
 it('rejects an email address without a top-level domain', () => {
-  expect(optionalEmailAddress().isValidSync('owner@firm')).toBe(false);
+  expect(optionalEmailAddressSchema.isValidSync('owner@firm')).toBe(false);
 });
 
 it('treats text of only spaces as missing', () => {
-  expect(() => shortText('Enter a name.').validateSync('  ')).toThrow('Enter a name.');
+  expect(() => createShortTextSchema('Enter a name.').validateSync('  ')).toThrow('Enter a name.');
 });
 
 it('limits text in code points', () => {
-  expect(longText('Required').isValidSync('🙂'.repeat(4000))).toBe(true);
-  expect(longText('Required').isValidSync('a'.repeat(4001))).toBe(false);
+  expect(createLongTextSchema('Required').isValidSync('🙂'.repeat(4000))).toBe(true);
+  expect(createLongTextSchema('Required').isValidSync('a'.repeat(4001))).toBe(false);
 });
 
 it.each([
@@ -44,12 +50,12 @@ it.each([
   'Her ITIN is 912 70 1234',
   '123–45–6789',
 ])('rejects the full tax ID in %j', (text) => {
-  expect(() => longText('Required').validateSync(text)).toThrow(FULL_TAX_ID_MESSAGE);
+  expect(() => createLongTextSchema('Required').validateSync(text)).toThrow(FULL_TAX_ID_MESSAGE);
 });
 
 it.each(['SSN ending 6789', 'Call 312-555-0142', 'Invoice 123456789', 'Due 2027-04-15'])(
   'accepts %j',
   (text) => {
-    expect(longText('Required').isValidSync(text)).toBe(true);
+    expect(createLongTextSchema('Required').isValidSync(text)).toBe(true);
   },
 );

@@ -10,6 +10,7 @@ const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
 
 export const CONTROL_CHARACTER_MESSAGE = 'Remove the hidden characters from this text.';
+const SHORT_PASSWORD_MESSAGE = `Use at least ${PASSWORD_MIN_LENGTH} characters.`;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 // Text may hold tab, line feed and carriage return; a password holds no control character.
@@ -22,7 +23,7 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-export function optionalText(maxLength = OPTIONAL_TEXT_MAX_LENGTH): StringSchema {
+export function createOptionalTextSchema(maxLength = OPTIONAL_TEXT_MAX_LENGTH): StringSchema {
   return string()
     .trim()
     .test(
@@ -38,42 +39,35 @@ export function optionalText(maxLength = OPTIONAL_TEXT_MAX_LENGTH): StringSchema
     .test('noTaxId', FULL_TAX_ID_MESSAGE, (text = '') => !containsFullTaxId(text));
 }
 
-export function shortText(requiredMessage: string): StringSchema<string> {
-  return optionalText(SHORT_TEXT_MAX_LENGTH).required(requiredMessage);
+export function createShortTextSchema(requiredMessage: string): StringSchema<string> {
+  return createOptionalTextSchema(SHORT_TEXT_MAX_LENGTH).required(requiredMessage);
 }
 
-export function longText(requiredMessage: string): StringSchema<string> {
-  return optionalText(LONG_TEXT_MAX_LENGTH).required(requiredMessage);
+export function createLongTextSchema(requiredMessage: string): StringSchema<string> {
+  return createOptionalTextSchema(LONG_TEXT_MAX_LENGTH).required(requiredMessage);
 }
 
-export function optionalEmailAddress(): StringSchema {
-  return optionalText(254).matches(EMAIL_PATTERN, {
-    message: INVALID_EMAIL_MESSAGE,
-    excludeEmptyString: true,
-  });
-}
+export const optionalEmailAddressSchema = createOptionalTextSchema(254).matches(EMAIL_PATTERN, {
+  message: INVALID_EMAIL_MESSAGE,
+  excludeEmptyString: true,
+});
 
-export function emailAddress(): StringSchema<string> {
-  return optionalEmailAddress().required('Enter an email address.');
-}
+export const emailAddressSchema = optionalEmailAddressSchema.required('Enter an email address.');
 
-export function newPassword(): StringSchema<string> {
-  const minLengthMessage = `Use at least ${PASSWORD_MIN_LENGTH} characters.`;
-  return string()
-    .required(minLengthMessage)
-    .test(
-      'minLength',
-      minLengthMessage,
-      (text = '') => countCodePoints(text) >= PASSWORD_MIN_LENGTH,
-    )
-    .test(
-      'maxLength',
-      `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
-      (text = '') => countCodePoints(text) <= PASSWORD_MAX_LENGTH,
-    )
-    .test(
-      'printable',
-      CONTROL_CHARACTER_MESSAGE,
-      (text = '') => !PASSWORD_CONTROL_CHARACTER_PATTERN.test(text),
-    );
-}
+export const newPasswordSchema = string()
+  .required(SHORT_PASSWORD_MESSAGE)
+  .test(
+    'minLength',
+    SHORT_PASSWORD_MESSAGE,
+    (text = '') => countCodePoints(text) >= PASSWORD_MIN_LENGTH,
+  )
+  .test(
+    'maxLength',
+    `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
+    (text = '') => countCodePoints(text) <= PASSWORD_MAX_LENGTH,
+  )
+  .test(
+    'printable',
+    CONTROL_CHARACTER_MESSAGE,
+    (text = '') => !PASSWORD_CONTROL_CHARACTER_PATTERN.test(text),
+  );

@@ -2,10 +2,12 @@ import { getIn, useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { array, object } from 'yup';
 
-import { shortText } from '../../domain/fieldRules';
+import { createShortTextSchema } from '../../domain/fieldRules';
 import { type EditableStep, StepListEditor } from '../StepListEditor';
 
-export const stepListSchema = array(object({ title: shortText('Name this step, or remove it.') }));
+export const stepListSchema = array(
+  object({ title: createShortTextSchema('Name this step, or remove it.') }),
+);
 
 /** Edits the form's `steps`. Title errors show after the first submit. */
 export function StepListField(): ReactElement {

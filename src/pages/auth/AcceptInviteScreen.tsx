@@ -9,12 +9,12 @@ import { Ticket } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { usePreviewInviteMutation } from '../../services/invites';
 import { CodeField } from './CodeField';
-import { enteredCode } from './fieldRules';
+import { enteredCodeSchema } from './fieldRules';
 import { IntroCard } from './IntroCard';
 import { JoinFirmForm, type CheckedInvite } from './JoinFirmForm';
 import type { AuthRouteParams } from './routeParams';
 
-const codeSchema = object({ code: enteredCode() });
+const codeSchema = object({ code: enteredCodeSchema });
 
 function SubmitOnMount(): null {
   const { submitForm } = useFormikContext();

@@ -6,21 +6,25 @@ import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { EmailField } from '../../components/form/EmailField';
 import { FormFooter } from '../../components/form/FormFooter';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { emailAddress, newPassword } from '../../domain/fieldRules';
+import { emailAddressSchema, newPasswordSchema } from '../../domain/fieldRules';
 import { startSession } from '../../offline/sessionLifecycle';
 import { useAppDispatch } from '../../redux/hooks';
 import { useCreateFirmMutation } from '../../services/firm';
-import { memberName } from './fieldRules';
+import { memberNameSchema } from './fieldRules';
 import { FirmFields, firmSchema } from './FirmFields';
 import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
-import { useNextField } from './useNextField';
 
 const createFirmSchema = firmSchema.shape({
-  owner: object({ displayName: memberName(), email: emailAddress(), password: newPassword() }),
+  owner: object({
+    displayName: memberNameSchema,
+    email: emailAddressSchema,
+    password: newPasswordSchema,
+  }),
 });
 
 function createInitialValues(): Schemas['FirmCreate'] {

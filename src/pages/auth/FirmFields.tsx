@@ -3,11 +3,11 @@ import { object, string } from 'yup';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/form/TextField';
 import { Buildings } from '../../components/icons';
-import { shortText } from '../../domain/fieldRules';
+import { createShortTextSchema } from '../../domain/fieldRules';
 import { TimeZoneField } from './TimeZoneField';
 
 export const firmSchema = object({
-  name: shortText('Enter the firm’s name.'),
+  name: createShortTextSchema('Enter the firm’s name.'),
   timeZone: string().required('Choose a time zone.'),
 });
 

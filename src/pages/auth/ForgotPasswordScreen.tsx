@@ -8,13 +8,13 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Lock } from '../../components/icons';
 import { Screen } from '../../components/Screen';
-import { emailAddress } from '../../domain/fieldRules';
+import { emailAddressSchema } from '../../domain/fieldRules';
 import { useSendResetCodeMutation } from '../../services/auth';
 import { IntroCard } from './IntroCard';
 import { ResetPasswordForm } from './ResetPasswordForm';
 import type { AuthRouteParams } from './routeParams';
 
-const emailSchema = object({ email: emailAddress() });
+const emailSchema = object({ email: emailAddressSchema });
 
 export function ForgotPasswordScreen({
   route,

@@ -6,17 +6,17 @@ import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Buildings } from '../../components/icons';
-import { newPassword } from '../../domain/fieldRules';
+import { newPasswordSchema } from '../../domain/fieldRules';
 import { startSession } from '../../offline/sessionLifecycle';
 import { useAppDispatch } from '../../redux/hooks';
 import { useAcceptInviteMutation } from '../../services/invites';
-import { memberName } from './fieldRules';
+import { memberNameSchema } from './fieldRules';
 import { IntroCard } from './IntroCard';
 import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
-import { useNextField } from './useNextField';
 
 const ROLE_PHRASES: Record<Schemas['Role'], string> = {
   admin: 'an admin',
@@ -24,7 +24,7 @@ const ROLE_PHRASES: Record<Schemas['Role'], string> = {
   client: 'a client',
 };
 
-const joinSchema = object({ displayName: memberName(), password: newPassword() });
+const joinSchema = object({ displayName: memberNameSchema, password: newPasswordSchema });
 
 export interface CheckedInvite extends Readonly<Schemas['InvitePreview']> {
   code: string;

@@ -5,20 +5,20 @@ import { describeError } from '../../api/errorWording';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Sms, TickCircle } from '../../components/icons';
 import { showResultToast } from '../../components/showResultToast';
 import { showErrorToast } from '../../components/toast';
-import { newPassword } from '../../domain/fieldRules';
+import { newPasswordSchema } from '../../domain/fieldRules';
 import { useResetPasswordMutation, useSendResetCodeMutation } from '../../services/auth';
 import { CodeField } from './CodeField';
-import { enteredCode } from './fieldRules';
+import { enteredCodeSchema } from './fieldRules';
 import { IntroCard } from './IntroCard';
 import { NewPasswordField } from './NewPasswordField';
-import { useNextField } from './useNextField';
 import { useSignIn, type Credentials } from './useSignIn';
 
-const resetSchema = object({ code: enteredCode(), password: newPassword() });
+const resetSchema = object({ code: enteredCodeSchema, password: newPasswordSchema });
 
 function ResetConfirmation({ credentials }: { credentials: Credentials }): ReactElement {
   const { signIn, codeSheet } = useSignIn();

@@ -10,6 +10,7 @@ import { EmailField } from '../../components/form/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { PasswordField } from '../../components/form/PasswordField';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { Buildings, Ticket, type Icon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
@@ -17,16 +18,15 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { emailAddress } from '../../domain/fieldRules';
+import { emailAddressSchema } from '../../domain/fieldRules';
 import { useAppSelector } from '../../redux/hooks';
 import { sizes, spacing } from '../../theme/metrics';
-import { enteredPassword } from './fieldRules';
-import { useNextField } from './useNextField';
+import { enteredPasswordSchema } from './fieldRules';
 import { useSignIn } from './useSignIn';
 
 const MIN_HEIGHT_FOR_FULL_BRAND = 660;
 
-const signInSchema = object({ email: emailAddress(), password: enteredPassword() });
+const signInSchema = object({ email: emailAddressSchema, password: enteredPasswordSchema });
 
 interface LinkCardProps {
   icon: Icon;

@@ -4,14 +4,14 @@ import { Button } from '../../components/Button';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { CodeField } from './CodeField';
-import { enteredCode } from './fieldRules';
+import { enteredCodeSchema } from './fieldRules';
 
 interface TwoStepCodeSheetProps {
   onClose(): void;
   onSubmit(twoStepCode: string): Promise<void>;
 }
 
-const codeSchema = object({ twoStepCode: enteredCode() });
+const codeSchema = object({ twoStepCode: enteredCodeSchema });
 
 export function TwoStepCodeSheet({ onClose, onSubmit }: TwoStepCodeSheetProps): ReactElement {
   const [isRecovery, setIsRecovery] = useState(false);

@@ -1,14 +1,9 @@
-import { string, type StringSchema } from 'yup';
-import { shortText } from '../../domain/fieldRules';
+import { string } from 'yup';
 
-export function enteredPassword(): StringSchema<string> {
-  return string().required('Enter your password.');
-}
+import { createShortTextSchema } from '../../domain/fieldRules';
 
-export function enteredCode(): StringSchema<string> {
-  return string().trim().required('Enter the code.');
-}
+export const enteredPasswordSchema = string().required('Enter your password.');
 
-export function memberName(): StringSchema<string> {
-  return shortText('Enter your name.');
-}
+export const enteredCodeSchema = string().trim().required('Enter the code.');
+
+export const memberNameSchema = createShortTextSchema('Enter your name.');

@@ -1,7 +1,7 @@
 import { array, object, type Schema, string } from 'yup';
 
 import type { Client, ClientFilters, JobType } from '../../api/types';
-import { optionalText, SHORT_TEXT_MAX_LENGTH } from '../../domain/fieldRules';
+import { createOptionalTextSchema, SHORT_TEXT_MAX_LENGTH } from '../../domain/fieldRules';
 import { type BulkRequest, MAX_ROW_COUNT } from '../../services/bulk';
 import type { Template } from '../../services/templates';
 import { createReviewerSchema, type PeopleValues } from '../jobEditor/peopleValues';
@@ -78,7 +78,7 @@ export function createBulkCreateSchema(isAdmin: boolean): Schema {
         'Choose a due date.',
         (dueDate, { parent }) => Boolean(dueDate) || hasFederalDeadline(parent),
       ),
-    title: optionalText(SHORT_TEXT_MAX_LENGTH),
+    title: createOptionalTextSchema(SHORT_TEXT_MAX_LENGTH),
   });
 }
 

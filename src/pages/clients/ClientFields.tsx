@@ -5,10 +5,10 @@ import { EmailField } from '../../components/form/EmailField';
 import { Field } from '../../components/form/Field';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import { useNextField } from '../../components/form/useNextField';
 import { Call } from '../../components/icons';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
-import { useNextField } from '../auth/useNextField';
 import type { ClientFormValues } from './clientFormValues';
 import { CLIENT_KIND_LABELS, MONTH_OPTIONS } from './describeClient';
 

@@ -2,10 +2,10 @@ import { object, string } from 'yup';
 
 import type { Client } from '../../api/types';
 import {
-  optionalEmailAddress,
-  optionalText,
+  createOptionalTextSchema,
+  createShortTextSchema,
+  optionalEmailAddressSchema,
   SHORT_TEXT_MAX_LENGTH,
-  shortText,
 } from '../../domain/fieldRules';
 import { CALENDAR_YEAR_END_MONTH } from '../../domain/taxPeriods';
 
@@ -21,12 +21,12 @@ export interface ClientFormValues {
 type ClientDetails = Pick<Client, keyof ClientFormValues>;
 
 export const clientFormSchema = object({
-  name: shortText('Enter the client’s name.'),
+  name: createShortTextSchema('Enter the client’s name.'),
   taxIdLast4: string()
     .trim()
     .matches(/^\d{4}$/, { message: 'Enter only the last 4 digits.', excludeEmptyString: true }),
-  email: optionalEmailAddress(),
-  phone: optionalText(SHORT_TEXT_MAX_LENGTH),
+  email: optionalEmailAddressSchema,
+  phone: createOptionalTextSchema(SHORT_TEXT_MAX_LENGTH),
 });
 
 export function createClientFormValues(client: Partial<ClientDetails> = {}): ClientFormValues {

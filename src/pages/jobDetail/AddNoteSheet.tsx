@@ -5,7 +5,7 @@ import type { Job } from '../../api/types';
 import { TextField } from '../../components/form/TextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
-import { longText } from '../../domain/fieldRules';
+import { createLongTextSchema } from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
 import { addJobNote } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
@@ -20,7 +20,7 @@ interface NoteValues {
   body: string;
 }
 
-const noteSchema = object({ body: longText('Write the note first.') });
+const noteSchema = object({ body: createLongTextSchema('Write the note first.') });
 
 export function AddNoteSheet({ job, visible, onClose }: AddNoteSheetProps): ReactElement {
   const saveNote = useFormWrite(addJobNote);

@@ -9,7 +9,7 @@ import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { OptionRow } from '../../components/OptionRow';
 import { showToast } from '../../components/toast';
-import { longText } from '../../domain/fieldRules';
+import { createLongTextSchema } from '../../domain/fieldRules';
 import { toggleItem } from '../../domain/toggleItem';
 import { requestChanges } from '../../offline/jobs/jobWrites';
 import { useFormWrite } from '../../offline/useWrite';
@@ -27,7 +27,7 @@ interface ChangeRequestValues {
 }
 
 const changeRequestSchema = object({
-  note: longText('Say what needs to change.'),
+  note: createLongTextSchema('Say what needs to change.'),
   stepIds: array().min(1, 'Choose at least one step to reopen.'),
 });
 

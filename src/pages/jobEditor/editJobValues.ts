@@ -3,7 +3,7 @@ import { number, object, type Schema, string } from 'yup';
 import type { Job, Schemas } from '../../api/types';
 import { budgetSchema } from '../../components/form/durationSchema';
 import { pickChangedFields } from '../../domain/changedFields';
-import { shortText } from '../../domain/fieldRules';
+import { createShortTextSchema } from '../../domain/fieldRules';
 import type { DueDateValues } from './DueDateField';
 import { createReviewerSchema, type PeopleValues } from './peopleValues';
 
@@ -46,7 +46,7 @@ export function toJobChanges(
 
 export function createEditJobSchema(isAdmin: boolean, previous: PeopleValues): Schema {
   return object({
-    title: shortText('Enter a title.'),
+    title: createShortTextSchema('Enter a title.'),
     quarter: number()
       .nullable()
       .when('taxForm', { is: '941', then: (schema) => schema.required('Choose the quarter.') }),

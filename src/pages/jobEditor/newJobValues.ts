@@ -2,7 +2,7 @@ import { object, type Schema, string } from 'yup';
 
 import type { Client } from '../../api/types';
 import { budgetSchema } from '../../components/form/durationSchema';
-import { optionalText, SHORT_TEXT_MAX_LENGTH } from '../../domain/fieldRules';
+import { createOptionalTextSchema, SHORT_TEXT_MAX_LENGTH } from '../../domain/fieldRules';
 import { type Frequency, MAX_SCHEDULE_NAME_LENGTH } from '../../services/schedules';
 import type { Template } from '../../services/templates';
 import { getFormFrequency } from '../schedules/frequencies';
@@ -98,7 +98,7 @@ export function createNewJobSchema(isAdmin: boolean): Schema {
     reviewerUid: createReviewerSchema(isAdmin),
     dueDate: string().required('Choose a due date.'),
     title: string().when('frequency', ([frequency]) =>
-      optionalText(frequency ? MAX_SCHEDULE_NAME_LENGTH : SHORT_TEXT_MAX_LENGTH),
+      createOptionalTextSchema(frequency ? MAX_SCHEDULE_NAME_LENGTH : SHORT_TEXT_MAX_LENGTH),
     ),
     budgetMinutes: budgetSchema,
   });

@@ -8,7 +8,11 @@ import { Eye, Lock, MessageQuestion, Send2, UserAdd } from '../../components/ico
 import { Notice } from '../../components/Notice';
 import { RoundButton } from '../../components/RoundButton';
 import { Text } from '../../components/Text';
-import { countCodePoints, LONG_TEXT_MAX_LENGTH, longText } from '../../domain/fieldRules';
+import {
+  countCodePoints,
+  createLongTextSchema,
+  LONG_TEXT_MAX_LENGTH,
+} from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
 import { sendMessage } from '../../offline/messages/messageWrites';
 import { useQueuedWrite } from '../../offline/useWrite';
@@ -24,7 +28,7 @@ const LENGTH_WARNING_THRESHOLD = LONG_TEXT_MAX_LENGTH - 200;
 // Leaves room for the header and the keyboard on the shortest phones.
 const MAX_INPUT_HEIGHT_RATIO = 1 / 6;
 
-const bodySchema = longText('Write a message first.');
+const bodySchema = createLongTextSchema('Write a message first.');
 
 function findBodyError(body: string): string | undefined {
   try {

@@ -8,7 +8,7 @@ import { TextField } from '../../components/form/TextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { OptionRow } from '../../components/OptionRow';
-import { shortText } from '../../domain/fieldRules';
+import { createShortTextSchema } from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
 import { toggleItem } from '../../domain/toggleItem';
 import { useOfflineReason } from '../../redux/connectivitySlice';
@@ -20,7 +20,7 @@ interface ThreadValues {
   memberUids: string[];
 }
 
-const threadSchema = object({ title: shortText('Give the thread a subject.') });
+const threadSchema = object({ title: createShortTextSchema('Give the thread a subject.') });
 
 export function NewThreadSheet({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useNavigation();

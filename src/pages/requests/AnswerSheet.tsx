@@ -6,7 +6,7 @@ import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { longText } from '../../domain/fieldRules';
+import { createLongTextSchema } from '../../domain/fieldRules';
 import { closeRequest } from '../../offline/messages/requestWrites';
 import { useFormWrite } from '../../offline/useWrite';
 import { useMember } from '../../redux/sessionHooks';
@@ -16,7 +16,7 @@ interface AnswerValues {
   answer: string;
 }
 
-const answerSchema = object({ answer: longText('Write the answer.') });
+const answerSchema = object({ answer: createLongTextSchema('Write the answer.') });
 
 const CLIENT_WORDING = {
   title: 'Answer the request',

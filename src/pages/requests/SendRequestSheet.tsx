@@ -10,7 +10,7 @@ import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
-import { longText } from '../../domain/fieldRules';
+import { createLongTextSchema } from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
 import { isJobOpen } from '../../domain/jobDates';
 import { useJobList } from '../../offline/jobs/jobHooks';
@@ -36,7 +36,7 @@ interface RequestValues {
   setAwaitingClient: boolean;
 }
 
-const requestSchema = object({ question: longText('Write your question.') });
+const requestSchema = object({ question: createLongTextSchema('Write your question.') });
 
 function canAwaitClient(job: Job | undefined): boolean {
   return job !== undefined && isJobOpen(job) && job.status !== 'awaitingClient';

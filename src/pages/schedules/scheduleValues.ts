@@ -4,7 +4,7 @@ import { budgetSchema } from '../../components/form/durationSchema';
 import { stepListSchema } from '../../components/form/StepListField';
 import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
 import { pickChangedFields } from '../../domain/changedFields';
-import { optionalText } from '../../domain/fieldRules';
+import { createOptionalTextSchema } from '../../domain/fieldRules';
 import {
   MAX_SCHEDULE_NAME_LENGTH,
   type Schedule,
@@ -48,7 +48,7 @@ export function toScheduleChanges(
 
 export function createScheduleSchema(isAdmin: boolean, previous: PeopleValues): Schema {
   return object({
-    name: optionalText(MAX_SCHEDULE_NAME_LENGTH).required('Enter a name.'),
+    name: createOptionalTextSchema(MAX_SCHEDULE_NAME_LENGTH).required('Enter a name.'),
     reviewerUid: createReviewerSchema(isAdmin, previous),
     budgetMinutes: budgetSchema,
     steps: stepListSchema,

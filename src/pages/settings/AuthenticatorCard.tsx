@@ -12,7 +12,7 @@ import { showErrorToast, showToast } from '../../components/toast';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useEnableTwoStepMutation } from '../../services/auth';
 import { CodeField } from '../auth/CodeField';
-import { enteredCode } from '../auth/fieldRules';
+import { enteredCodeSchema } from '../auth/fieldRules';
 import { IntroCard } from '../auth/IntroCard';
 import { CopyableText } from './CopyableText';
 
@@ -21,7 +21,7 @@ interface AuthenticatorCardProps {
   onDone(): void;
 }
 
-const codeSchema = object({ code: enteredCode() });
+const codeSchema = object({ code: enteredCodeSchema });
 
 async function openAuthenticator(otpauthUrl: string): Promise<void> {
   try {

@@ -4,16 +4,16 @@ import { object } from 'yup';
 import type { Schemas } from '../../api/types';
 import { EmailField } from '../../components/form/EmailField';
 import { PasswordField } from '../../components/form/PasswordField';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
-import { emailAddress } from '../../domain/fieldRules';
+import { emailAddressSchema } from '../../domain/fieldRules';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useSendEmailCodeMutation } from '../../services/auth';
-import { enteredPassword } from '../auth/fieldRules';
-import { useNextField } from '../auth/useNextField';
+import { enteredPasswordSchema } from '../auth/fieldRules';
 import { EmailCodeSheet } from './EmailCodeSheet';
 
-const requestSchema = object({ email: emailAddress(), currentPassword: enteredPassword() });
+const requestSchema = object({ email: emailAddressSchema, currentPassword: enteredPasswordSchema });
 
 export function ChangeEmailSheet({ onClose }: { onClose(): void }): ReactElement {
   const [sendEmailCode] = useSendEmailCodeMutation();

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { PasswordField } from '../../components/form/PasswordField';
+import { useNextField } from '../../components/form/useNextField';
 import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { showToast } from '../../components/toast';
-import { newPassword } from '../../domain/fieldRules';
+import { newPasswordSchema } from '../../domain/fieldRules';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useChangePasswordMutation } from '../../services/auth';
-import { enteredPassword } from '../auth/fieldRules';
+import { enteredPasswordSchema } from '../auth/fieldRules';
 import { NewPasswordField } from '../auth/NewPasswordField';
-import { useNextField } from '../auth/useNextField';
 
-const changeSchema = object({ currentPassword: enteredPassword(), newPassword: newPassword() });
+const changeSchema = object({
+  currentPassword: enteredPasswordSchema,
+  newPassword: newPasswordSchema,
+});
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElement {
   const [changePassword] = useChangePasswordMutation();

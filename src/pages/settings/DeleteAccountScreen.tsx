@@ -20,10 +20,10 @@ import { useFirm, useIsAdmin, useMember } from '../../redux/sessionHooks';
 import { useDeleteAccountMutation } from '../../services/account';
 import { useDeleteFirmMutation } from '../../services/firm';
 import { useListMembersQuery } from '../../services/members';
-import { enteredPassword } from '../auth/fieldRules';
+import { enteredPasswordSchema } from '../auth/fieldRules';
 import { IntroCard } from '../auth/IntroCard';
 
-const accountSchema = object({ password: enteredPassword() });
+const accountSchema = object({ password: enteredPasswordSchema });
 const firmSchema = accountSchema.shape({ name: string().trim().required('Type the firm’s name.') });
 
 function AccountDeletionForm(): ReactElement {

@@ -11,7 +11,7 @@ import { showToast } from '../../components/toast';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useChangeEmailMutation, useSendEmailCodeMutation } from '../../services/auth';
 import { CodeField } from '../auth/CodeField';
-import { enteredCode } from '../auth/fieldRules';
+import { enteredCodeSchema } from '../auth/fieldRules';
 
 interface EmailCodeSheetProps {
   /** The request that sent the code. "Send a new code" repeats it. */
@@ -19,7 +19,7 @@ interface EmailCodeSheetProps {
   onClose(): void;
 }
 
-const codeSchema = object({ code: enteredCode() });
+const codeSchema = object({ code: enteredCodeSchema });
 
 export function EmailCodeSheet({ request, onClose }: EmailCodeSheetProps): ReactElement {
   const [sendEmailCode] = useSendEmailCodeMutation();

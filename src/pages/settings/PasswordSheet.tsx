@@ -5,7 +5,7 @@ import { withFormErrors } from '../../components/form/withFormErrors';
 import { FormSheet } from '../../components/FormSheet';
 import { Text } from '../../components/Text';
 import { useOfflineReason } from '../../redux/connectivitySlice';
-import { enteredPassword } from '../auth/fieldRules';
+import { enteredPasswordSchema } from '../auth/fieldRules';
 
 interface PasswordSheetProps {
   visible: boolean;
@@ -17,7 +17,7 @@ interface PasswordSheetProps {
   onSubmit(confirmation: { password: string }): Promise<unknown>;
 }
 
-const passwordSchema = object({ password: enteredPassword() });
+const passwordSchema = object({ password: enteredPasswordSchema });
 
 /** Asks for the member's password before a change to their two-step sign-in. */
 export function PasswordSheet({

@@ -6,10 +6,10 @@ import { showToast } from '../../components/toast';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useMember } from '../../redux/sessionHooks';
 import { useUpdateProfileMutation } from '../../services/account';
-import { memberName } from '../auth/fieldRules';
+import { memberNameSchema } from '../auth/fieldRules';
 import { NameField } from '../auth/NameField';
 
-const profileSchema = object({ displayName: memberName() });
+const profileSchema = object({ displayName: memberNameSchema });
 
 export function ProfileSheet({ onClose }: { onClose(): void }): ReactElement {
   const member = useMember();

@@ -8,7 +8,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { emailAddress } from '../../domain/fieldRules';
+import { emailAddressSchema } from '../../domain/fieldRules';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { useCreateInviteMutation } from '../../services/invites';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from './roles';
@@ -28,7 +28,7 @@ const ROLE_OPTIONS: { value: StaffRole; label: string }[] = [
   { value: 'admin', label: ROLE_LABELS.admin },
 ];
 
-const inviteSchema = object({ email: emailAddress() });
+const inviteSchema = object({ email: emailAddressSchema });
 
 function RoleField(): ReactElement {
   const { value, setValue } = useFormField<StaffRole>('role');

@@ -4,7 +4,7 @@ import type { JobType, Schemas } from '../../api/types';
 import { budgetSchema } from '../../components/form/durationSchema';
 import { stepListSchema } from '../../components/form/StepListField';
 import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
-import { shortText } from '../../domain/fieldRules';
+import { createShortTextSchema } from '../../domain/fieldRules';
 import type { Template } from '../../services/templates';
 
 export interface TemplateFormValues {
@@ -16,7 +16,7 @@ export interface TemplateFormValues {
 }
 
 export const templateSchema = object({
-  name: shortText('Enter a name.'),
+  name: createShortTextSchema('Enter a name.'),
   budgetMinutes: budgetSchema,
   steps: stepListSchema,
 });

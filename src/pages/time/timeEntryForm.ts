@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 
 import { durationSchema } from '../../components/form/durationSchema';
-import { optionalText } from '../../domain/fieldRules';
+import { createOptionalTextSchema } from '../../domain/fieldRules';
 
 export const MAX_ENTRY_MINUTES = 1440;
 
@@ -16,5 +16,5 @@ export const timeEntrySchema = object({
     .required('Enter the time you worked.')
     .max(MAX_ENTRY_MINUTES, 'One entry holds at most 24 hours.'),
   date: string().required('Choose a date.'),
-  note: optionalText(),
+  note: createOptionalTextSchema(),
 });
