@@ -2,10 +2,10 @@ import type { HttpRequest } from '../../api/httpClient';
 import type { Job, Member } from '../../api/types';
 import type { AppThunk } from '../../redux/hooks';
 import { longListsOutdated, refetchAfterWrite } from '../refetch';
-import { saveResponse } from '../responseCache';
+import { getCacheKey, saveResponse } from '../responseCache';
 import type { WriteDefinition } from '../writeDefinition';
 import type { QueueEntry } from '../writeQueueSlice';
-import { getJobChangeTags } from './jobTags';
+import { getJobChangeTags, getStepProgressTags, isStepProgressOnly } from './jobTags';
 
 /** What a queue entry keeps of its job. */
 export type JobReference = Pick<Job, 'id' | 'title' | 'clientName'>;
@@ -28,8 +28,13 @@ export function describeJob({ title, clientName }: Omit<JobReference, 'id'>): st
 
 /** Stores a job that a write returned, and refetches what depends on it. */
 export function storeJob(job: Job): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    const saved = getState().responseCache[getCacheKey('getJob', job.id)];
     dispatch(saveResponse('getJob', job.id, job));
+    if (isStepProgressOnly(saved?.data as Job | null | undefined, job)) {
+      dispatch(refetchAfterWrite(getStepProgressTags(job)));
+      return;
+    }
     dispatch(refetchAfterWrite(getJobChangeTags(job)));
     dispatch(longListsOutdated());
   };

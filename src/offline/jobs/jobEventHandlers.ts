@@ -3,7 +3,7 @@ import { longListsOutdated, refetchRequested } from '../refetch';
 import { saveResponse } from '../responseCache';
 import type { SocketEventHandlers } from '../socketEventHandlers';
 import { jobSelectors } from './jobSelectors';
-import { getJobChangeTags } from './jobTags';
+import { getJobChangeTags, getStepProgressTags, isStepProgressOnly } from './jobTags';
 
 export const jobEventHandlers: SocketEventHandlers = {
   'job.updated': (jobs) => (dispatch, getState) => {
@@ -17,6 +17,10 @@ export const jobEventHandlers: SocketEventHandlers = {
       const knownJob = known.get(job.id)?.item;
       if (knownJob && job.version <= knownJob.version) continue;
       if (knownJob) dispatch(saveResponse('getJob', job.id, job));
+      if (isStepProgressOnly(knownJob, job)) {
+        dispatch(refetchRequested(getStepProgressTags(job)));
+        continue;
+      }
       dispatch(refetchRequested(getJobChangeTags(job)));
       dispatch(longListsOutdated());
     }
