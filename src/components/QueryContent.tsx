@@ -11,12 +11,14 @@ interface QueryContentProps<Data> {
   children(data: Data): ReactNode;
 }
 
+const DEFAULT_SKELETON = <Skeleton />;
+
 /** Renders the last data if there is any, else the error, else a skeleton. */
 export function QueryContent<Data>({
   data,
   error,
   onRetry,
-  skeleton = <Skeleton />,
+  skeleton = DEFAULT_SKELETON,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (data !== undefined) return children(data);

@@ -6,13 +6,14 @@ import { Divider } from './Divider';
 
 /** A card with a divider between its children. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  const divider = <Divider />;
   return (
     <Card style={styles.card}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (
           <Fragment key={child.key}>
-            {index > 0 && <Divider />}
+            {index > 0 && divider}
             {child}
           </Fragment>
         ))}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ const GRADIENTS = [
   { ellipse: { cx: 5, cy: 88, rx: 96, ry: 43 }, opacity: 0.16 },
 ];
 
-export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
+export function ScreenBackground(): ReactElement {
   const { colors, isDark } = useTheme();
   const id = useId();
   return (
@@ -33,7 +33,7 @@ export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   background: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../theme/metrics';
@@ -12,18 +12,16 @@ interface StepBarProps {
 
 const MAX_SPACED_STEP_COUNT = 16;
 
+const Segment = memo(function Segment({ color }: { color: string }): ReactElement {
+  return <View style={[styles.segment, { backgroundColor: color }]} />;
+});
+
 export function StepBar({ doneCount, stepCount, tone }: StepBarProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden style={[styles.bar, stepCount > MAX_SPACED_STEP_COUNT && styles.dense]}>
       {Array.from({ length: stepCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.segment,
-            { backgroundColor: index < doneCount ? tones[tone].graphic : colors.border },
-          ]}
-        />
+        <Segment key={index} color={index < doneCount ? tones[tone].graphic : colors.border} />
       ))}
     </View>
   );

@@ -17,12 +17,11 @@ export function useAsyncAction(action: (() => unknown) | undefined): AsyncAction
     if (!(result instanceof Promise)) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    try {
-      await result;
-    } finally {
+    // React Compiler skips a hook that has a `finally` block.
+    await result.finally(() => {
       isRunningRef.current = false;
       setIsRunning(false);
-    }
+    });
   }
 
   return { isRunning, runAction };

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useAppDispatch } from '../redux/hooks';
 import { enqueueWrite, submitWrite, type WriteOutcome } from './queueThunks';
@@ -16,10 +16,7 @@ export function useFormWrite<Payload>(
       isMountedRef.current = false;
     };
   }, []);
-  return useCallback(
-    (payload) => dispatch(submitWrite(definition, payload, () => isMountedRef.current)),
-    [dispatch, definition],
-  );
+  return (payload) => dispatch(submitWrite(definition, payload, () => isMountedRef.current));
 }
 
 /**
@@ -30,12 +27,9 @@ export function useQueuedWrite<Payload>(
   definition: WriteDefinition<Payload>,
 ): (payload: Payload) => Promise<boolean> {
   const dispatch = useAppDispatch();
-  return useCallback(
-    (payload) =>
-      dispatch(enqueueWrite(definition, payload)).then(
-        () => true,
-        () => false,
-      ),
-    [dispatch, definition],
-  );
+  return (payload) =>
+    dispatch(enqueueWrite(definition, payload)).then(
+      () => true,
+      () => false,
+    );
 }

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { useCallback } from 'react';
 
 import { useAppDispatch, useAppSelector } from './hooks';
 
@@ -40,11 +39,8 @@ export function usePreference<Value>({
 }: Preference<Value>): [Value, (value: Value) => void] {
   const dispatch = useAppDispatch();
   const storedValue = useAppSelector((state) => state.preferences[key]) as Value | undefined;
-  const setValue = useCallback(
-    (value: Value) => {
-      dispatch(value === defaultValue ? preferenceDeleted(key) : preferenceChanged({ key, value }));
-    },
-    [dispatch, key, defaultValue],
-  );
+  function setValue(value: Value): void {
+    dispatch(value === defaultValue ? preferenceDeleted(key) : preferenceChanged({ key, value }));
+  }
   return [storedValue === undefined ? defaultValue : storedValue, setValue];
 }

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from 'react';
 import type { Member, Schemas } from '../api/types';
 import { api } from './base';
 import { fetchAllPages } from './fetchAllPages';
@@ -37,15 +36,12 @@ interface StaffMembers {
 
 export function useStaffMembers(): StaffMembers {
   const { data: members, error, refetch } = useListMembersQuery({});
-  const activeMembers = useMemo(() => members?.filter(({ active }) => active) ?? [], [members]);
+  const activeMembers = members?.filter(({ active }) => active) ?? [];
   return { members, activeMembers, error, refetch };
 }
 
 /** Returns a lookup of staff members' names by uid. */
 export function useMemberName(): (uid: string | null) => string {
   const { members } = useStaffMembers();
-  return useCallback(
-    (uid) => members?.find((member) => member.uid === uid)?.displayName ?? 'Someone',
-    [members],
-  );
+  return (uid) => members?.find((member) => member.uid === uid)?.displayName ?? 'Someone';
 }

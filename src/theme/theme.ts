@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -51,6 +51,9 @@ function createTheme(colors: Colors, isDark: boolean): Theme {
 export const lightTheme = createTheme(lightColors, false);
 export const darkTheme = createTheme(darkColors, true);
 
+/** A context, so that each `Text` does not subscribe to the device's appearance by itself. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }

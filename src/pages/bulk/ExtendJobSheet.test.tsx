@@ -14,7 +14,7 @@ async function openSheet(taxForm: Job['taxForm']) {
   const server = createPlanningServer();
   server.on(ROUTE, ({ body }) => ({ ...job, ...body, originalDueDate: job.dueDate, version: 2 }));
   const onClose = jest.fn();
-  const app = await renderScreen(() => <ExtendJobSheet job={job} visible onClose={onClose} />, {
+  const app = await renderScreen(() => <ExtendJobSheet job={job} onClose={onClose} />, {
     server,
   });
   return { ...app, onClose };

@@ -18,7 +18,6 @@ import { DEADLINE_UNAVAILABLE_HINT, useDeadline } from '../jobEditor/useDeadline
 
 interface ExtendJobSheetProps {
   job: Job;
-  visible: boolean;
   onClose(): void;
 }
 
@@ -57,7 +56,7 @@ function ExtendedDateField({ job }: { job: Job }): ReactElement {
   );
 }
 
-export function ExtendJobSheet({ job, visible, onClose }: ExtendJobSheetProps): ReactElement {
+export function ExtendJobSheet({ job, onClose }: ExtendJobSheetProps): ReactElement {
   const saveExtension = useFormWrite(extendJob);
   const undoExtension = useQueuedWrite(removeExtension);
 
@@ -71,7 +70,7 @@ export function ExtendJobSheet({ job, visible, onClose }: ExtendJobSheetProps): 
 
   return (
     <FormSheet
-      visible={visible}
+      visible
       title="File extension"
       subtitle={job.clientName ?? job.title}
       submitLabel="Extend due date"

@@ -97,8 +97,7 @@ export function ClientsScreen(): ReactElement {
       scrollable={false}
     >
       <List
-        // A new list starts at its top.
-        key={`${scope.label}:${search}`}
+        scrollResetKey={`${scope.label}:${search}`}
         items={clients}
         keyExtractor={({ id }) => id}
         renderItem={(client) => <ClientRow client={client} />}

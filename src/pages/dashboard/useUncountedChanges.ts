@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Job } from '../../api/types';
+import { applyOverlay } from '../../offline/createItemSelectors';
 import { usePendingJobChanges } from '../../offline/jobs/jobHooks';
 import { jobSelectors } from '../../offline/jobs/jobSelectors';
 import { useAppSelector } from '../../redux/hooks';
@@ -49,12 +50,14 @@ export function useUncountedChanges(
 
   const countedJobs = [...baseline.jobsById];
   const currentJobs = useAppSelector((state) => {
-    const { known, predicted } = jobSelectors.selectOverlay(state);
-    return countedJobs.map(([id]) => predicted.get(id) ?? known.get(id)?.item ?? undefined);
+    const overlay = jobSelectors.selectOverlay(state);
+    return countedJobs.map(([id, job]) =>
+      job ? applyOverlay(job, overlay) : (overlay.predicted.get(id) ?? overlay.known.get(id)?.item),
+    );
   }, shallowEqual);
   return countedJobs.map(([jobId, before], index) => ({
     jobId,
     before,
-    after: currentJobs[index],
+    after: currentJobs[index] ?? undefined,
   }));
 }

@@ -6,15 +6,14 @@ import { useJobUpdate } from './useJobUpdate';
 
 interface CancelJobSheetProps {
   job: Job;
-  visible: boolean;
   onClose(): void;
 }
 
-export function CancelJobSheet({ job, visible, onClose }: CancelJobSheetProps): ReactElement {
+export function CancelJobSheet({ job, onClose }: CancelJobSheetProps): ReactElement {
   const saveChanges = useJobUpdate(job);
   return (
     <ConfirmSheet
-      visible={visible}
+      visible
       onClose={onClose}
       destructive
       title="Cancel this job?"

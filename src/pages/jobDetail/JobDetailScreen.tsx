@@ -11,6 +11,7 @@ import { api } from '../../services/base';
 import { NotSavedNotice } from '../notSaved/NotSavedNotice';
 import { JobTimeTab } from '../time/JobTimeTab';
 import { ActivityTab } from './ActivityTab';
+import { JobContext, useShownJob } from './JobContext';
 import { JobFooter } from './JobFooter';
 import { JobLinks } from './JobLinks';
 import { JobLoader } from './JobLoader';
@@ -28,20 +29,39 @@ const TABS = [
   { value: 'activity', label: 'Activity' },
 ] as const;
 
+type Tab = (typeof TABS)[number]['value'];
+
 export function JobDetailScreen({
   route,
 }: StaticScreenProps<JobDetailRouteParams['JobDetail']>): ReactElement {
   return (
     <JobLoader jobId={route.params.jobId}>
-      {(job, refetch) => <JobDetail job={job} refetchJob={refetch} />}
+      {(job, refetch) => (
+        <JobContext value={job}>
+          <JobDetail
+            title={job.clientName ?? job.title}
+            subtitle={describeWork(job)}
+            refetchJob={refetch}
+          />
+        </JobContext>
+      )}
     </JobLoader>
   );
 }
 
-function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): ReactElement {
+function describeWork({ clientName, title, taxForm }: Job): string {
+  return [clientName ? title : FIRM_WORK_LABEL, taxForm].filter(Boolean).join(' · ');
+}
+
+interface JobDetailProps {
+  title: string;
+  subtitle: string;
+  refetchJob(): unknown;
+}
+
+function JobDetail({ title, subtitle, refetchJob }: JobDetailProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('steps');
-  const subtitleParts = [job.clientName ? job.title : FIRM_WORK_LABEL, job.taxForm];
+  const [tab, setTab] = useState<Tab>('steps');
 
   function refreshJob(): unknown {
     dispatch(api.util.invalidateTags(['JobNote', 'JobActivity', 'TimeEntry', 'Request']));
@@ -50,23 +70,33 @@ function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): Re
 
   return (
     <Screen
-      title={job.clientName ?? job.title}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      actions={<JobMenu job={job} />}
-      footer={<JobFooter job={job} showsReviewActions={tab === 'steps'} />}
+      title={title}
+      subtitle={subtitle}
+      actions={<JobMenu />}
+      footer={<JobFooter showsReviewActions={tab === 'steps'} />}
       onRefresh={refreshJob}
     >
+      <JobSections tab={tab} onTabChange={setTab} />
+    </Screen>
+  );
+}
+
+function JobSections({
+  tab,
+  onTabChange,
+}: {
+  tab: Tab;
+  onTabChange(tab: Tab): void;
+}): ReactElement {
+  const job = useShownJob();
+  return (
+    <>
       <NotSavedNotice itemId={job.id} />
       <JobSummaryCard job={job} />
       {job.status === 'cancelled' && (
         <Notice message="This job is cancelled. You can still log time and add notes." />
       )}
-      <SegmentedControl
-        label="Job sections"
-        options={TABS}
-        value={tab}
-        onChange={(value) => setTab(value)}
-      />
+      <SegmentedControl label="Job sections" options={TABS} value={tab} onChange={onTabChange} />
       {tab === 'steps' && (
         <>
           <StepsTab job={job} />
@@ -77,6 +107,6 @@ function JobDetail({ job, refetchJob }: { job: Job; refetchJob(): unknown }): Re
       {tab === 'time' && <JobTimeTab job={job} />}
       {tab === 'notes' && <NotesTab job={job} />}
       {tab === 'activity' && <ActivityTab job={job} />}
-    </Screen>
+    </>
   );
 }

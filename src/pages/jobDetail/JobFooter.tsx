@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Job } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Clock, TickCircle } from '../../components/icons';
@@ -9,16 +8,17 @@ import { getEarlierSteps } from '../../domain/jobRules';
 import { useMember } from '../../redux/sessionHooks';
 import { LogTimeSheet } from '../time/LogTimeSheet';
 import { TimerButton } from '../time/TimerButton';
+import { useShownJob } from './JobContext';
 import { RequestChangesSheet } from './RequestChangesSheet';
 import { useStepCompletion } from './useStepCompletion';
 
 interface JobFooterProps {
-  job: Job;
   /** Whether the reviewer of a job in review gets Approve instead of the time buttons. */
   showsReviewActions: boolean;
 }
 
-export function JobFooter({ job, showsReviewActions }: JobFooterProps): ReactElement {
+export function JobFooter({ showsReviewActions }: JobFooterProps): ReactElement {
+  const job = useShownJob();
   const member = useMember();
   const { completeSteps } = useStepCompletion(job);
   const [sheetName, setSheetName] = useState<'time' | 'changes' | null>(null);
@@ -46,7 +46,7 @@ export function JobFooter({ job, showsReviewActions }: JobFooterProps): ReactEle
           <Button label="Log time" icon={Clock} onPress={() => setSheetName('time')} />
         </ButtonRow>
       )}
-      <LogTimeSheet job={job} visible={sheetName === 'time'} onClose={closeSheet} />
+      {sheetName === 'time' && <LogTimeSheet job={job} onClose={closeSheet} />}
       {sheetName === 'changes' && (
         <RequestChangesSheet job={job} earlierSteps={earlierSteps} onClose={closeSheet} />
       )}

@@ -25,13 +25,15 @@ import { ExtendJobSheet } from '../bulk/ExtendJobSheet';
 import { SendRequestSheet } from '../requests/SendRequestSheet';
 import { CancelJobSheet } from './CancelJobSheet';
 import { DeleteJobSheet } from './DeleteJobSheet';
+import { useShownJob } from './JobContext';
 import { ReopenJobSheet } from './ReopenJobSheet';
 
 type SheetName = 'menu' | 'extend' | 'request' | 'reopen' | 'cancel' | 'delete';
 
 const EXTENDABLE_FORMS: Job['taxForm'][] = ['1040', '1065', '1120-S', '1120', '1041', '990'];
 
-export function JobMenu({ job }: { job: Job }): ReactElement | null {
+export function JobMenu(): ReactElement | null {
+  const job = useShownJob();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const queueExtension = useQueuedWrite(extendJob);
@@ -109,10 +111,10 @@ export function JobMenu({ job }: { job: Job }): ReactElement | null {
           },
         ]}
       />
-      <ExtendJobSheet job={job} visible={sheetName === 'extend'} onClose={closeSheet} />
+      {sheetName === 'extend' && <ExtendJobSheet job={job} onClose={closeSheet} />}
       <SendRequestSheet job={job} visible={sheetName === 'request'} onClose={closeSheet} />
       {sheetName === 'reopen' && <ReopenJobSheet job={job} onClose={closeSheet} />}
-      <CancelJobSheet job={job} visible={sheetName === 'cancel'} onClose={closeSheet} />
+      {sheetName === 'cancel' && <CancelJobSheet job={job} onClose={closeSheet} />}
       {sheetName === 'delete' && (
         <DeleteJobSheet
           job={job}

@@ -81,15 +81,17 @@ export function PersonField({ job, field }: PersonFieldProps): ReactElement {
         disabled={job.status === 'cancelled'}
         onPress={() => setIsSheetOpen(true)}
       />
-      <OptionSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={label}
-        subtitle={isLocked ? describeErrorCode('reviewer_locked') : undefined}
-        options={(isLocked ? [currentUid] : selectableUids).map(buildOption)}
-        value={currentUid}
-        onSelect={selectPerson}
-      />
+      {isSheetOpen && (
+        <OptionSheet
+          visible
+          onClose={() => setIsSheetOpen(false)}
+          title={label}
+          subtitle={isLocked ? describeErrorCode('reviewer_locked') : undefined}
+          options={(isLocked ? [currentUid] : selectableUids).map(buildOption)}
+          value={currentUid}
+          onSelect={selectPerson}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { Job, JobStatus } from '../../api/types';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { JOB_STATUS_APPEARANCE, JOB_STATUSES } from '../../components/jobAppearance';
 import { JobStatusBadge } from '../../components/JobStatusBadge';
+import type { Option } from '../../components/OptionRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { predictJob } from '../../domain/jobRules';
 import { formatCount } from '../../domain/plural';
@@ -45,7 +46,7 @@ export function StatusMenu({ job }: { job: Job }): ReactElement {
     void saveChanges({ status }, `Status set to ${JOB_STATUS_APPEARANCE[prediction.status].label}`);
   }
 
-  const options = JOB_STATUSES.map((status) => {
+  function buildOption(status: JobStatus): Option<JobStatus> {
     const statusChoice = getStatusChoice(job, status, context);
     return {
       value: status,
@@ -53,19 +54,21 @@ export function StatusMenu({ job }: { job: Job }): ReactElement {
       description: statusChoice.description,
       disabledReason: statusChoice.type === 'refused' ? statusChoice.reason : undefined,
     };
-  });
+  }
 
   return (
     <>
       <JobStatusBadge status={job.status} onPress={() => setIsMenuOpen(true)} />
-      <OptionSheet
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        title="Status"
-        options={options}
-        value={job.status}
-        onSelect={selectStatus}
-      />
+      {isMenuOpen && (
+        <OptionSheet
+          visible
+          onClose={() => setIsMenuOpen(false)}
+          title="Status"
+          options={JOB_STATUSES.map(buildOption)}
+          value={job.status}
+          onSelect={selectStatus}
+        />
+      )}
       {choice?.type === 'completeSteps' && (
         <ConfirmSheet
           visible
@@ -83,7 +86,7 @@ export function StatusMenu({ job }: { job: Job }): ReactElement {
       )}
       {choice?.type === 'reopen' && <ReopenJobSheet job={job} onClose={closeChoice} />}
       <SendRequestSheet visible={choice?.type === 'sendRequest'} onClose={closeChoice} job={job} />
-      <CancelJobSheet job={job} visible={choice?.type === 'cancel'} onClose={closeChoice} />
+      {choice?.type === 'cancel' && <CancelJobSheet job={job} onClose={closeChoice} />}
     </>
   );
 }

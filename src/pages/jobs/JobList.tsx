@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { JobFilters } from '../../api/types';
 import { Button } from '../../components/Button';
@@ -18,7 +18,7 @@ import { useJobList } from '../../offline/jobs/jobHooks';
 import { useToday } from '../../redux/clock';
 import { useMember } from '../../redux/sessionHooks';
 import { useMemberName } from '../../services/members';
-import { groupJobsByDueDate } from './dueGroups';
+import { canMatchClosedJobs, groupJobsByDueDate } from './dueGroups';
 import { JobFilterBar } from './JobFilterBar';
 import { JobListMenu } from './JobListMenu';
 import { JobRow } from './JobRow';
@@ -49,14 +49,11 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
   const hidesClosedJobs = isTab && refinements.statuses.length === 0;
   const isRefined = search.trim() !== '' || countRefinements(refinements) > 0;
 
-  const filters = useMemo(
-    () => ({
-      ...buildJobFilters(refinements, search, today),
-      open: hidesClosedJobs || undefined,
-      ...fixedFilters,
-    }),
-    [refinements, search, today, hidesClosedJobs, fixedFilters],
-  );
+  const filters = {
+    ...buildJobFilters(refinements, search, today),
+    open: hidesClosedJobs || undefined,
+    ...fixedFilters,
+  };
   const {
     jobs,
     totalCount = 0,
@@ -67,11 +64,10 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
     fetchNextPage,
     refetch,
   } = useJobList(filters);
-  const items = useMemo(
-    () => jobs && groupJobsByDueDate(jobs, { today, filters, hasNextPage }),
-    [jobs, today, filters, hasNextPage],
-  );
+  const canHoldClosedJobs = canMatchClosedJobs(filters);
+  const items = jobs && groupJobsByDueDate(jobs, { today, canHoldClosedJobs, hasNextPage });
   const selection = useJobSelection(filters, jobs?.map((job) => job.id) ?? [], totalCount);
+  const selectedIds = selection.isActive ? selection.jobIds : undefined;
   const loadingText = error ? undefined : 'Loading…';
   const isFocused = useIsFocused();
   useAndroidBackButton(selection.stop, selection.isActive && isFocused);
@@ -140,7 +136,7 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
             <JobRow
               job={item.job}
               assigneeName={getMemberName(item.job.assigneeUid)}
-              isSelected={selection.isActive ? selection.jobIds.has(item.job.id) : undefined}
+              isSelected={selectedIds?.has(item.job.id)}
               onPress={pressJob}
               onLongPress={longPressJob}
             />

@@ -1,10 +1,11 @@
 import { buildJob, TODAY } from '../../../test/factories';
 import type { JobFilters } from '../../api/types';
-import { groupJobsByDueDate } from './dueGroups';
+import { canMatchClosedJobs, groupJobsByDueDate } from './dueGroups';
 
 function getHeaders(dueDates: string[], filters: JobFilters, hasNextPage = false) {
   const jobs = dueDates.map((dueDate) => buildJob({ dueDate }));
-  return groupJobsByDueDate(jobs, { today: TODAY, filters, hasNextPage }).flatMap((item) =>
+  const options = { today: TODAY, canHoldClosedJobs: canMatchClosedJobs(filters), hasNextPage };
+  return groupJobsByDueDate(jobs, options).flatMap((item) =>
     item.type === 'header' ? [item.title] : [],
   );
 }

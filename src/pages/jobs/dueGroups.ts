@@ -9,7 +9,7 @@ type JobListItem =
 
 interface GroupingOptions {
   today: string;
-  filters: JobFilters;
+  canHoldClosedJobs: boolean;
   hasNextPage: boolean;
 }
 
@@ -37,10 +37,10 @@ function getUrgencyTitle(dueDate: string, today: string): string {
 /** Inserts a header before each due-date group of `jobs`, which are sorted by due date. */
 export function groupJobsByDueDate(
   jobs: Job[],
-  { today, filters, hasNextPage }: GroupingOptions,
+  { today, canHoldClosedJobs, hasNextPage }: GroupingOptions,
 ): JobListItem[] {
   // A closed job is never overdue or due soon, so a list that can hold one is grouped by month.
-  const getTitle = canMatchClosedJobs(filters) ? getMonthTitle : getUrgencyTitle;
+  const getTitle = canHoldClosedJobs ? getMonthTitle : getUrgencyTitle;
   const groups = new Map<string, Job[]>();
   // Many jobs share a due date, and formatting a date is the slow part.
   const titlesByDate = new Map<string, string>();

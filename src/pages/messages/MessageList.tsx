@@ -1,21 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ArrowDown2, Refresh } from '../../components/icons';
 import { RoundButton } from '../../components/RoundButton';
-import { Text } from '../../components/Text';
 import { useScreenMargin } from '../../components/useContentInsets';
-import { formatRelativeDate } from '../../domain/calendarDate';
 import type { ThreadMessages } from '../../offline/messages/messageHooks';
-import { useLocalToday } from '../../redux/clock';
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { RequestCard } from '../requests/RequestCard';
 import type { RequestActions } from '../requests/useRequestSheets';
-import { MessageBubble } from './MessageBubble';
-import { buildTimeline, type TimelineItem } from './timeline';
+import { buildTimeline } from './timeline';
+import { TimelineRow } from './TimelineRow';
 import { NEWEST_MESSAGE_OFFSET, type MessageScroll } from './useMessageScroll';
 
 // Keeps older messages still when a new one arrives. It is off at the newest message: the rows of
@@ -53,26 +49,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const styles = useStyles();
   const paddingHorizontal = useScreenMargin();
-  const localToday = useLocalToday();
-  const items = useMemo(() => buildTimeline(history.messages), [history.messages]);
-
-  function renderItem({ item }: { item: TimelineItem }): ReactElement {
-    const { message, separatorDate, hasCaption } = item;
-    return (
-      <View style={message.request || hasCaption ? styles.groupEnd : styles.groupedItem}>
-        {separatorDate !== undefined && (
-          <Text variant="caption" role="heading" align="center" style={styles.separator}>
-            {formatRelativeDate(separatorDate, localToday)}
-          </Text>
-        )}
-        {message.request ? (
-          <RequestCard request={message.request} actions={requestActions} />
-        ) : (
-          <MessageBubble message={message} isInternal={isInternal} hasCaption={hasCaption} />
-        )}
-      </View>
-    );
-  }
+  const items = buildTimeline(history.messages);
 
   return (
     <>
@@ -81,7 +58,9 @@ export function MessageList({
         testID="message-list"
         inverted
         data={items}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <TimelineRow {...item} isInternal={isInternal} requestActions={requestActions} />
+        )}
         keyExtractor={({ message }) => message.id}
         initialNumToRender={15}
         windowSize={7}
@@ -115,9 +94,6 @@ export function MessageList({
 const useStyles = makeStyles(({ colors }) => ({
   // The list is inverted, so its end is the top of the screen.
   content: { flexGrow: 1, justifyContent: 'flex-end' },
-  groupEnd: { paddingBottom: spacing.md },
-  groupedItem: { paddingBottom: spacing.xs },
-  separator: { paddingTop: spacing.xs, paddingBottom: spacing.md },
   newestButton: {
     position: 'absolute',
     bottom: spacing.md,

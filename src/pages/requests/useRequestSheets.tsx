@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { closeRequest } from '../../offline/messages/requestWrites';
@@ -16,10 +16,7 @@ export function useRequestSheets(): { actions: RequestActions; sheets: ReactNode
   const [requestToAnswer, setRequestToAnswer] = useState<ClientRequest>();
   const [requestToWithdraw, setRequestToWithdraw] = useState<ClientRequest>();
   const queueClose = useQueuedWrite(closeRequest);
-  const actions = useMemo(
-    () => ({ onAnswer: setRequestToAnswer, onWithdraw: setRequestToWithdraw }),
-    [],
-  );
+  const actions = { onAnswer: setRequestToAnswer, onWithdraw: setRequestToWithdraw };
 
   async function withdrawRequest({ id: requestId, question }: ClientRequest): Promise<void> {
     await queueClose({ requestId, question, answer: null });

@@ -52,6 +52,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
   // The form follows the server's copy, which may arrive after a cached one, until it is edited.
   if (source !== schedule && !isEdited) setSource(schedule);
   const canRemoveReview = isAdmin || uid === source.reviewerUid;
+  // Each call gives the steps new ids, which would make `enableReinitialize` reset the form.
   const initialValues = useMemo(
     () => createScheduleValues(source, canRemoveReview),
     [source, canRemoveReview],

@@ -16,7 +16,6 @@ const DEFAULT_MINUTES = 30;
 
 interface LogTimeSheetProps {
   job: JobReference;
-  visible: boolean;
   onClose(): void;
   onLogged?(): void;
   entryId?: string;
@@ -29,7 +28,6 @@ interface LogTimeSheetProps {
 
 export function LogTimeSheet({
   job,
-  visible,
   onClose,
   onLogged,
   entryId,
@@ -49,7 +47,7 @@ export function LogTimeSheet({
 
   return (
     <FormSheet<TimeEntryValues>
-      visible={visible}
+      visible
       onClose={onClose}
       title="Log time"
       subtitle={describeJob(job)}

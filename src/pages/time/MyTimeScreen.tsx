@@ -69,7 +69,6 @@ export function MyTimeScreen(): ReactElement {
       )}
       {sheet?.name === 'log' && (
         <LogTimeSheet
-          visible
           job={sheet.job}
           initialValues={{ date: isCurrentWeek ? today : weekStart }}
           onClose={closeSheet}

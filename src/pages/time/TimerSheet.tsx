@@ -49,7 +49,6 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
   return (
     <>
       <LogTimeSheet
-        visible
         job={timer.job}
         entryId={timer.entryId}
         initialValues={{ minutes, date: timer.date, note: timer.note }}
