@@ -21,14 +21,23 @@ def generate_email():
     return f"{uuid4().hex}@example.com"
 
 
-def create_visitor(app):
+def create_anonymous_client(app):
     """Create a signed-out HTTP client with an address, and so rate limits, of its own."""
     transport = ASGITransport(app, client=(uuid4().hex, 1))
     return AsyncClient(transport=transport, base_url="http://test")
 
 
-async def log_in(visitor, email, password=PASSWORD, **fields):
-    return await visitor.post("/auth/login", json={"email": email, "password": password, **fields})
+async def create_firm(anonymous, email=None, password=PASSWORD, time_zone="America/Chicago"):
+    owner = {"displayName": "Dan Okafor", "email": email or generate_email(), "password": password}
+    return await anonymous.post(
+        "/firms", json={"name": "Okafor CPAs", "timeZone": time_zone, "owner": owner}
+    )
+
+
+async def log_in(anonymous, email, password=PASSWORD, **fields):
+    return await anonymous.post(
+        "/auth/login", json={"email": email, "password": password, **fields}
+    )
 
 
 async def enable_two_step(actor, clock):
@@ -40,13 +49,9 @@ async def enable_two_step(actor, clock):
     return totp, setup.json()["recoveryCodes"]
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 @pytest.fixture
-def visitor(app):
-    return create_visitor(app)
+def anonymous(app):
+    return create_anonymous_client(app)
 
 
 @pytest.fixture

@@ -1,12 +1,13 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
+from sqlalchemy import select
 
 from tests.database import create_database
 from tests.factories import Factory
 from tests.fake_clock import FakeClock
 from tickbook.app import create_app
+from tickbook.jobs.models import Job
 
-pytest_plugins = ["tests.accounts", "tests.mail_sink"]
+pytest_plugins = ["tests.accounts", "tests.mail_sink", "tests.thread_fixtures"]
 
 
 @pytest.fixture(scope="session")
@@ -37,11 +38,6 @@ def app(shared_app, clock):
 @pytest.fixture
 def session_factory(app):
     return app.state.session_factory
-
-
-@pytest.fixture
-def anonymous(app):
-    return AsyncClient(transport=ASGITransport(app), base_url="http://test")
 
 
 @pytest.fixture
@@ -86,3 +82,18 @@ async def portal_user(factory, firm, client):
 async def other_admin(factory):
     """The admin of another firm."""
     return await factory.create_actor(await factory.create_firm(), role="admin")
+
+
+@pytest.fixture
+async def job(factory, client, preparer, reviewer):
+    return await factory.create_job(client, preparer, reviewer)
+
+
+@pytest.fixture
+def get_jobs(session_factory, firm):
+    async def load_jobs(**fields):
+        async with session_factory() as session:
+            statement = select(Job).filter_by(firm_id=firm.id, **fields).order_by(Job.due_date)
+            return (await session.scalars(statement)).all()
+
+    return load_jobs

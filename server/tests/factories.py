@@ -11,6 +11,7 @@ from tickbook.jobs.models import Job, Step
 from tickbook.members.models import Member, Role
 from tickbook.templates.models import Template
 from tickbook.threads.models import Thread, ThreadKind
+from tickbook.time_entries.models import TimeEntry
 
 DEFAULT_STEPS = [
     {"title": "Collect documents", "needs_review": False},
@@ -96,3 +97,9 @@ class Factory:
         )
         thread = Thread(firm_id=client.firm_id, kind=ThreadKind.INTERNAL, job_id=job.id)
         return await self.insert(job, thread)
+
+    async def create_time_entry(self, job, actor, **fields):
+        defaults = {"date": date(2027, 3, 1), "minutes": 45, "note": "", "created_at": self.now}
+        return await self.insert(
+            TimeEntry(job_id=job.id, uid=actor.member.uid, **defaults | fields)
+        )

@@ -4,11 +4,6 @@ from tests.thread_helpers import find_thread_id
 
 
 @pytest.fixture
-async def job(factory, client, preparer, reviewer):
-    return await factory.create_job(client, preparer, reviewer)
-
-
-@pytest.fixture
 async def client_thread_id(admin, client):
     return await find_thread_id(admin, clientId=str(client.id))
 

@@ -25,3 +25,8 @@ async def mark_read(actor, thread_id, sequence):
     )
     assert response.status_code == 200, response.text
     return response.json()
+
+
+async def answer_request(actor, request, **options):
+    path = f"/requests/{request['id']}/answer"
+    return await actor.post(path, json={"answer": "In June."}, **options)

@@ -75,6 +75,13 @@ async def test_no_text_field_stores_or_repeats_a_tax_id(operation_name, tenant, 
 
 
 @pytest.mark.parametrize("operation_name", PAGED_OPERATIONS)
+def test_page_has_50_items_by_default_and_at_most_200(operation_name):
+    limit = dict(walk_request_schemas(operation_name))["query", "limit"]
+
+    assert (limit["default"], limit["maximum"]) == (50, 200)
+
+
+@pytest.mark.parametrize("operation_name", PAGED_OPERATIONS)
 async def test_cursor_with_extreme_values_is_no_server_error(operation_name, tenant):
     [sample] = get_samples(operation_name)
     request = fill_ids(build_templates(operation_name, sample)[0], tenant.ids)

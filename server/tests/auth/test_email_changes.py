@@ -1,8 +1,9 @@
 import pytest
 
-from tests.accounts import PASSWORD, generate_email, get_error, log_in
+from tests.accounts import PASSWORD, generate_email, log_in
 from tests.database import dump_rows
 from tests.mail_sink import get_body
+from tests.responses import get_error
 
 
 async def request_code(actor, email, password=PASSWORD):
@@ -24,17 +25,17 @@ async def code(employee, new_email, mailbox):
     return await mailbox.receive_code(new_email)
 
 
-async def test_new_address_replaces_the_old_one(visitor, employee, new_email, code):
+async def test_new_address_replaces_the_old_one(anonymous, employee, new_email, code):
     response = await change_email(employee, f" {code.lower()} ")
 
     assert response.json()["member"]["email"] == new_email
-    assert (await log_in(visitor, new_email)).status_code == 200
-    assert (await log_in(visitor, employee.member.email)).status_code == 401
+    assert (await log_in(anonymous, new_email)).status_code == 200
+    assert (await log_in(anonymous, employee.member.email)).status_code == 401
 
 
 @pytest.mark.usefixtures("code")
-async def test_unconfirmed_address_does_not_sign_in(visitor, new_email):
-    assert (await log_in(visitor, new_email)).status_code == 401
+async def test_unconfirmed_address_does_not_sign_in(anonymous, new_email):
+    assert (await log_in(anonymous, new_email)).status_code == 401
 
 
 async def test_wrong_password_sends_no_code(employee, new_email, mailbox):
@@ -87,15 +88,15 @@ async def test_password_change_invalidates_the_code(employee, code):
 
 
 async def test_change_invalidates_a_reset_code_sent_to_the_old_address(
-    visitor, employee, new_email, code, mailbox
+    anonymous, employee, new_email, code, mailbox
 ):
-    await visitor.post("/auth/forgot-password", json={"email": employee.member.email})
+    await anonymous.post("/auth/forgot-password", json={"email": employee.member.email})
     reset_code = await mailbox.receive_code(employee.member.email)
 
     await change_email(employee, code)
 
     body = {"email": new_email, "code": reset_code, "password": "a new password"}
-    assert (await visitor.post("/auth/reset-password", json=body)).status_code == 422
+    assert (await anonymous.post("/auth/reset-password", json=body)).status_code == 422
 
 
 async def test_old_address_gets_a_notice_without_the_new_one(employee, new_email, code, mailbox):

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.accounts import PASSWORD, enable_two_step, generate_email, get_error, log_in
+from tests.accounts import PASSWORD, enable_two_step, generate_email, log_in
+from tests.responses import get_error
 
 NEW_PASSWORD = "a new password "
 
@@ -10,25 +11,25 @@ async def change_password(actor, current_password=PASSWORD):
     return await actor.post("/auth/change-password", json=body)
 
 
-async def request_reset(visitor, email):
-    return await visitor.post("/auth/forgot-password", json={"email": email})
+async def request_reset(anonymous, email):
+    return await anonymous.post("/auth/forgot-password", json={"email": email})
 
 
-async def reset_password(visitor, actor, code):
+async def reset_password(anonymous, actor, code):
     body = {"email": actor.member.email, "code": code, "password": NEW_PASSWORD}
-    return await visitor.post("/auth/reset-password", json=body)
+    return await anonymous.post("/auth/reset-password", json=body)
 
 
 @pytest.fixture
-async def code(visitor, employee, mailbox):
-    await request_reset(visitor, employee.member.email)
+async def code(anonymous, employee, mailbox):
+    await request_reset(anonymous, employee.member.email)
     return await mailbox.receive_code(employee.member.email)
 
 
-async def test_change_replaces_the_password(visitor, employee):
+async def test_change_replaces_the_password(anonymous, employee):
     await change_password(employee)
-    assert (await log_in(visitor, employee.member.email)).status_code == 401
-    assert (await log_in(visitor, employee.member.email, NEW_PASSWORD)).status_code == 200
+    assert (await log_in(anonymous, employee.member.email)).status_code == 401
+    assert (await log_in(anonymous, employee.member.email, NEW_PASSWORD)).status_code == 200
 
 
 async def test_change_revokes_the_other_sessions(factory, employee):
@@ -50,67 +51,67 @@ async def test_password_checks_are_rate_limited(employee):
     assert (await change_password(employee)).status_code == 429
 
 
-async def test_change_invalidates_a_reset_code(visitor, employee, code):
+async def test_change_invalidates_a_reset_code(anonymous, employee, code):
     await change_password(employee)
-    assert (await reset_password(visitor, employee, code)).status_code == 422
+    assert (await reset_password(anonymous, employee, code)).status_code == 422
 
 
-async def test_reset_replaces_the_password(visitor, employee, code):
-    await reset_password(visitor, employee, f" {code.lower()} ")
-    assert (await log_in(visitor, employee.member.email, NEW_PASSWORD)).status_code == 200
+async def test_reset_replaces_the_password(anonymous, employee, code):
+    await reset_password(anonymous, employee, f" {code.lower()} ")
+    assert (await log_in(anonymous, employee.member.email, NEW_PASSWORD)).status_code == 200
 
 
-async def test_reset_revokes_every_session(visitor, employee, code):
-    await reset_password(visitor, employee, code)
+async def test_reset_revokes_every_session(anonymous, employee, code):
+    await reset_password(anonymous, employee, code)
     assert (await employee.get("/me")).status_code == 401
 
 
-async def test_reset_code_works_once(visitor, employee, code):
-    await reset_password(visitor, employee, code)
-    assert get_error(await reset_password(visitor, employee, code)) == (422, "invalid_reset_code")
+async def test_reset_code_works_once(anonymous, employee, code):
+    await reset_password(anonymous, employee, code)
+    assert get_error(await reset_password(anonymous, employee, code)) == (422, "invalid_reset_code")
 
 
-async def test_reset_code_expires_after_30_minutes(visitor, employee, code, clock):
+async def test_reset_code_expires_after_30_minutes(anonymous, employee, code, clock):
     clock.advance(minutes=30)
-    assert (await reset_password(visitor, employee, code)).status_code == 422
+    assert (await reset_password(anonymous, employee, code)).status_code == 422
 
 
-async def test_reset_code_belongs_to_one_member(visitor, owner, code):
-    assert (await reset_password(visitor, owner, code)).status_code == 422
+async def test_reset_code_belongs_to_one_member(anonymous, owner, code):
+    assert (await reset_password(anonymous, owner, code)).status_code == 422
 
 
-async def test_new_reset_code_replaces_the_earlier_one(visitor, employee, code):
-    await request_reset(visitor, employee.member.email)
-    assert (await reset_password(visitor, employee, code)).status_code == 422
+async def test_new_reset_code_replaces_the_earlier_one(anonymous, employee, code):
+    await request_reset(anonymous, employee.member.email)
+    assert (await reset_password(anonymous, employee, code)).status_code == 422
 
 
-async def test_reset_attempts_are_rate_limited(visitor, employee, code):
+async def test_reset_attempts_are_rate_limited(anonymous, employee, code):
     for _ in range(10):
-        await reset_password(visitor, employee, "AAAAAAAA")
-    assert (await reset_password(visitor, employee, code)).status_code == 429
+        await reset_password(anonymous, employee, "AAAAAAAA")
+    assert (await reset_password(anonymous, employee, code)).status_code == 429
 
 
-async def test_reset_lifts_a_login_limit(visitor, employee, code):
+async def test_reset_lifts_a_login_limit(anonymous, employee, code):
     for _ in range(10):
-        await log_in(visitor, employee.member.email, "wrong")
-    await reset_password(visitor, employee, code)
-    assert (await log_in(visitor, employee.member.email, NEW_PASSWORD)).status_code == 200
+        await log_in(anonymous, employee.member.email, "wrong")
+    await reset_password(anonymous, employee, code)
+    assert (await log_in(anonymous, employee.member.email, NEW_PASSWORD)).status_code == 200
 
 
-async def test_reset_does_not_bypass_two_step(visitor, employee, code, clock):
+async def test_reset_does_not_bypass_two_step(anonymous, employee, code, clock):
     await enable_two_step(employee, clock)
-    await reset_password(visitor, employee, code)
-    response = await log_in(visitor, employee.member.email, NEW_PASSWORD)
+    await reset_password(anonymous, employee, code)
+    response = await log_in(anonymous, employee.member.email, NEW_PASSWORD)
     assert get_error(response) == (401, "two_step_code_required")
 
 
-async def test_known_and_unknown_addresses_get_the_same_responses(visitor, employee):
+async def test_known_and_unknown_addresses_get_the_same_responses(anonymous, employee):
     for email in (employee.member.email, generate_email()):
-        status_codes = [(await request_reset(visitor, email)).status_code for _ in range(6)]
+        status_codes = [(await request_reset(anonymous, email)).status_code for _ in range(6)]
         assert status_codes == [204] * 5 + [429]
 
 
-async def test_disabled_member_gets_no_reset_email(visitor, owner, employee, mailbox):
+async def test_disabled_member_gets_no_reset_email(anonymous, owner, employee, mailbox):
     await owner.patch(f"/members/{employee.uid}", json={"active": False})
-    await request_reset(visitor, employee.member.email)
+    await request_reset(anonymous, employee.member.email)
     assert await mailbox.receive(employee.member.email) == []

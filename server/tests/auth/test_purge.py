@@ -24,7 +24,7 @@ from tickbook.invites.models import Invite
     ],
 )
 async def test_rows_are_purged_when_they_expire(
-    owner, visitor, session_factory, clock, model, lifetime_minutes
+    owner, anonymous, session_factory, clock, model, lifetime_minutes
 ):
     async def count_rows_after_purge():
         async with session_factory() as session:
@@ -32,7 +32,7 @@ async def test_rows_are_purged_when_they_expire(
             await session.commit()
             return await session.scalar(select(func.count()).select_from(model))
 
-    await visitor.post("/auth/forgot-password", json={"email": owner.member.email})
+    await anonymous.post("/auth/forgot-password", json={"email": owner.member.email})
     await owner.post(
         "/auth/email-code", json={"email": generate_email(), "currentPassword": PASSWORD}
     )

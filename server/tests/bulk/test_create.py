@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.responses import get_error
 from tickbook.clients.models import ClientKind
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
@@ -72,7 +73,7 @@ async def test_dry_run_counts_and_creates_nothing(admin, body, get_jobs):
 async def test_count_other_than_the_expected_one_creates_nothing(admin, body, get_jobs):
     response = await admin.post("/jobs/bulk", json=body | {"expectedCount": 2})
 
-    assert (response.status_code, response.json()["code"]) == (409, "count_changed")
+    assert get_error(response) == (409, "count_changed")
     assert await get_jobs() == []
 
 

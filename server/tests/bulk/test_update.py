@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.responses import get_error
 from tickbook.bulk import limits
 from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 
@@ -19,7 +20,7 @@ def create_job(factory, client, preparer, reviewer):
     return insert_job
 
 
-def reassign_to(actor):
+def build_reassignment(actor):
     return {"action": "reassign", "assigneeUid": actor.uid}
 
 
@@ -43,7 +44,7 @@ async def test_filters_choose_the_jobs(admin, preparer, reviewer, create_job, ge
     await create_job(assignee=reviewer)
 
     await update_jobs(
-        admin, [], reassign_to(admin), jobIds=None, filters={"assigneeUid": preparer.uid}
+        admin, [], build_reassignment(admin), jobIds=None, filters={"assigneeUid": preparer.uid}
     )
 
     assert [job.id for job in await get_jobs(assignee_uid=admin.member.uid)] == [matching_job.id]
@@ -53,7 +54,7 @@ async def test_excluded_job_is_left_out(admin, create_job, get_jobs):
     included_job, excluded_job = await create_job(), await create_job()
     selection = {"jobIds": None, "filters": {}, "excludedJobIds": [str(excluded_job.id)]}
 
-    await update_jobs(admin, [], reassign_to(admin), **selection)
+    await update_jobs(admin, [], build_reassignment(admin), **selection)
 
     assert [job.id for job in await get_jobs(assignee_uid=admin.member.uid)] == [included_job.id]
 
@@ -61,7 +62,7 @@ async def test_excluded_job_is_left_out(admin, create_job, get_jobs):
 async def test_update_raises_the_version_and_records_what_a_single_edit_does(admin, create_job):
     bulk_job, single_job = await create_job(), await create_job()
 
-    await update_jobs(admin, [bulk_job], reassign_to(admin))
+    await update_jobs(admin, [bulk_job], build_reassignment(admin))
     await admin.patch(f"/jobs/{single_job.id}", json={"assigneeUid": admin.uid})
 
     assert (await admin.get(f"/jobs/{bulk_job.id}")).json()["version"] == 2
@@ -73,7 +74,7 @@ async def test_update_raises_the_version_and_records_what_a_single_edit_does(adm
 
 
 async def test_dry_run_counts_and_changes_nothing(admin, create_job, get_jobs):
-    result = await update_jobs(admin, [await create_job()], reassign_to(admin), dryRun=True)
+    result = await update_jobs(admin, [await create_job()], build_reassignment(admin), dryRun=True)
 
     assert result == {"updatedCount": 1, "scheduleCount": 0, "selfReviewCount": 0, "skipped": []}
     assert await get_jobs(assignee_uid=admin.member.uid) == []
@@ -82,9 +83,9 @@ async def test_dry_run_counts_and_changes_nothing(admin, create_job, get_jobs):
 async def test_count_other_than_the_expected_one_changes_nothing(admin, create_job, get_jobs):
     jobs = [await create_job(), await create_job()]
 
-    response = await send_update(admin, jobs, reassign_to(admin), expectedCount=1)
+    response = await send_update(admin, jobs, build_reassignment(admin), expectedCount=1)
 
-    assert (response.status_code, response.json()["code"]) == (409, "count_changed")
+    assert get_error(response) == (409, "count_changed")
     assert await get_jobs(assignee_uid=admin.member.uid) == []
 
 
@@ -143,7 +144,7 @@ async def test_form_without_an_extension_is_skipped(admin, create_job):
 async def test_closed_job_is_skipped_and_named(admin, client, create_job):
     job = await create_job(status=JobStatus.CANCELLED)
 
-    assert (await update_jobs(admin, [job], reassign_to(admin)))["skipped"] == [
+    assert (await update_jobs(admin, [job], build_reassignment(admin)))["skipped"] == [
         {"jobId": str(job.id), "title": job.title, "clientName": client.name, "code": "job_closed"}
     ]
 
@@ -151,14 +152,14 @@ async def test_closed_job_is_skipped_and_named(admin, client, create_job):
 async def test_job_that_has_the_value_is_skipped(admin, preparer, create_job):
     job = await create_job()
 
-    assert await get_skipped_codes(admin, job, reassign_to(preparer)) == ["unchanged"]
+    assert await get_skipped_codes(admin, job, build_reassignment(preparer)) == ["unchanged"]
 
 
 async def test_only_an_admin_assigns_a_job_to_its_reviewer(admin, preparer, reviewer, create_job):
     job = await create_job()
 
-    assert await get_skipped_codes(preparer, job, reassign_to(reviewer)) == ["self_review"]
-    assert await get_skipped_codes(admin, job, reassign_to(reviewer)) == []
+    assert await get_skipped_codes(preparer, job, build_reassignment(reviewer)) == ["self_review"]
+    assert await get_skipped_codes(admin, job, build_reassignment(reviewer)) == []
 
 
 async def test_preparer_cannot_change_the_reviewer_of_a_started_job(admin, preparer, create_job):
@@ -174,7 +175,7 @@ async def test_preparer_cannot_change_the_reviewer_of_a_started_job(admin, prepa
 
 async def test_new_assignee_must_be_active_staff(admin, portal_user, other_admin, create_job):
     for actor in (portal_user, other_admin):
-        response = await send_update(admin, [await create_job()], reassign_to(actor))
+        response = await send_update(admin, [await create_job()], build_reassignment(actor))
 
         assert response.status_code == 422
 
@@ -191,7 +192,7 @@ async def test_overlapping_updates_all_succeed(admin, create_job, get_jobs):
     jobs = [await create_job() for _ in range(20)]
 
     await asyncio.gather(
-        update_jobs(admin, jobs, reassign_to(admin)), update_jobs(admin, jobs[::-1], EXTEND)
+        update_jobs(admin, jobs, build_reassignment(admin)), update_jobs(admin, jobs[::-1], EXTEND)
     )
 
     assert len(await get_jobs(version=3, assignee_uid=admin.member.uid)) == 20
@@ -221,7 +222,9 @@ async def test_new_reviewer_of_waiting_jobs_gets_one_email(
 async def test_dry_run_counts_the_jobs_that_their_reviewer_would_take_over(
     admin, reviewer, create_job
 ):
-    result = await update_jobs(admin, [await create_job()], reassign_to(reviewer), dryRun=True)
+    result = await update_jobs(
+        admin, [await create_job()], build_reassignment(reviewer), dryRun=True
+    )
 
     assert result["selfReviewCount"] == 1
 

@@ -5,6 +5,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 import pytest
 
 from tests.client_import.files import build_workbook, upload_file
+from tests.responses import get_error
 from tickbook.client_import.limits import (
     MAX_EXPANDED_WORKBOOK_BYTES,
     MAX_FILE_BYTES,
@@ -103,7 +104,7 @@ async def test_ambiguous_file_is_previewed_but_not_imported(preparer, content, c
     response = await upload_file(preparer, content)
 
     assert preview.json()["ambiguity"]["code"] == code
-    assert (response.status_code, response.json()["code"]) == (422, code)
+    assert get_error(response) == (422, code)
 
 
 async def test_sheet_name_selects_the_sheet(preparer):
@@ -135,7 +136,7 @@ async def test_sheet_name_selects_the_sheet(preparer):
 async def test_unusable_file_is_refused_with_its_cause(preparer, build_content, status_code, code):
     response = await upload_file(preparer, build_content())
 
-    assert (response.status_code, response.json()["code"]) == (status_code, code)
+    assert get_error(response) == (status_code, code)
 
 
 async def test_row_limit_excludes_title_and_footer_rows(preparer):

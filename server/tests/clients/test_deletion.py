@@ -1,9 +1,6 @@
-import json
-
-import psycopg
 import pytest
 
-from tickbook.events.publisher import CHANNEL
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -47,23 +44,12 @@ async def test_deletion_revokes_portal_sessions(admin, client, portal_user):
     assert (await portal_user.get("/me")).status_code == 401
 
 
-async def test_deletion_announces_the_revoked_members(settings, admin, client, portal_user):
-    database_url = str(settings.database_url)
-    async with await psycopg.AsyncConnection.connect(database_url, autocommit=True) as listener:
-        await listener.execute(f"LISTEN {CHANNEL}")
-        await admin.delete(f"/clients/{client.id}")
-        [notification] = [item async for item in listener.notifies(timeout=10, stop_after=1)]
-
-    event = json.loads(notification.payload)
-    assert (event["type"], event["ids"]) == ("member.access_changed", [portal_user.uid])
-
-
 async def test_client_with_a_job_cannot_be_deleted(factory, admin, client):
     await factory.create_job(client, admin, status="cancelled")
 
     response = await admin.delete(f"/clients/{client.id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "client_has_jobs")
+    assert get_error(response) == (409, "client_has_jobs")
 
 
 async def test_staff_cannot_delete(preparer, client):

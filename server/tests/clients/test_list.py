@@ -1,5 +1,7 @@
 import pytest
 
+from tests.responses import get_error
+
 
 async def list_names(actor, **params):
     response = await actor.get("/clients", params=params)
@@ -70,4 +72,4 @@ async def test_portal_member_cannot_list_clients(portal_user):
 async def test_invalid_cursor_is_refused(preparer):
     response = await preparer.get("/clients", params={"cursor": "abc"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert get_error(response) == (422, "invalid_cursor")

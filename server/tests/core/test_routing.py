@@ -5,6 +5,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import func, select
 
+from tests.responses import get_error
 from tickbook.app import create_app
 from tickbook.auth.context import IDEMPOTENT, StaffContext
 from tickbook.clients.models import Client, ClientKind
@@ -112,7 +113,7 @@ async def test_health_answers_when_database_does(anonymous):
 async def test_body_over_limit_is_refused_as_json(http):
     response = await http.post("/sample", json={"name": "x" * DEFAULT_MAX_BODY_SIZE})
 
-    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+    assert get_error(response) == (413, "content_too_large")
 
 
 async def test_chunked_body_over_limit_is_refused_as_json(http):
@@ -122,4 +123,4 @@ async def test_chunked_body_over_limit_is_refused_as_json(http):
 
     response = await http.post("/sample", content=generate_chunks())
 
-    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+    assert get_error(response) == (413, "content_too_large")

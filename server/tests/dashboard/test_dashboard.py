@@ -2,6 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
+from tests.job_helpers import complete_preparation
 from tickbook.jobs.enums import JobStatus
 
 TODAY = date(2027, 3, 10)
@@ -18,11 +19,6 @@ def create_job(factory, client, preparer, reviewer):
 
 async def read_dashboard(actor, **params):
     return (await actor.get("/dashboard", params=params)).json()
-
-
-async def send_to_review(actor, job):
-    for step in job.steps[:2]:
-        await actor.patch(f"/jobs/{job.id}/steps/{step.id}", json={"done": True})
 
 
 async def test_new_firm_has_no_jobs(admin):
@@ -78,7 +74,7 @@ async def test_ordinary_step_due_today_is_task_of_assignee(preparer, reviewer, c
 
 
 async def test_review_step_due_today_is_task_of_reviewer(preparer, reviewer, create_job):
-    await send_to_review(preparer, await create_job(0))
+    await complete_preparation(preparer, await create_job(0))
 
     assert (await read_dashboard(preparer))["taskCount"] == 0
     assert (await read_dashboard(reviewer))["taskCount"] == 1
@@ -86,8 +82,29 @@ async def test_review_step_due_today_is_task_of_reviewer(preparer, reviewer, cre
 
 async def test_review_count_includes_jobs_beyond_listed_ones(preparer, reviewer, create_job):
     for _ in range(6):
-        await send_to_review(preparer, await create_job(20))
+        await complete_preparation(preparer, await create_job(20))
 
     dashboard = await read_dashboard(reviewer)
 
     assert (len(dashboard["waitingForReview"]), dashboard["waitingForReviewCount"]) == (5, 6)
+
+
+@pytest.mark.parametrize(
+    ("count_name", "filters"),
+    [
+        ("openCount", {"open": True}),
+        ("dueSoonCount", {"open": True, "dueFrom": "2027-03-10", "dueTo": "2027-03-17"}),
+        ("overdueCount", {"overdue": True}),
+    ],
+)
+async def test_count_equals_the_length_of_its_list(
+    preparer, admin, create_job, count_name, filters
+):
+    for day_offset in (-1, 0, 7, 8):
+        await create_job(day_offset)
+        await create_job(day_offset, assignee=admin)
+        await create_job(day_offset, status=JobStatus.CANCELLED)
+
+    page = (await preparer.get("/jobs", params=filters | {"assigneeUid": preparer.uid})).json()
+
+    assert (await read_dashboard(preparer, scope="mine"))[count_name] == len(page["items"])

@@ -70,7 +70,7 @@ async def test_refused_recipient_does_not_block_the_others(admin, mailbox, clock
     assert "SMTP status 550" in caplog.text
 
 
-async def test_email_with_an_expired_code_is_not_sent(visitor, admin, mailbox, clock):
-    await visitor.post("/auth/forgot-password", json={"email": admin.member.email})
+async def test_email_with_an_expired_code_is_not_sent(anonymous, admin, mailbox, clock):
+    await anonymous.post("/auth/forgot-password", json={"email": admin.member.email})
     clock.advance(minutes=30)
     assert await mailbox.receive(admin.member.email) == []

@@ -6,7 +6,6 @@ import pytest
 
 from tests.client_import.files import upload_file
 from tickbook.exports.spreadsheet_text import escape_text, unescape_text
-from tickbook.time_entries.models import TimeEntry
 
 PATHS = ["/exports/clients", "/exports/jobs", "/exports/time-entries"]
 CLIENT_FIELDS = ("name", "kind", "taxIdLast4", "email", "phone", "fiscalYearEndMonth", "archived")
@@ -16,11 +15,6 @@ async def export_rows(actor, path, **params):
     response = await actor.get(path, params=params)
     assert response.status_code == 200
     return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"), newline="")))
-
-
-async def log_time(factory, job, actor, entry_date=date(2027, 3, 1), minutes=45, note=""):
-    fields = {"date": entry_date, "minutes": minutes, "note": note, "created_at": factory.now}
-    await factory.insert(TimeEntry(job_id=job.id, uid=actor.member.uid, **fields))
 
 
 async def list_all_clients(actor):
@@ -120,7 +114,7 @@ async def test_jobs_export_takes_the_list_filters(factory, admin, client):
 
 async def test_time_row(factory, admin, preparer, client):
     job = await factory.create_job(client, preparer)
-    await log_time(factory, job, preparer, note="- call,\nthen email")
+    await factory.create_time_entry(job, preparer, note="- call,\nthen email")
 
     assert await export_rows(admin, "/exports/time-entries") == [
         {
@@ -139,7 +133,7 @@ async def test_time_row(factory, admin, preparer, client):
 async def test_time_range_includes_both_bounds(factory, admin, client):
     job = await factory.create_job(client, admin)
     for entry_date in ["2027-03-01", "2027-02-28", "2027-02-01", "2027-01-31"]:
-        await log_time(factory, job, admin, date.fromisoformat(entry_date))
+        await factory.create_time_entry(job, admin, date=date.fromisoformat(entry_date))
 
     bounds = {"dateFrom": "2027-02-01", "dateTo": "2027-02-28"}
     rows = await export_rows(admin, "/exports/time-entries", **bounds)
@@ -155,7 +149,7 @@ async def test_reversed_time_range_is_refused(admin):
 
 @pytest.mark.parametrize("path", PATHS)
 async def test_export_has_no_rows_of_another_firm(factory, admin, client, other_admin, path):
-    await log_time(factory, await factory.create_job(client, admin), admin)
+    await factory.create_time_entry(await factory.create_job(client, admin), admin)
 
     assert await export_rows(other_admin, path) == []
 

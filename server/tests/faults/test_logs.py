@@ -9,6 +9,7 @@ from sqlalchemy import text
 from tests.accounts import PASSWORD, generate_email
 from tests.mail_sink import get_body
 from tests.processes import run_api_process, start_mail_task
+from tests.responses import get_error
 from tests.sockets import connect_socket
 
 NEW_PASSWORD = "new-secret-password"
@@ -75,7 +76,7 @@ async def send_private_texts(api, actor, thread_id, session_factory):
         # A failed cast quotes its input in the primary message.
         async with fail_writes(session_factory, "messages", "body::int > 0"):
             response = await send_message(PRIVATE_TEXT, "message.error")
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert get_error(response) == (500, "internal_error")
 
 
 async def test_api_and_mail_logs_hold_no_secret(

@@ -3,14 +3,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select
 
-from tests.accounts import (
-    PASSWORD,
-    enable_two_step,
-    generate_email,
-    get_error,
-    get_password_hash,
-    log_in,
-)
+from tests.accounts import PASSWORD, enable_two_step, generate_email, get_password_hash, log_in
+from tests.responses import get_error
 from tickbook.models import metadata
 
 
@@ -75,10 +69,10 @@ async def test_deletion_removes_the_firms_rows_and_no_others(factory, session_fa
     assert await count_rows_by_table(session_factory) == initial_counts
 
 
-async def test_deletion_ends_every_sign_in(visitor, owner, employee):
+async def test_deletion_ends_every_sign_in(anonymous, owner, employee):
     await delete_firm(owner, " okafor & chen cpas ")
     assert get_error(await employee.get("/me")) == (401, "account_deleted")
-    assert (await log_in(visitor, employee.member.email)).status_code == 401
+    assert (await log_in(anonymous, employee.member.email)).status_code == 401
 
 
 async def test_deletion_needs_the_password(owner):

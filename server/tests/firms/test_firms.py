@@ -1,40 +1,35 @@
 import pytest
 
-from tests.accounts import PASSWORD, generate_email, get_error
+from tests.accounts import create_firm
+from tests.responses import get_error
 
 
-async def create_firm(visitor, email=None, time_zone="America/Chicago"):
-    owner = {"displayName": "Dan Okafor", "email": email or generate_email(), "password": PASSWORD}
-    body = {"name": "Okafor CPAs", "timeZone": time_zone, "owner": owner}
-    return await visitor.post("/firms", json=body)
-
-
-async def test_owner_of_a_new_firm_is_its_admin(visitor):
-    session = (await create_firm(visitor)).json()
+async def test_owner_of_a_new_firm_is_its_admin(anonymous):
+    session = (await create_firm(anonymous)).json()
     assert session["member"]["role"] == "admin"
     assert session["member"]["firmId"] == session["firm"]["id"]
 
 
-async def test_new_firm_has_starter_templates(visitor):
-    token = (await create_firm(visitor)).json()["token"]
-    response = await visitor.get("/templates", headers={"Authorization": f"Bearer {token}"})
+async def test_new_firm_has_starter_templates(anonymous):
+    token = (await create_firm(anonymous)).json()["token"]
+    response = await anonymous.get("/templates", headers={"Authorization": f"Bearer {token}"})
     assert len(response.json()["items"]) == 10
 
 
-async def test_taken_email_is_a_field_error(visitor, preparer):
-    response = await create_firm(visitor, preparer.member.email.upper())
+async def test_taken_email_is_a_field_error(anonymous, preparer):
+    response = await create_firm(anonymous, preparer.member.email.upper())
     assert get_error(response) == (409, "email_taken")
     assert response.json()["fieldErrors"][0]["field"] == "owner.email"
 
 
 @pytest.mark.parametrize("time_zone", ["Mars/Olympus", "America", "america/chicago", ""])
-async def test_unknown_time_zone_is_refused(visitor, time_zone):
-    response = await create_firm(visitor, time_zone=time_zone)
+async def test_unknown_time_zone_is_refused(anonymous, time_zone):
+    response = await create_firm(anonymous, time_zone=time_zone)
     assert response.json()["fieldErrors"][0]["field"] == "timeZone"
 
 
-async def test_time_zone_list_starts_with_the_main_us_zones(visitor):
-    items = (await visitor.get("/time-zones")).json()["items"]
+async def test_time_zone_list_starts_with_the_main_us_zones(anonymous):
+    items = (await anonymous.get("/time-zones")).json()["items"]
     assert items[:2] == [
         {"id": "America/New_York", "description": "United States, Eastern (most areas)"},
         {"id": "America/Chicago", "description": "United States, Central (most areas)"},

@@ -1,13 +1,7 @@
 import asyncio
 
-
-async def answer_request(actor, request):
-    response = await actor.post(f"/requests/{request['id']}/answer", json={"answer": "Sent"})
-    assert response.status_code == 200
-
-
-async def get_status(actor, job):
-    return (await actor.get(f"/jobs/{job.id}")).json()["status"]
+from tests.job_helpers import get_status
+from tests.thread_helpers import answer_request
 
 
 async def test_jobs_resume_when_the_last_request_closes(create_job, send_request, portal_user):

@@ -23,19 +23,21 @@ async def list_email_recipients(session_factory, firm):
         return list(await session.scalars(statement))
 
 
-async def test_tick_records_the_member_and_the_time(create_job, admin):
+async def test_completing_a_step_records_the_member_and_the_time(create_job, admin):
     step = (await set_done(admin, await create_job(), 0))["steps"][0]
 
     assert (step["doneBy"], step["doneAt"]) == (admin.uid, "2027-03-10T15:00:00Z")
 
 
-async def test_second_tick_keeps_the_first_member(create_job, preparer, admin):
+async def test_second_completion_keeps_the_first_member(create_job, preparer, admin):
     job = await set_done(admin, await create_job("inProgress xo"), 0)
 
     assert (job["steps"][0]["doneBy"], job["version"]) == (preparer.uid, 1)
 
 
-async def test_two_members_ticking_the_last_two_steps_complete_the_job(create_job, preparer, admin):
+async def test_two_members_completing_the_last_two_steps_complete_the_job(
+    create_job, preparer, admin
+):
     for _ in range(10):
         job = await create_job("inProgress xoo")
 
@@ -45,7 +47,7 @@ async def test_two_members_ticking_the_last_two_steps_complete_the_job(create_jo
         assert (format_job(stored), stored["version"]) == ("complete xxx", 3)
 
 
-async def test_approval_never_survives_a_concurrent_untick(create_job, preparer, reviewer):
+async def test_approval_never_survives_a_concurrent_reopening(create_job, preparer, reviewer):
     for _ in range(10):
         job = await create_job("inReview xr")
 

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.accounts import PASSWORD, get_error, get_password_hash, log_in
+from tests.accounts import PASSWORD, get_password_hash, log_in
+from tests.responses import get_error
 
 
 async def list_uids(actor, **params):
@@ -40,11 +41,11 @@ async def test_client_cannot_become_staff(admin, portal_user):
     assert get_error(response) == (409, "client_role_fixed")
 
 
-async def test_enabling_does_not_restore_revoked_sessions(visitor, admin, employee):
+async def test_enabling_does_not_restore_revoked_sessions(anonymous, admin, employee):
     await admin.patch(f"/members/{employee.uid}", json={"active": False})
     await admin.patch(f"/members/{employee.uid}", json={"active": True})
     assert get_error(await employee.get("/me")) == (401, "invalid_session")
-    assert (await log_in(visitor, employee.member.email)).status_code == 200
+    assert (await log_in(anonymous, employee.member.email)).status_code == 200
 
 
 @pytest.mark.parametrize("changes", [{"active": False}, {"role": "staff"}])
@@ -71,12 +72,12 @@ async def test_profile_update_cannot_change_the_role(preparer):
     assert (await preparer.patch("/me", json={"role": "admin"})).status_code == 422
 
 
-async def test_account_deletion_erases_personal_details(visitor, admin, employee):
+async def test_account_deletion_erases_personal_details(anonymous, admin, employee):
     await employee.post("/me/delete", json={"password": PASSWORD})
     _, member = (await admin.get("/members")).json()["items"]
     assert (member["displayName"], member["email"]) == ("Former member", None)
     assert (await employee.get("/me")).status_code == 401
-    assert (await log_in(visitor, employee.member.email)).status_code == 401
+    assert (await log_in(anonymous, employee.member.email)).status_code == 401
 
 
 async def test_other_device_learns_that_the_account_is_deleted(factory, admin, employee):

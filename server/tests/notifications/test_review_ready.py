@@ -1,9 +1,5 @@
+from tests.job_helpers import complete_preparation
 from tests.mail_sink import get_body
-
-
-async def complete_preparation(actor, job):
-    for step in job.steps[:2]:
-        await actor.patch(f"/jobs/{job.id}/steps/{step.id}", json={"done": True})
 
 
 async def test_reviewer_is_emailed_without_the_jobs_title(mailbox, preparer, reviewer, job):

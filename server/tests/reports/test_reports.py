@@ -4,21 +4,6 @@ import pytest
 
 from tickbook.jobs.enums import JobStatus
 from tickbook.reports.service import round_to_hours
-from tickbook.time_entries.models import TimeEntry
-
-
-@pytest.fixture
-def log_time(factory):
-    async def insert_time_entry(actor, job, minutes, entry_date=date(2027, 3, 1)):
-        fields = {"date": entry_date, "minutes": minutes, "note": "", "created_at": factory.now}
-        await factory.insert(TimeEntry(job_id=job.id, uid=actor.member.uid, **fields))
-
-    return insert_time_entry
-
-
-@pytest.fixture
-async def job(factory, client, preparer, reviewer):
-    return await factory.create_job(client, preparer, reviewer)
 
 
 async def read_items_by_uid(actor, path, **params):
@@ -31,29 +16,29 @@ def test_hours_round_half_up(minutes, expected):
     assert round_to_hours(minutes) == expected
 
 
-async def test_hours_sum_entries_of_month_only(admin, preparer, job, log_time):
-    await log_time(preparer, job, 90, date(2027, 2, 1))
-    await log_time(preparer, job, 45, date(2027, 2, 28))
-    await log_time(preparer, job, 60, date(2027, 1, 31))
-    await log_time(preparer, job, 60, date(2027, 3, 1))
+async def test_hours_sum_entries_of_month_only(admin, preparer, job, factory):
+    await factory.create_time_entry(job, preparer, minutes=90, date=date(2027, 2, 1))
+    await factory.create_time_entry(job, preparer, minutes=45, date=date(2027, 2, 28))
+    await factory.create_time_entry(job, preparer, minutes=60, date=date(2027, 1, 31))
+    await factory.create_time_entry(job, preparer, minutes=60, date=date(2027, 3, 1))
 
     items = await read_items_by_uid(admin, "/reports/hours", month="2027-02")
 
     assert items[preparer.uid]["hours"] == 2.3
 
 
-async def test_total_hours_round_once(admin, preparer, reviewer, job, log_time):
-    await log_time(preparer, job, 15)
-    await log_time(reviewer, job, 15)
+async def test_total_hours_round_once(admin, preparer, reviewer, job, factory):
+    await factory.create_time_entry(job, preparer, minutes=15)
+    await factory.create_time_entry(job, reviewer, minutes=15)
 
     response = await admin.get("/reports/hours", params={"month": "2027-03"})
 
     assert response.json()["totalHours"] == 0.5
 
 
-async def test_disabled_member_stays_in_hours_report(factory, firm, admin, job, log_time):
+async def test_disabled_member_stays_in_hours_report(factory, firm, admin, job):
     former_member = await factory.create_actor(firm, active=False)
-    await log_time(former_member, job, 30)
+    await factory.create_time_entry(job, former_member, minutes=30)
 
     items = await read_items_by_uid(admin, "/reports/hours", month="2027-03")
 

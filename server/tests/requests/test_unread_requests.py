@@ -1,8 +1,4 @@
-from tests.thread_helpers import post_message, send_request
-
-
-async def answer_request(actor, request):
-    await actor.post(f"/requests/{request['id']}/answer", json={"answer": "In June."})
+from tests.thread_helpers import answer_request, post_message, send_request
 
 
 async def get_unread_count(actor):

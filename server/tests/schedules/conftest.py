@@ -1,10 +1,9 @@
 from datetime import datetime
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from tickbook.jobs.enums import JobType
-from tickbook.jobs.models import Job
 from tickbook.schedules.generation import create_scheduled_jobs
 from tickbook.schedules.models import Schedule, ScheduleState
 
@@ -56,16 +55,6 @@ def run_task(session_factory):
             await create_scheduled_jobs(session, datetime.fromisoformat(f"{day}T{time}Z"))
 
     return run_periodic_task
-
-
-@pytest.fixture
-def get_jobs(session_factory, firm):
-    async def load_jobs():
-        async with session_factory() as session:
-            statement = select(Job).where(Job.firm_id == firm.id).order_by(Job.due_date)
-            return (await session.scalars(statement)).all()
-
-    return load_jobs
 
 
 @pytest.fixture

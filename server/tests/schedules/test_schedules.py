@@ -2,11 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.responses import get_error
 from tickbook.jobs.enums import TaxForm
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def test_creating_a_schedule_creates_its_first_job(preparer, body):

@@ -34,6 +34,17 @@ async def test_deleted_template_is_not_found(admin, template_url):
     assert (await admin.get(template_url)).status_code == 404
 
 
+async def test_deleting_a_template_does_not_alter_its_jobs(admin, template_url):
+    body = {"jobType": "other", "taxYear": 2026, "dueDate": "2027-04-15"}
+    body |= {"assigneeUid": admin.uid, "reviewerUid": admin.uid}
+    body["templateId"] = (await admin.get(template_url)).json()["id"]
+    job = (await admin.post("/jobs", json=body)).json()
+
+    await admin.delete(template_url)
+
+    assert (await admin.get(f"/jobs/{job['id']}")).json() == job
+
+
 async def test_staff_cannot_write_templates(preparer, template_url):
     responses = [
         await preparer.post("/templates", json=BODY),

@@ -7,11 +7,6 @@ import pytest
 from tickbook.jobs.enums import JobStatus
 
 
-@pytest.fixture
-async def job(factory, client, preparer, reviewer):
-    return await factory.create_job(client, preparer, reviewer)
-
-
 async def log_time(actor, job, **body):
     return await actor.post(f"/jobs/{job.id}/time-entries", json={"minutes": 45} | body)
 
@@ -106,6 +101,12 @@ async def test_colleague_cannot_change_entry(reviewer, entry_path, method):
     response = await reviewer.request(method, entry_path, json={"minutes": 5})
 
     assert response.json()["code"] == "not_entry_author"
+
+
+async def test_admin_can_edit_entry(admin, preparer, entry_path):
+    entry = (await admin.patch(entry_path, json={"minutes": 5})).json()
+
+    assert (entry["minutes"], entry["uid"]) == (5, preparer.uid)
 
 
 async def test_admin_can_delete_entry(admin, entry_path):

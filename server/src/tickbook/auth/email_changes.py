@@ -14,6 +14,7 @@ from tickbook.auth.service import confirm_password
 from tickbook.auth.sessions import Caller
 from tickbook.core.errors import ConflictError, InvalidInputError
 from tickbook.emails.outbox import enqueue_email
+from tickbook.events.directory import publish_directory_change
 from tickbook.invites.models import Invite
 from tickbook.members.erasure import delete_unsent_emails
 from tickbook.members.models import Member
@@ -63,6 +64,7 @@ async def change_email(context: Context, security: SecurityContext, code: str) -
     await refund_attempt(security, buckets)
     await revoke_codes(session, member.uid)
     await _retire_address(context, member, previous_email)
+    await publish_directory_change(session, member.firm_id)
 
 
 async def _retire_address(context: Context, member: Member, email: str) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, exists, select
 from tickbook.auth.context import Context
 from tickbook.bulk.schemas import AssigneeChange, BulkJobUpdate, ReviewerChange
 from tickbook.core.errors import ForbiddenError
+from tickbook.events.directory import publish_directory_change
 from tickbook.jobs.models import Job
 from tickbook.jobs.people import People, check_people
 from tickbook.jobs.validation import get_actor
@@ -39,9 +40,10 @@ async def hand_over_schedules(context: Context, body: BulkJobUpdate) -> int:
         for schedule in await context.session.scalars(statement)
         if _is_permitted(context, schedule, name, uid)
     ]
-    if not body.dry_run:
+    if schedules and not body.dry_run:
         for schedule in schedules:
             setattr(schedule, name, uid)
+        await publish_directory_change(context.session, context.caller.firm_id)
     return len(schedules)
 
 

@@ -1,2 +1,0 @@
-from tests.mail_sink import mailbox  # noqa: F401
-from tests.thread_fixtures import client_thread_id, job, job_thread_id, other_portal_user  # noqa: F401
