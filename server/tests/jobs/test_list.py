@@ -65,6 +65,21 @@ async def test_filters_on_people_and_client(season, admin, reviewer):
     assert await list_titles(admin, clientId=str(season.id)) == ["Today"]
 
 
+async def test_changes_requested_selects_jobs_until_they_are_resubmitted(
+    create_job, preparer, reviewer
+):
+    await create_job("inProgress xor", title="Never reviewed")
+    sent_back = await create_job("inReview xr", title="Sent back")
+    resubmitted = await create_job("inReview xr", title="Resubmitted")
+    for job in (sent_back, resubmitted):
+        await reviewer.post(f"/jobs/{job.id}/change-requests", json={"note": "Check the basis"})
+
+    step_path = f"/jobs/{resubmitted.id}/steps/{resubmitted.steps[0].id}"
+    await preparer.patch(step_path, json={"done": True})
+
+    assert await list_titles(preparer, changesRequested=True) == ["Sent back"]
+
+
 async def test_title_search_ignores_accents_and_apostrophes(create_job, preparer):
     await create_job(title="Amend Zoë\u2019s return")
 

@@ -16,7 +16,7 @@ import { renderScreen } from '../../../test/render';
 import { restartTestStore } from '../../../test/testStore';
 import { addDays } from '../../domain/calendarDate';
 import { jobSelectors } from '../../offline/jobs/jobSelectors';
-import { updateJob } from '../../offline/jobs/jobWrites';
+import { setStepDone, updateJob } from '../../offline/jobs/jobWrites';
 import { enqueueWrite } from '../../offline/queueThunks';
 import { saveResponse } from '../../offline/responseCache';
 import type { Dashboard } from '../../services/dashboard';
@@ -240,5 +240,36 @@ describe('states', () => {
     await renderScreen(DashboardScreen, { server });
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+});
+
+describe('jobs sent back', () => {
+  const reviewStep = buildStep({ needsReview: true, changeRequestNote: 'Check the basis' });
+  const job = buildJob({ status: 'inProgress', steps: [buildStep(), reviewStep] });
+
+  async function renderSentBackJob() {
+    const server = createServer();
+    server.on('GET /jobs', ({ query }) => buildPage(query.changesRequested ? [job] : []));
+    const app = await renderScreen(DashboardScreen, { server });
+    await screen.findByText('Sent back to me');
+    return app;
+  }
+
+  it('opens a job from the reviewer’s note', async () => {
+    const app = await renderSentBackJob();
+
+    await pressButton(/Check the basis/);
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'JobDetail', params: { jobId: job.id } });
+  });
+
+  it('drops a job that goes into review again offline', async () => {
+    const app = await renderSentBackJob();
+    await app.goOffline();
+
+    const payload = { job, stepId: job.steps[0].id, done: true };
+    await actAndFlush(() => app.store.dispatch(enqueueWrite(setStepDone, payload)));
+
+    expect(screen.queryByText('Sent back to me')).toBeNull();
   });
 });

@@ -18,6 +18,7 @@ import type { DashboardScope } from '../../services/dashboard';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GettingStarted } from './GettingStarted';
 import { ReviewsSection } from './ReviewsSection';
+import { SentBackSection } from './SentBackSection';
 import { TasksSection } from './TasksSection';
 import { useDashboard } from './useDashboard';
 import { WeekSummary } from './WeekSummary';
@@ -85,6 +86,7 @@ export function DashboardScreen(): ReactElement {
               <>
                 <WeekSummary dashboard={data} filters={filters} />
                 <TasksSection dashboard={data} />
+                <SentBackSection filters={filters.sentBackToMe} />
                 <ReviewsSection dashboard={data} filters={filters} />
               </>
             )}

@@ -8,6 +8,7 @@ export interface DashboardFilters {
   dueSoon: JobFilters;
   overdue: JobFilters;
   myReviews: JobFilters;
+  sentBackToMe: JobFilters;
   getDueOn(date: string): JobFilters;
 }
 
@@ -22,6 +23,7 @@ export function buildDashboardFilters(
     dueSoon: { ...inScope, ...buildDueFilters('next7Days', today) },
     overdue: { ...inScope, overdue: true },
     myReviews: { waitingForReviewerUid: uid },
+    sentBackToMe: { open: true, assigneeUid: uid, changesRequested: true },
     getDueOn: (date) => ({ ...inScope, dueFrom: date, dueTo: date }),
   };
 }

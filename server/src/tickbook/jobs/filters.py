@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, literal_column, not_
 from tickbook.clients.filters import match_client_id
 from tickbook.clients.name_keys import match_name_key
 from tickbook.jobs.enums import CLOSED_STATUSES, RETURN_JOB_TYPES, JobStatus
-from tickbook.jobs.models import Job
+from tickbook.jobs.models import Job, Step
 from tickbook.jobs.schemas import JobFilters
 
 # The statuses are literals because a prepared statement with parameters in their position
@@ -47,6 +47,9 @@ def build_job_conditions(
         conditions += [IS_OPEN, Job.job_type.in_(RETURN_JOB_TYPES), Job.original_due_date.is_(None)]
     if filters.waiting_for_reviewer_uid:
         conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
+    if filters.changes_requested:
+        has_note = Job.steps.any(Step.done_at.is_(None) & Step.change_request_note.is_not(None))
+        conditions += [IS_OPEN, Job.status != JobStatus.IN_REVIEW, has_note]
     if filters.search:
         words = dict.fromkeys(filters.search.split())
         conditions += [_match_search_word(word, firm_id) for word in words]
