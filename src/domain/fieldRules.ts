@@ -1,6 +1,7 @@
 /** Form rules that repeat the server's field types, so that a refusal shows before a write. */
 import { string, type StringSchema } from 'yup';
 
+import { formatNumber } from './number';
 import { containsFullTaxId, FULL_TAX_ID_MESSAGE } from './taxId';
 
 export const SHORT_TEXT_MAX_LENGTH = 200;
@@ -28,7 +29,7 @@ export function createOptionalTextSchema(maxLength = OPTIONAL_TEXT_MAX_LENGTH): 
     .trim()
     .test(
       'maxLength',
-      `Use at most ${maxLength.toLocaleString('en-US')} characters.`,
+      `Use at most ${formatNumber(maxLength)} characters.`,
       (text = '') => countCodePoints(text) <= maxLength,
     )
     .test(

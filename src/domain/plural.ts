@@ -1,7 +1,6 @@
-// Hermes builds a native formatter for each call of `toLocaleString`.
-const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+import { formatNumber } from './number';
 
 /** `1 job`, `1,250 jobs` */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

@@ -8,6 +8,7 @@ import { Layer, Repeat, TickCircle } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { formatNumber } from '../../domain/number';
 import { formatCount } from '../../domain/plural';
 import type { BulkResult } from '../../services/bulk';
 import { spacing } from '../../theme/metrics';
@@ -26,7 +27,7 @@ const COLLAPSED_NAME_COUNT = 3;
 function SkippedNames({ reason, names }: SkipGroup): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleNames = isExpanded ? names : names.slice(0, COLLAPSED_NAME_COUNT);
-  const countText = names.length.toLocaleString('en-US');
+  const countText = formatNumber(names.length);
   return (
     <>
       <Divider />

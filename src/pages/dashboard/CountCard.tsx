@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import type { Icon } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { formatNumber } from '../../domain/number';
 import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/theme';
 import { typography } from '../../theme/typography';
@@ -18,7 +19,7 @@ interface CountCardProps {
 }
 
 export function CountCard({ label, count, icon, tone, onPress }: CountCardProps): ReactElement {
-  const countText = count.toLocaleString('en-US');
+  const countText = formatNumber(count);
   return (
     <Card variant="summary" label={`${label}, ${countText}`} onPress={onPress} style={styles.card}>
       <IconTile icon={icon} tone={tone} />

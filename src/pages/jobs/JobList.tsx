@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAndroidBackButton } from '../../components/useAndroidBackButton';
 import { useLatestCallback } from '../../components/useLatestCallback';
+import { formatNumber } from '../../domain/number';
 import { formatCount } from '../../domain/plural';
 import { useJobList } from '../../offline/jobs/jobHooks';
 import { useToday } from '../../redux/clock';
@@ -93,7 +94,7 @@ export function JobList({ title, fixedFilters, empty }: JobListProps): ReactElem
   return (
     <Screen
       variant={isTab ? 'tab' : 'stack'}
-      title={selection.isActive ? `${selection.count.toLocaleString('en-US')} selected` : title}
+      title={selection.isActive ? `${formatNumber(selection.count)} selected` : title}
       subtitle={jobs && !isStale ? describeList(totalCount, filters, uid) : loadingText}
       actions={
         selection.isActive ? (

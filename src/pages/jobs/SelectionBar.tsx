@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { formatNumber } from '../../domain/number';
 import { useOfflineReason } from '../../redux/connectivitySlice';
 import { BulkActionSheet } from '../bulk/BulkActionSheet';
 import type { JobSelection } from './useJobSelection';
@@ -21,7 +22,7 @@ export function SelectionBar({
           <Button label="Select none" variant="secondary" onPress={selection.start} />
         ) : (
           <Button
-            label={`Select all ${totalCount.toLocaleString('en-US')}`}
+            label={`Select all ${formatNumber(totalCount)}`}
             variant="secondary"
             disabled={totalCount === 0}
             onPress={selection.selectAll}

@@ -14,6 +14,7 @@ import {
   LONG_TEXT_MAX_LENGTH,
 } from '../../domain/fieldRules';
 import { createId } from '../../domain/ids';
+import { formatNumber } from '../../domain/number';
 import { sendMessage } from '../../offline/messages/messageWrites';
 import { useQueuedWrite } from '../../offline/useWrite';
 import { makeStyles } from '../../theme/makeStyles';
@@ -160,7 +161,7 @@ export function Composer({
           align="right"
           tabular
         >
-          {characterCount.toLocaleString('en-US')} of {LONG_TEXT_MAX_LENGTH.toLocaleString('en-US')}
+          {formatNumber(characterCount)} of {formatNumber(LONG_TEXT_MAX_LENGTH)}
         </Text>
       )}
     </>

@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { formatNumber } from '../../domain/number';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useUnreadCounts } from '../../offline/messages/threadHooks';
 import { definePreference, usePreference } from '../../redux/preferencesSlice';
@@ -82,9 +83,7 @@ export function MessagesScreen(): ReactElement {
     <Screen
       variant="tab"
       title="Messages"
-      subtitle={
-        counts.total > 0 ? `${counts.total.toLocaleString('en-US')} unread` : 'Nothing unread'
-      }
+      subtitle={counts.total > 0 ? `${formatNumber(counts.total)} unread` : 'Nothing unread'}
       actions={
         <RoundButton
           icon={Edit}

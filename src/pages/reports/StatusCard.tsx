@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { JOB_STATUS_APPEARANCE } from '../../components/jobAppearance';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { formatNumber } from '../../domain/number';
 import { formatCount } from '../../domain/plural';
 import type { JobReport } from '../../services/reports';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -40,7 +41,7 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
           }))}
         >
           <Text variant={totalCount < 10_000 ? 'tabTitle' : 'title'} maxFontSizeMultiplier={1}>
-            {totalCount.toLocaleString('en-US')}
+            {formatNumber(totalCount)}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={1.2}>
             {totalCount === 1 ? 'job' : 'jobs'}
@@ -64,7 +65,7 @@ export function StatusCard({ rows }: { rows: JobReport['byStatus'] }): ReactElem
                 <View style={styles.count}>
                   <View style={[styles.dot, { backgroundColor: getColor(status) }]} />
                   <Text variant="heading" tabular>
-                    {count.toLocaleString('en-US')}
+                    {formatNumber(count)}
                   </Text>
                 </View>
                 <Text variant="caption">{label}</Text>

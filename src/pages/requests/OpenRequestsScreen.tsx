@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { countDaysBetween, parseInstant } from '../../domain/calendarDate';
 import { getFirmDate } from '../../domain/firmClock';
+import { formatNumber } from '../../domain/number';
 import { formatCount } from '../../domain/plural';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useToday } from '../../redux/clock';
@@ -69,7 +70,7 @@ export function OpenRequestsScreen(): ReactElement {
   return (
     <Screen
       title="Open requests"
-      subtitle={requests && `${totalCount.toLocaleString('en-US')} waiting for an answer`}
+      subtitle={requests && `${formatNumber(totalCount)} waiting for an answer`}
       scrollable={false}
     >
       <List

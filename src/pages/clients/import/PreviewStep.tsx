@@ -11,6 +11,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useContentInsets } from '../../../components/useContentInsets';
+import { formatNumber } from '../../../domain/number';
 import { formatCount } from '../../../domain/plural';
 import type { ImportResult } from '../../../services/clientImport';
 import { spacing } from '../../../theme/metrics';
@@ -101,7 +102,7 @@ export function PreviewStep({
           {groups.map((group) => (
             <Chip
               key={group.label}
-              label={`${group.label} ${group.rowCount.toLocaleString('en-US')}`}
+              label={`${group.label} ${formatNumber(group.rowCount)}`}
               selected={group === selectedGroup}
               onPress={() => setSelectedLabel(group.label)}
             />
