@@ -25,7 +25,7 @@ _CLOSE_TIMEOUT_SECONDS = 5
 router = APIRouter()
 
 
-async def _authenticate(websocket: WebSocket, session: AsyncSession) -> Context:
+async def _authenticate_socket(websocket: WebSocket, session: AsyncSession) -> Context:
     scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
     if scheme.lower() != "bearer":
         raise UnauthorizedError("invalid_session", "The Authorization header has no bearer token")
@@ -36,7 +36,7 @@ async def _authenticate(websocket: WebSocket, session: AsyncSession) -> Context:
 
 async def _store_message(websocket: WebSocket, data: MessageSend) -> MessageRead:
     async with websocket.app.state.session_factory.begin() as session:
-        context = await _authenticate(websocket, session)
+        context = await _authenticate_socket(websocket, session)
         body = MessageCreate.model_construct(id=data.id, body=data.body)
         return await send_message(context, data.thread_id, body)
 
@@ -86,7 +86,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     state = websocket.app.state
     try:
         async with state.session_factory.begin() as session:
-            caller = (await _authenticate(websocket, session)).caller
+            caller = (await _authenticate_socket(websocket, session)).caller
     except (UnauthorizedError, ForbiddenError) as error:
         body = error.to_schema().model_dump(mode="json")
         await websocket.send_denial_response(JSONResponse(body, error.status_code))

@@ -108,7 +108,7 @@ class Step(Base):
     done_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
     done_at: Mapped[datetime | None]
     change_request_note: Mapped[str | None]
-    """The note of the latest change request on a review step; null after approval."""
+    """The latest change request on a review step. It applies while the step is open."""
     change_request_count: Mapped[int] = mapped_column(server_default="0")
     change_requested_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.uid"))
     change_requested_at: Mapped[datetime | None]

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, case, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.core.idempotency import ERASED_RESPONSE, IdempotencyRecord
@@ -22,9 +22,11 @@ async def erase_stored_responses(
     matches = [
         func.pg_catalog.position(IdempotencyRecord.body, text.encode()) > 0 for text in texts
     ]
+    # With AND, the planner may search a body, which it must decompress, before testing `condition`.
+    is_match = case((condition, or_(*matches)), else_=False)
     await session.execute(
         update(IdempotencyRecord)
-        .where(IdempotencyRecord.member_uid.in_(staff_uids), condition, or_(*matches))
+        .where(IdempotencyRecord.member_uid.in_(staff_uids), is_match)
         .values(ERASED_RESPONSE)
         .execution_options(synchronize_session=False)
     )
