@@ -8,8 +8,13 @@ export const clientsApi = api.injectEndpoints({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam }) => ({
         url: '/clients',
-        // The largest page, so that most firms have all their clients cached for offline search.
-        params: { ...queryArg, limit: MAX_PAGE_SIZE, cursor: pageParam },
+        params: {
+          ...queryArg,
+          // The largest page, so that most firms have all their clients cached for offline search.
+          // A search online shows its matches sooner with the default page.
+          limit: queryArg.search ? undefined : MAX_PAGE_SIZE,
+          cursor: pageParam,
+        },
       }),
       providesTags: (data) => [getListTag('clients', data)],
     }),

@@ -73,3 +73,23 @@ async def test_invalid_cursor_is_refused(preparer):
     response = await preparer.get("/clients", params={"cursor": "abc"})
 
     assert get_error(response) == (422, "invalid_cursor")
+
+
+async def test_search_counts_the_matches_beyond_its_page(factory, firm, preparer):
+    for name in ["Smith Dental", "Smith Farms", "Jones"]:
+        await factory.create_client(firm, name=name)
+
+    page = (await preparer.get("/clients", params={"search": "smith", "limit": 1})).json()
+
+    assert (len(page["items"]), page["totalCount"]) == (1, 2)
+
+
+async def test_page_whose_clients_were_deleted_still_has_the_total(factory, firm, admin):
+    await factory.create_client(firm, name="Adams")
+    last_client = await factory.create_client(firm, name="Baker")
+    cursor = (await admin.get("/clients", params={"limit": 1})).json()["nextCursor"]
+    await admin.delete(f"/clients/{last_client.id}")
+
+    page = (await admin.get("/clients", params={"cursor": cursor})).json()
+
+    assert (page["items"], page["totalCount"]) == ([], 1)

@@ -2,7 +2,14 @@ import pytest
 
 
 @pytest.mark.parametrize(
-    ("filters", "expected_count"), [({}, 4), ({"search": "audit"}, 3), ({"search": "none"}, 0)]
+    ("filters", "expected_count"),
+    [
+        ({}, 4),
+        ({"search": "audit"}, 3),
+        ({"search": "audit", "open": True}, 3),
+        ({"search": "payroll"}, 1),
+        ({"search": "none"}, 0),
+    ],
 )
 async def test_total_includes_the_jobs_beyond_the_first_page(
     create_job, preparer, filters, expected_count

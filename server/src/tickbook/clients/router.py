@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import Query
 
 from tickbook.auth.context import AdminContext, StaffContext
-from tickbook.clients import deletion, editing, service
+from tickbook.clients import deletion, editing, listing, service
 from tickbook.clients.schemas import (
     ClientCreate,
     ClientDeletionImpact,
@@ -21,7 +21,7 @@ router = create_router("clients")
 
 @router.get("/clients")
 async def list_clients(context: StaffContext, query: Annotated[ClientQuery, Query()]) -> ClientPage:
-    return await service.list_clients(context, query)
+    return await listing.list_clients(context, query)
 
 
 @router.post("/clients", status_code=201, dependencies=DIRECTORY_WRITE)

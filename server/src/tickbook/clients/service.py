@@ -1,33 +1,24 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints, TypeAdapter
-from sqlalchemy import ColumnElement, Select, case, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, case, func, select
 
 from tickbook.auth.context import Context
 from tickbook.auth.sessions import Caller
-from tickbook.clients.filters import build_client_conditions
 from tickbook.clients.models import Client
 from tickbook.clients.schemas import (
     ClientCreate,
-    ClientPage,
-    ClientQuery,
     ClientRead,
     PortalState,
 )
 from tickbook.core.errors import NotFoundError
-from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.invites.models import Invite, build_pending_condition
 from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
 from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member, Role
 from tickbook.threads.models import Thread, ThreadKind
-
-_NameKey = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
-_SORT_KEY_ADAPTER = TypeAdapter(tuple[_NameKey, UUID])
 
 
 def select_visible_clients(caller: Caller) -> Select[Client]:
@@ -66,7 +57,7 @@ def _build_portal_state(now: datetime) -> ColumnElement[str]:
     )
 
 
-def _select_client_rows(context: Context) -> Select[*tuple[object, ...]]:
+def select_client_rows(context: Context) -> Select[*tuple[object, ...]]:
     thread_id = select(Thread.id).where(Thread.client_id == Client.id)
     job_count = select(func.count()).where(Job.client_id == Client.id)
     open_job_count = job_count.where(IS_OPEN)
@@ -81,32 +72,12 @@ def _select_client_rows(context: Context) -> Select[*tuple[object, ...]]:
 
 async def read_client(context: Context, client_id: UUID) -> ClientRead:
     result = await context.session.execute(
-        _select_client_rows(context).where(Client.id == client_id)
+        select_client_rows(context).where(Client.id == client_id)
     )
     row = result.first()
     if row is None:
         raise NotFoundError("Client", client_id)
     return ClientRead.model_validate(row)
-
-
-async def list_clients(context: Context, query: ClientQuery) -> ClientPage:
-    conditions = build_client_conditions(query)
-    statement = _select_client_rows(context).where(*conditions)
-    if query.cursor is not None:
-        sort_key = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
-        statement = statement.where(tuple_(Client.name_key, Client.id) > sort_key)
-    result = await context.session.execute(
-        statement.order_by(Client.name_key, Client.id).limit(query.limit + 1)
-    )
-    rows, next_cursor = split_page(result.all(), query.limit, lambda row: (row.name_key, row.id))
-
-    total_count = len(rows)
-    if query.cursor is not None or next_cursor is not None:
-        matches = select_visible_clients(context.caller).where(*conditions)
-        count_result = await context.session.execute(matches.with_only_columns(func.count()))
-        total_count = count_result.scalar_one()
-    items = [ClientRead.model_validate(row._asdict()) for row in rows]
-    return ClientPage(items=items, next_cursor=next_cursor, total_count=total_count)
 
 
 async def insert_clients(context: Context, clients: Sequence[ClientCreate]) -> None:

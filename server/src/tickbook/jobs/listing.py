@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import NonNegativeInt, TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, func, null, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, any_, case, func, select, tuple_
 
 from tickbook.auth.context import Context
 from tickbook.core.errors import InvalidInputError
@@ -21,6 +21,8 @@ from tickbook.jobs.queries import (
 )
 from tickbook.jobs.schemas import ClientJobPage, JobListQuery, JobPage
 from tickbook.members.models import Role
+
+KeySelect = Select[date, UUID]
 
 # The sort key and the first page's total, which later pages repeat instead of counting again.
 _CURSOR_ADAPTER = TypeAdapter(tuple[date, UUID, NonNegativeInt])
@@ -45,31 +47,20 @@ def _check_client_filters(query: JobListQuery) -> None:
             raise InvalidInputError("staff_filter", f"{alias} is a filter for staff", field=alias)
 
 
-def _build_total_count(
-    query: JobListQuery, conditions: Sequence[ColumnElement[bool]]
-) -> ColumnElement[int]:
-    if query.search:
-        # A search compares every job, so one pass finds the page and counts.
-        return func.count().over()
-    return select(func.count()).where(*conditions).correlate(None).scalar_subquery()
+def _build_total_count(keys: KeySelect, limit: int) -> ColumnElement[int]:
+    """Build the first page's total. PostgreSQL counts `keys` only if they exceed `limit`."""
+    row_count = func.count().over()
+    key_count = keys.with_only_columns(func.count(), maintain_column_froms=True)
+    return case((row_count > limit, key_count.scalar_subquery()), else_=row_count)
 
 
 async def _fetch_rows(
-    context: Context,
-    statement: Select[*tuple[Any, ...]],
-    conditions: Sequence[ColumnElement[bool]],
-    total_count: ColumnElement[Any],
-    limit: int,
+    context: Context, statement: Select[*tuple[Any, ...]], keys: KeySelect, limit: int
 ) -> Sequence[Row[*tuple[Any, ...]]]:
     """Pick the ids first, so that jobs which do not match are read from an index alone."""
-    page = (
-        select(Job.id, total_count.label("total_count"))
-        .where(*conditions)
-        .order_by(*JOB_ORDER)
-        .limit(limit)
-        .subquery()
-    )
-    statement = statement.add_columns(page.c.total_count).where(Job.id == page.c.id)
+    due_date, job_id = keys.selected_columns
+    ids = keys.with_only_columns(job_id).order_by(due_date, job_id).limit(limit)
+    statement = statement.where(Job.id == any_(func.array(ids.scalar_subquery())))
     result = await context.session.execute(statement.order_by(*JOB_ORDER), {"today": context.today})
     return result.all()
 
@@ -77,17 +68,19 @@ async def _fetch_rows(
 async def _read_page(
     context: Context, query: JobListQuery, statement: Select[*tuple[Any, ...]]
 ) -> dict[str, Any]:
-    conditions = [
-        build_visibility_condition(context.caller),
-        *build_job_conditions(query, context.caller.firm_id, context.today),
-    ]
+    conditions = build_job_conditions(query, context.caller.firm_id, context.today)
+    is_visible = build_visibility_condition(context.caller)
+    keys = select(*JOB_ORDER).where(is_visible, *conditions).correlate(None)
     if query.cursor:
         due_date, job_id, total_count = decode_cursor(query.cursor, _CURSOR_ADAPTER)
-        conditions.append(tuple_(*JOB_ORDER) > (due_date, job_id))
-        rows = await _fetch_rows(context, statement, conditions, null(), query.limit + 1)
+        keys = keys.where(tuple_(*JOB_ORDER) > (due_date, job_id))
+        rows = await _fetch_rows(context, statement, keys, query.limit + 1)
     else:
-        count = _build_total_count(query, conditions)
-        rows = await _fetch_rows(context, statement, conditions, count, query.limit + 1)
+        if query.search and query.open:
+            # Open jobs are few enough to hold, so the page and the total share one comparison.
+            keys = select(keys.cte().prefix_with("MATERIALIZED"))
+        count = _build_total_count(keys, query.limit).label("total_count")
+        rows = await _fetch_rows(context, statement.add_columns(count), keys, query.limit + 1)
         total_count = rows[0].total_count if rows else 0
     page, next_cursor = split_page(
         rows, query.limit, lambda row: (row.due_date, row.id, total_count)

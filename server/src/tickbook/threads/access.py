@@ -13,11 +13,14 @@ from tickbook.members.models import Member, Role
 from tickbook.threads.models import Thread, ThreadKind, ThreadParticipant
 
 
+def match_thread_owner(firm_id: UUID, client_id: UUID | None) -> ColumnElement[bool]:
+    """Build the condition for the threads of a firm or, given `client_id`, of that one client."""
+    is_in_firm = Thread.firm_id == firm_id
+    return is_in_firm if client_id is None else is_in_firm & (Thread.client_id == client_id)
+
+
 def select_visible_threads(caller: Caller) -> Select[Thread]:
-    statement = select(Thread).where(Thread.firm_id == caller.firm_id)
-    if caller.role is Role.CLIENT:
-        return statement.where(Thread.client_id == caller.client_id)
-    return statement
+    return select(Thread).where(match_thread_owner(caller.firm_id, caller.client_id))
 
 
 async def _fetch_thread(context: Context, statement: Select[Thread], thread_id: UUID) -> Thread:

@@ -1,10 +1,9 @@
 """The list of threads: those with messages, newest first, and then the empty ones by client name.
 
-Each kind of thread picks a page of ids through an index. Only those ids are joined to their
+Each part picks its sort keys through an index. Only the page's threads are joined to their
 previews, counts and members.
 """
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
@@ -12,14 +11,14 @@ from uuid import UUID
 from pydantic import StringConstraints, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
+    Row,
     Select,
-    any_,
     func,
+    literal,
     literal_column,
     or_,
     select,
     tuple_,
-    union_all,
 )
 
 from tickbook.auth.context import Context
@@ -35,24 +34,16 @@ from tickbook.threads.access import select_visible_threads
 from tickbook.threads.models import ReadMark, Thread, ThreadKind
 from tickbook.threads.read_marks import build_unread_count, match_read_mark
 from tickbook.threads.schemas import ThreadQuery, ThreadRead
-from tickbook.threads.service import (
-    NAME_KEY,
-    SUBJECT_CLIENT_ID,
-    ThreadRow,
-    build_thread,
-    select_thread_rows,
-)
+from tickbook.threads.service import SUBJECT_CLIENT_ID, read_threads
 
-IdSelect = Select[UUID]
+SortKey = tuple[datetime | None, Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")], UUID]
+"""The time of the last message, the client's name key if there is no message, and the id."""
 
+_SORT_KEY_ADAPTER = TypeAdapter(SortKey)
 _MAX_SEARCH_WORD_COUNT = 8
-_SORT_KEY_ADAPTER = TypeAdapter(
-    tuple[datetime | None, Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")], UUID]
-)
-_ACTIVE_ORDER = (Thread.last_message_at.desc(), Thread.id.desc())
-_EMPTY_ORDER = (NAME_KEY, Thread.id)
+_NAME_KEY = func.coalesce(Client.name_key, "")
 _IS_CURRENT_BY_KIND: dict[ThreadKind, ColumnElement[Any]] = {
-    ThreadKind.CLIENT: ~Client.archived,
+    ThreadKind.CLIENT: Thread.client_id.is_not(None) & ~Client.archived,
     ThreadKind.INTERNAL: Thread.job_is_open.expression,
 }
 
@@ -65,86 +56,75 @@ def _match_search_word(word: str, firm_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def _select_matching_ids(caller: Caller, query: ThreadQuery) -> dict[ThreadKind, IdSelect]:
-    """Select the matching ids, once for each kind that `query` allows."""
+def _select_matches(caller: Caller, query: ThreadQuery) -> Select[Thread]:
     words = query.search.split()[:_MAX_SEARCH_WORD_COUNT]
-    statement = (
-        select_visible_threads(caller)
-        .with_only_columns(Thread.id)
-        .where(*(_match_search_word(word, caller.firm_id) for word in words))
+    statement = select_visible_threads(caller).where(
+        *(_match_search_word(word, caller.firm_id) for word in words)
     )
+    if query.kind:
+        statement = statement.where(Thread.kind == query.kind)
     if query.client_id:
         statement = statement.where(Thread.client_id == query.client_id)
     if query.job_id:
         statement = statement.where(Thread.job_id == query.job_id)
     if query.job_client_id:
         job_ids = select(Job.id).where(Job.client_id == query.job_client_id)
-        statement = statement.where(Thread.job_id.in_(job_ids.correlate(None)))
+        statement = statement.where(Thread.job_id.in_(job_ids))
     if query.unread:
-        count = build_unread_count(caller) if caller.role is Role.CLIENT else ReadMark.unread_count
+        is_client = caller.role is Role.CLIENT
+        count = (
+            build_unread_count(caller.uid, is_client=True) if is_client else ReadMark.unread_count
+        )
         statement = statement.outerjoin(ReadMark, match_read_mark(caller.uid)).where(
             count > literal_column("0")
         )
-    kinds = [query.kind] if query.kind else list(ThreadKind)
-    return {kind: statement.where(Thread.kind == kind) for kind in kinds}
+    return statement
 
 
-def _select_empty_ids(
-    caller: Caller, query: ThreadQuery, kind: ThreadKind, ids: IdSelect
-) -> IdSelect:
-    empty_ids = ids.outerjoin(Client, Client.id == SUBJECT_CLIENT_ID).where(
-        Thread.last_message_at.is_(None)
+def _select_active_keys(matches: Select[Thread], after: SortKey | None) -> Select[*tuple[Any, ...]]:
+    statement = (
+        matches.with_only_columns(Thread.last_message_at, literal(""), Thread.id)
+        .where(Thread.last_message_at.is_not(None))
+        .order_by(Thread.last_message_at.desc(), Thread.id.desc())
+    )
+    if after is None:
+        return statement
+    last_message_at, _, thread_id = after
+    return statement.where(tuple_(Thread.last_message_at, Thread.id) < (last_message_at, thread_id))
+
+
+def _select_empty_keys(
+    caller: Caller, query: ThreadQuery, matches: Select[Thread], after: SortKey | None
+) -> Select[*tuple[Any, ...]]:
+    is_subject = (Client.firm_id == caller.firm_id) & (Client.id == SUBJECT_CLIENT_ID)
+    statement = (
+        matches.with_only_columns(Thread.last_message_at, _NAME_KEY, Thread.id)
+        .outerjoin_from(Thread, Client, is_subject)
+        .where(Thread.last_message_at.is_(None))
+        .order_by(_NAME_KEY, Thread.id)
     )
     # A closed job's or archived client's empty thread is listed only when it is asked for by id.
-    if query.client_id or query.job_id or caller.client_id:
-        return empty_ids
-    return empty_ids.where(_IS_CURRENT_BY_KIND[kind])
-
-
-async def _fetch_rows(
-    context: Context,
-    candidates: Sequence[IdSelect],
-    conditions: Sequence[ColumnElement[bool]],
-    order: Sequence[Any],
-    limit: int,
-) -> Sequence[ThreadRow]:
-    page_ids = union_all(
-        *(
-            ids.where(*conditions).order_by(*order).limit(limit).correlate(None)
-            for ids in candidates
-        )
-    )
-    statement = select_thread_rows(context.caller).where(
-        Thread.id == any_(func.array(page_ids.scalar_subquery()))
-    )
-    return (await context.session.execute(statement.order_by(*order).limit(limit))).all()
+    if not (query.client_id or query.job_id or caller.client_id):
+        kinds = [query.kind] if query.kind else list(ThreadKind)
+        statement = statement.where(or_(*(_IS_CURRENT_BY_KIND[kind] for kind in kinds)))
+    if after is None:
+        return statement
+    _, name_key, thread_id = after
+    return statement.where(tuple_(_NAME_KEY, Thread.id) > (name_key, thread_id))
 
 
 async def list_threads(context: Context, query: ThreadQuery) -> Page[ThreadRead]:
-    is_active: ColumnElement[bool] | None = Thread.last_message_at.is_not(None)
-    empty_conditions = []
-    if query.cursor:
-        last_message_at, name_key, thread_id = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
-        if last_message_at is None:
-            is_active = None
-            empty_conditions.append(tuple_(*_EMPTY_ORDER) > (name_key, thread_id))
-        else:
-            is_active = tuple_(Thread.last_message_at, Thread.id) < (last_message_at, thread_id)
-
-    ids_by_kind = _select_matching_ids(context.caller, query)
-    rows: list[ThreadRow] = []
+    session, caller = context.session, context.caller
+    after = decode_cursor(query.cursor, _SORT_KEY_ADAPTER) if query.cursor else None
+    is_after_empty = after is not None and after[0] is None
+    matches = _select_matches(caller, query)
+    keys: list[Row[*tuple[Any, ...]]] = []
     limit = query.limit + 1
-    if is_active is not None:
-        candidates = list(ids_by_kind.values())
-        rows += await _fetch_rows(context, candidates, [is_active], _ACTIVE_ORDER, limit)
-    if len(rows) < limit and not query.unread:
-        candidates = [
-            _select_empty_ids(context.caller, query, kind, ids) for kind, ids in ids_by_kind.items()
-        ]
-        limit -= len(rows)
-        rows += await _fetch_rows(context, candidates, empty_conditions, _EMPTY_ORDER, limit)
-
-    page, next_cursor = split_page(
-        rows, query.limit, lambda row: (row.last_message_at, row.name_key, row.id)
-    )
-    return Page(items=[build_thread(row) for row in page], next_cursor=next_cursor)
+    if not is_after_empty:
+        keys += await session.execute(_select_active_keys(matches, after).limit(limit))
+    if len(keys) < limit and not query.unread:
+        statement = _select_empty_keys(caller, query, matches, after if is_after_empty else None)
+        keys += await session.execute(statement.limit(limit - len(keys)))
+    page, next_cursor = split_page(keys, query.limit, tuple)
+    threads = await read_threads(context, [key.id for key in page])
+    return Page(items=threads, next_cursor=next_cursor)

@@ -13,7 +13,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from tickbook.auth.context import Context
-from tickbook.auth.sessions import Caller
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.members.models import Member, Role
 from tickbook.threads.access import IS_STAFF_MEMBER, lock_thread, select_visible_threads
@@ -38,13 +37,15 @@ _RAISE_UNREAD_COUNTS = (
 )
 
 
-def match_read_mark(uid: UUID) -> ColumnElement[bool]:
+def match_read_mark(uid: ColumnElement[UUID] | UUID) -> ColumnElement[bool]:
     """Build the join condition between `Thread` and the `ReadMark` of member `uid`."""
     return (ReadMark.thread_id == Thread.id) & (ReadMark.uid == uid)
 
 
 def count_messages_after(
-    thread_id: ColumnElement[UUID] | UUID, sequence: ColumnElement[int] | int, reader_uid: UUID
+    thread_id: ColumnElement[UUID] | UUID,
+    sequence: ColumnElement[int] | int,
+    reader_uid: ColumnElement[UUID] | UUID,
 ) -> ColumnElement[int]:
     return (
         select(func.count())
@@ -57,10 +58,10 @@ def count_messages_after(
     )
 
 
-def build_unread_count(caller: Caller) -> ColumnElement[int]:
-    """Build the caller's count for a query that joins `Thread` by `match_read_mark`."""
-    if caller.role is Role.CLIENT:
-        return count_messages_after(Thread.id.expression, LAST_READ_SEQUENCE, caller.uid)
+def build_unread_count(uid: ColumnElement[UUID] | UUID, *, is_client: bool) -> ColumnElement[int]:
+    """Build the count of member `uid` for a query that joins `Thread` by `match_read_mark`."""
+    if is_client:
+        return count_messages_after(Thread.id.expression, LAST_READ_SEQUENCE, uid)
     return func.coalesce(ReadMark.unread_count, 0)
 
 
@@ -76,7 +77,7 @@ async def count_unread_messages(context: Context) -> UnreadCounts:
     if caller.role is Role.CLIENT:
         statement = (
             select_visible_threads(caller)
-            .with_only_columns(Thread.kind, build_unread_count(caller))
+            .with_only_columns(Thread.kind, build_unread_count(caller.uid, is_client=True))
             .outerjoin(ReadMark, match_read_mark(caller.uid))
         )
     else:
@@ -103,7 +104,9 @@ async def list_read_marks(context: Context, thread_ids: list[UUID]) -> list[Read
             bindparam("reader_uid", caller.uid).label("uid"),
             LAST_READ_SEQUENCE.label("last_read_sequence"),
             ReadMark.last_read_at,
-            build_unread_count(caller).label("unread_count"),
+            build_unread_count(caller.uid, is_client=caller.role is Role.CLIENT).label(
+                "unread_count"
+            ),
         )
         .outerjoin_from(Thread, ReadMark, match_read_mark(caller.uid))
         .where(Thread.id.in_(thread_ids))
