@@ -13,10 +13,10 @@ from tickbook.clients.schemas import (
     PortalState,
 )
 from tickbook.core.errors import NotFoundError
+from tickbook.core.row_insert import insert_rows
 from tickbook.invites.models import Invite, build_pending_condition
 from tickbook.jobs.filters import IS_OPEN
 from tickbook.jobs.models import Job
-from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member, Role
 from tickbook.threads.models import Thread, ThreadKind
 

@@ -11,11 +11,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tickbook.auth.context import Context
 from tickbook.core.pagination import PageQuery, decode_cursor, split_page
+from tickbook.core.row_insert import insert_rows
 from tickbook.core.schemas import Page
 from tickbook.jobs.activity_schemas import ActivityDetails, ActivityRead
 from tickbook.jobs.models import JobActivity
 from tickbook.jobs.queries import check_job_visible
-from tickbook.jobs.row_insert import insert_rows
 from tickbook.members.models import Member
 
 _SORT_KEY_ADAPTER = TypeAdapter(tuple[Annotated[int, Field(ge=0, lt=2**63)]])

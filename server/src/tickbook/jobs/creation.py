@@ -11,6 +11,7 @@ from tickbook.auth.context import Context
 from tickbook.clients.service import get_client
 from tickbook.clients.validation import check_not_archived
 from tickbook.core.errors import InvalidInputError
+from tickbook.core.row_insert import build_row_insert, encode_rows, insert_rows
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.activity import insert_activity
 from tickbook.jobs.activity_schemas import CreationActivity
@@ -18,7 +19,6 @@ from tickbook.jobs.enums import JobStatus, JobType, TaxForm
 from tickbook.jobs.models import Job, Step
 from tickbook.jobs.people import People
 from tickbook.jobs.queries import read_job
-from tickbook.jobs.row_insert import build_row_insert, encode_rows, insert_rows
 from tickbook.jobs.schemas import JobCreate, JobRead
 from tickbook.jobs.validation import (
     check_job_type,
