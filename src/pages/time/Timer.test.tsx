@@ -106,6 +106,16 @@ it('survives a restart when it was resumed with a full tax ID in its note', asyn
   expect(screen.getByText('0:42:00')).toBeOnTheScreen();
 });
 
+it.each(['Keep timing', 'Discard timer'])('disables %s during the save', async (name) => {
+  const { server } = await startTimer();
+  server.on(LOG_TIME, () => new Promise(() => undefined));
+  await pressButton('Stop timer');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
 it('logs the time of a deleted job on another one', async () => {
   const server = createServer();
   server.fail('GET /jobs/:id', 404, 'not_found');

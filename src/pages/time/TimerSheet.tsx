@@ -21,9 +21,32 @@ interface TimerSheetProps {
   onFinished?(): void;
 }
 
-function ResumeButton({ onResume }: { onResume(note: string): void }): ReactElement {
-  const { note } = useFormikContext<TimeEntryValues>().values;
-  return <Button label="Keep timing" variant="text" icon={Play} onPress={() => onResume(note)} />;
+interface TimerActionsProps {
+  onResume(note: string): void;
+  onDiscard(): void;
+}
+
+/** Disabled during a save, which logs and clears the timer whatever is pressed meanwhile. */
+function TimerActions({ onResume, onDiscard }: TimerActionsProps): ReactElement {
+  const { values, isSubmitting } = useFormikContext<TimeEntryValues>();
+  return (
+    <ButtonRow>
+      <Button
+        label="Keep timing"
+        variant="text"
+        icon={Play}
+        disabled={isSubmitting}
+        onPress={() => onResume(values.note)}
+      />
+      <Button
+        label="Discard timer"
+        variant="text"
+        icon={Trash}
+        disabled={isSubmitting}
+        onPress={onDiscard}
+      />
+    </ButtonRow>
+  );
 }
 
 /** Logs the stopped timer. Closing the sheet keeps the timer, so its time is not lost. */
@@ -69,15 +92,7 @@ export function TimerSheet({ onClose, onFinished }: TimerSheetProps): ReactEleme
           </>
         }
       >
-        <ButtonRow>
-          <ResumeButton onResume={resumeTimer} />
-          <Button
-            label="Discard timer"
-            variant="text"
-            icon={Trash}
-            onPress={() => setIsConfirmingDiscard(true)}
-          />
-        </ButtonRow>
+        <TimerActions onResume={resumeTimer} onDiscard={() => setIsConfirmingDiscard(true)} />
       </LogTimeSheet>
       {isPickingJob && (
         <JobPickerSheet
