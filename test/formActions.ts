@@ -22,8 +22,9 @@ export function pressButton(name: string | RegExp) {
 }
 
 export async function selectOption(fieldLabel: string, optionLabel: string) {
-  fireEvent.press(await screen.findByLabelText(fieldLabel));
-  fireEvent.press(await screen.findByText(optionLabel));
+  await pressButton(fieldLabel);
+  // An earlier field can show the same text as its value.
+  fireEvent.press((await screen.findAllByText(optionLabel)).at(-1)!);
   await act(flushPromises);
 }
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Formik } from 'formik';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { createDeferred } from '../../../test/deferred';
 import { actAndFlush } from '../../../test/flush';
 import { pressButton } from '../../../test/formActions';
 import { renderScreen } from '../../../test/render';
@@ -36,6 +38,18 @@ it('takes the option pressed in its menu', async () => {
   await actAndFlush(() => fireEvent.press(screen.getByText('Maya Chen')));
 
   expect(getField()).toHaveAccessibilityValue({ text: 'Maya Chen' });
+});
+
+it('opens its menu only after the keyboard has closed', async () => {
+  const keyboardClosed = createDeferred();
+  jest.mocked(KeyboardController.dismiss).mockReturnValueOnce(keyboardClosed.promise);
+  await renderScreen(AssigneeForm);
+
+  await pressButton('Assignee');
+  expect(screen.queryByText('Maya Chen')).toBeNull();
+  await actAndFlush(keyboardClosed.resolve);
+
+  expect(screen.getByText('Maya Chen')).toBeOnTheScreen();
 });
 
 it.each(['accessibilityTap', 'accessibilityAction'])(

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StatusBar, useWindowDimensions, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { makeStyles } from '../../theme/makeStyles';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -47,8 +48,9 @@ export function SelectField<Value extends string | number | null>({
     value: option.value,
   }));
 
-  function openMenu(): void {
-    Keyboard.dismiss();
+  async function openMenu(): Promise<void> {
+    // The field moves while the keyboard closes, and the menu stays where it opened.
+    await KeyboardController.dismiss();
     // Dropdown opens upward on its own only when about one option would fit below the field.
     anchorRef.current?.measureInWindow((_x, top, _width, height) => {
       const spaceBelow = windowHeight - top - height;

@@ -138,8 +138,7 @@ it('shows what is missing under each field', async () => {
 
 it('does not let staff review their own job', async () => {
   await openReturnEditor();
-  fireEvent.press(screen.getByLabelText('Reviewer'));
-  fireEvent.press((await screen.findAllByText('Sam Patel')).at(-1)!);
+  await selectOption('Reviewer', 'Sam Patel');
 
   await pressButton('Create job');
 
