@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  column: { alignItems: 'flex-start', paddingVertical: spacing.sm },
+  column: { alignItems: 'flex-start', paddingVertical: spacing.md },
   stackedValue: { alignSelf: 'stretch' },
   value: { flex: 1, textAlign: 'right' },
 });

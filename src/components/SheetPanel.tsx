@@ -104,7 +104,7 @@ function SheetLayout({
           >
             <View style={styles.header}>
               <View style={styles.fill}>
-                <Text ref={titleRef} variant={titleVariant} role="heading" numberOfLines={3}>
+                <Text ref={titleRef} variant={titleVariant} role="heading" numberOfLines={4}>
                   {title}
                 </Text>
                 {subtitle ? (

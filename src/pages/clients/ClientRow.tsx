@@ -40,7 +40,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: Client })
     >
       <Avatar name={name} />
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={3}>
           {name}
         </Text>
         <View style={styles.summaryLine}>

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   label: { flex: 1 },
-  badge: { position: 'absolute', top: spacing.xs, left: spacing.xl + spacing.xs },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 });

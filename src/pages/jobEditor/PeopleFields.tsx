@@ -12,6 +12,8 @@ interface PeopleFieldsProps {
   reviewerLockedReason?: string;
 }
 
+const MAX_SHORT_NAME_LENGTH = 12;
+
 /** Offers the active members, and a disabled one only while that member is the current value. */
 function getOptions(
   members: Member[],
@@ -28,8 +30,12 @@ function getOptions(
 export function PeopleFields({ members, reviewerLockedReason }: PeopleFieldsProps): ReactElement {
   const { assigneeUid, reviewerUid } = useFormikContext<PeopleValues>().values;
   const selfReviewHint = assigneeUid === reviewerUid ? 'Also the assignee' : undefined;
+  // Any member counts, so that choosing one does not rearrange the form.
+  const hasLongName = members.some(
+    ({ active, displayName }) => active && displayName.length > MAX_SHORT_NAME_LENGTH,
+  );
   return (
-    <FieldRow>
+    <FieldRow hasLongValue={hasLongName}>
       <SelectField name="assigneeUid" label="Assignee" options={getOptions(members, assigneeUid)} />
       <SelectField
         name="reviewerUid"

@@ -92,8 +92,8 @@ const useStyles = makeStyles(({ colors }) => ({
   halfWidth: { flexBasis: '40%' },
   count: {
     flexGrow: 1,
+    flexBasis: 56,
     alignItems: 'center',
-    minWidth: 56,
     paddingVertical: spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.input,
