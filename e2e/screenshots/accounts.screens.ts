@@ -71,6 +71,19 @@ scenario('settings', async ({ app, capture }) => {
   await capture('settings-delete-account');
 });
 
+scenario('email change', async ({ app, firm, capture }) => {
+  await app.signIn(firm.admin);
+  await app.openTab('More');
+  await app.pressButton('Settings');
+  await app.pressButton('Change email');
+  await app.getField('New email').fill(createEmailAddress());
+  await app.getField('Current password').fill(firm.admin.password);
+  await capture('settings-change-email');
+  await app.pressButton('Send code');
+  await expect(app.getText('Check your email')).toBeVisible();
+  await capture('settings-email-code');
+});
+
 scenario('team', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.admin);
   await app.openTab('More');
@@ -85,6 +98,10 @@ scenario('team', async ({ app, capture }) => {
   await app.pressButton(/^Reassign open work/);
   await expect(app.getButton(/open jobs/)).toBeVisible();
   await capture('team-handover');
+  await app.pressButton(/open jobs/);
+  await app.pressButton('Priya Raman');
+  await expect(app.getText(/recurring jobs too/)).toBeVisible();
+  await capture('team-handover-summary');
 });
 
 scenario('required two-step sign-in', async ({ app, firm, capture }) => {

@@ -31,7 +31,11 @@ scenario('client list and detail', async ({ app, capture }) => {
   await capture('clients-menu');
   await app.pressButton('Edit');
   await capture('clients-editor');
+  await app.selectOption('Fiscal year end', 'March');
+  await app.getField('Email').scrollIntoViewIfNeeded();
+  await capture('clients-year-end');
   await app.pressButton('Back');
+  await app.pressButton('Discard');
 
   await app.pressButton('New job');
   await app.pressButton('Client');

@@ -12,6 +12,13 @@ scenario('dashboard', async ({ app, capture }) => {
   await capture('dashboard-offline');
 });
 
+scenario('a day of the week chart', async ({ app, capture }) => {
+  await app.signIn(DEMO_LOGINS.manager);
+  await app.pressButton(/ jobs? due$/);
+  // A narrow phone shows the list of days, and a wider one the day's jobs.
+  await capture('dashboard-day');
+});
+
 scenario('dashboard of a new firm', async ({ app, capture, firm }) => {
   await app.page.route(DASHBOARD_URL, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
@@ -28,6 +35,21 @@ scenario('dashboard of a new firm', async ({ app, capture, firm }) => {
   await app.openTab('Jobs');
   await expect(app.getText('No open jobs')).toBeVisible();
   await capture('jobs-empty');
+});
+
+scenario('work sent back', async ({ app, capture, firm }) => {
+  const preparer = await firm.addMember('Sam Patel');
+  const job = await firm.createJob({ assigneeUid: preparer.uid });
+  for (const step of job.steps.filter(({ needsReview }) => !needsReview)) {
+    await preparer.api.patch(`/jobs/${job.id}/steps/${step.id}`, { done: true });
+  }
+  await firm.admin.api.post(`/jobs/${job.id}/change-requests`, {
+    note: 'Cost basis is missing on two 1099-B sales.',
+  });
+  await app.signIn(preparer);
+  await expect(app.getText(/^Sent back to me/)).toBeVisible();
+  await app.page.getByText(/^Sent back to me/).evaluate((heading) => heading.scrollIntoView());
+  await capture('dashboard-sent-back');
 });
 
 scenario('more', async ({ app, capture }) => {

@@ -1,8 +1,6 @@
 import { getDateFromToday, type Schemas } from '../support/test';
+import { LONG_NAMES } from './longNamesFirm';
 import { DEMO_LOGINS, expect, scenario } from './scenario';
-
-const LONG_CLIENT_NAME = 'Greater Lakeshore Veterinary Hospital and Boarding Group LLC';
-const LONG_MEMBER_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
 
 scenario('messages tab', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.admin);
@@ -89,9 +87,9 @@ scenario('client home', async ({ app, capture }) => {
 });
 
 scenario('long names and a long thread', async ({ app, capture, firm }) => {
-  const { id, threadId } = await firm.createClient({ name: LONG_CLIENT_NAME });
-  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_CLIENT_NAME}` });
-  const portalMember = await firm.addMember(LONG_MEMBER_NAME, id);
+  const { id, threadId } = await firm.createClient({ name: LONG_NAMES.client });
+  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_NAMES.client}` });
+  const portalMember = await firm.addMember(LONG_NAMES.portalMember, id);
   const messagesPath = `/threads/${threadId}/messages`;
   const link = `https://files.example.com/${'0123456789abcdef'.repeat(4)}`;
   for (let index = 1; index <= 20; index++) {
@@ -127,9 +125,9 @@ scenario('long names and a long thread', async ({ app, capture, firm }) => {
 });
 
 scenario('a client with long names', async ({ app, capture, firm }) => {
-  const { id, threadId } = await firm.createClient({ name: LONG_CLIENT_NAME });
-  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_CLIENT_NAME}` });
-  await app.signIn(await firm.addMember(LONG_MEMBER_NAME, id));
+  const { id, threadId } = await firm.createClient({ name: LONG_NAMES.client });
+  const job = await firm.createJob({ clientId: id, title: `Return of ${LONG_NAMES.client}` });
+  await app.signIn(await firm.addMember(LONG_NAMES.portalMember, id));
   await firm.admin.api.post('/requests', {
     threadId,
     jobId: job.id,

@@ -1,6 +1,5 @@
+import { LONG_NAMES } from './longNamesFirm';
 import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
-
-const LONG_CLIENT_NAME = 'Greater Lakeshore Veterinary Hospital and Boarding Group LLC';
 
 scenario('job editor', async ({ app, capture }) => {
   await app.signIn(DEMO_LOGINS.manager);
@@ -61,7 +60,7 @@ scenario('all recurring jobs', async ({ app, capture }) => {
 });
 
 scenario('recurring jobs and bulk results of a new firm', async ({ app, capture, firm }) => {
-  await firm.createClient({ name: LONG_CLIENT_NAME, kind: 'individual' });
+  await firm.createClient({ name: LONG_NAMES.client, kind: 'individual' });
   await app.signIn(firm.admin);
   await app.openTab('More');
   await app.pressButton(/^Recurring jobs/);
@@ -86,9 +85,9 @@ scenario('recurring jobs and bulk results of a new firm', async ({ app, capture,
   await app.pressButton('Done');
   await app.pressButton('New job');
   await app.pressButton('Client');
-  await expect(app.getText(LONG_CLIENT_NAME).last()).toBeVisible();
+  await expect(app.getText(LONG_NAMES.client).last()).toBeVisible();
   await app.goOffline();
-  await app.page.getByRole('radio', { name: LONG_CLIENT_NAME }).click();
+  await app.page.getByRole('radio', { name: LONG_NAMES.client }).click();
   await expect(app.getText(/^Federal deadline/)).toBeVisible();
   await capture('job-editor-offline');
 });

@@ -4,10 +4,15 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import logins from '../../dev/tickbook_dev/demo/logins.json';
-import { type AppDriver, test } from '../support/test';
+import { darkColors, lightColors } from '../../src/theme/colors';
+import { type AppDriver, expect, test } from '../support/test';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const MAX_FRAME_COUNT = 6;
+const SWITCH_TIMEOUT_MS = 5000;
+const BACKGROUND_COLORS = { dark: darkColors.background, light: lightColors.background };
+
+type ColorScheme = keyof typeof BACKGROUND_COLORS;
 
 const { password } = logins;
 
@@ -29,35 +34,53 @@ async function takeStableScreenshot(app: AppDriver): Promise<Buffer> {
   return previousFrame;
 }
 
-/** A media change is dispatched with the next frame, and React renders it after that. */
-function waitUntilIdle(page: Page): Promise<unknown> {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 5000 })),
-      ),
+function hasVisibleBackground(backgroundColor: string): boolean {
+  const expectedStyle = document.createElement('div').style;
+  expectedStyle.backgroundColor = backgroundColor;
+  return [...document.querySelectorAll('div[aria-hidden]')].some(
+    (element) =>
+      getComputedStyle(element).backgroundColor === expectedStyle.backgroundColor &&
+      element.checkVisibility(),
   );
 }
 
-function getFileName(page: Page, name: string, colorScheme: string): string {
+/**
+ * Switches the system's appearance, and waits until the app has drawn its background in it. The
+ * preview can miss a media change that coincides with a render, so the switch is retried.
+ */
+async function switchColorScheme(page: Page, colorScheme: ColorScheme): Promise<void> {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await page.waitForFunction(hasVisibleBackground, BACKGROUND_COLORS[colorScheme], {
+      timeout: SWITCH_TIMEOUT_MS,
+    });
+  }).toPass({ timeout: 6 * SWITCH_TIMEOUT_MS });
+}
+
+function getFileName(page: Page, name: string, colorScheme: ColorScheme): string {
   const width = page.viewportSize()?.width;
   return `${name}-${colorScheme}${width === 390 ? '' : `-${width}`}.png`;
 }
 
-async function captureScreen(app: AppDriver, name: string): Promise<void> {
+/** Writes the current screen to screenshots/, light and dark. */
+export async function writeScreenshots(app: AppDriver, name: string): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await app.waitForRequests();
   for (const colorScheme of ['dark', 'light'] as const) {
-    await app.page.emulateMedia({ colorScheme });
-    await waitUntilIdle(app.page);
+    await switchColorScheme(app.page, colorScheme);
     const filePath = path.join(OUTPUT_DIRECTORY, getFileName(app.page, name, colorScheme));
     await writeFile(filePath, await takeStableScreenshot(app));
   }
 }
 
-/** A test whose `capture(name)` writes the current screen to screenshots/, light and dark. */
+/** A test whose `capture(name)` writes the screenshots once no request is pending. */
 export const scenario = test.extend<{ capture: (name: string) => Promise<void> }>({
-  capture: ({ app }, provide) => provide((name) => captureScreen(app, name)),
+  capture: ({ app }, provide) =>
+    provide(async (name) => {
+      await app.waitForRequests();
+      await writeScreenshots(app, name);
+    }),
 });
 
 export { expect, getDateFromToday, signInToApi } from '../support/test';
