@@ -77,12 +77,17 @@ export function getEarlierSteps(job: Job, stepId: string): Step[] {
   return job.steps.slice(0, Math.max(index, 0));
 }
 
-/** Returns the reviewer's note on an open job that was sent back and is not in review again. */
+/** Returns the note of a change request that the reviewer has not yet followed with an approval. */
 export function getChangeRequestNote(job: Job): string | null {
-  if (!isJobOpen(job) || job.status === 'inReview') return null;
   return (
     job.steps.find((step) => !step.doneAt && step.changeRequestNote)?.changeRequestNote ?? null
   );
+}
+
+/** Whether the reviewer has sent `job` back, or has approved it and no later step is done. */
+export function isBackFromReview(job: Job): boolean {
+  const isApproved = job.steps.filter(({ doneAt }) => doneAt).at(-1)?.needsReview ?? false;
+  return job.status === 'inProgress' && (isApproved || getChangeRequestNote(job) !== null);
 }
 
 function applyAction(job: Job, action: JobAction, actor: Actor, now: string): Outcome {

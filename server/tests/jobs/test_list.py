@@ -65,7 +65,7 @@ async def test_filters_on_people_and_client(admin, reviewer, client):
     assert await list_titles(admin, clientId=str(client.id), open=True) == ["Late 100%", "Extended"]
 
 
-async def test_changes_requested_selects_jobs_until_they_are_resubmitted(
+async def test_back_from_review_selects_sent_back_jobs_until_they_are_resubmitted(
     create_job, preparer, reviewer
 ):
     await create_job("inProgress xor", title="Never reviewed")
@@ -77,7 +77,18 @@ async def test_changes_requested_selects_jobs_until_they_are_resubmitted(
     step_path = f"/jobs/{resubmitted.id}/steps/{resubmitted.steps[0].id}"
     await preparer.patch(step_path, json={"done": True})
 
-    assert await list_titles(preparer, changesRequested=True) == ["Sent back"]
+    assert await list_titles(preparer, backFromReview=True) == ["Sent back"]
+
+
+async def test_back_from_review_selects_approved_jobs_until_a_later_step_is_done(
+    create_job, preparer
+):
+    await create_job("inProgress xRoo", title="Approved")
+    await create_job("inProgress xRxo", title="Continued")
+    await create_job("awaitingClient xRoo", title="Waiting")
+    await create_job("inProgress oo", title="Started by hand")
+
+    assert await list_titles(preparer, backFromReview=True) == ["Approved"]
 
 
 async def test_title_search_ignores_accents_and_apostrophes(create_job, preparer):

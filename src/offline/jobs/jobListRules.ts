@@ -1,6 +1,6 @@
 import type { Job, JobFilters } from '../../api/types';
 import { isJobOpen, isJobOverdue } from '../../domain/jobDates';
-import { getChangeRequestNote } from '../../domain/jobRules';
+import { isBackFromReview } from '../../domain/jobRules';
 import { compareText, matchesSearch } from '../../domain/search';
 import { isReturn } from '../../domain/taxPeriods';
 import type { ListRules } from '../mergeList';
@@ -28,7 +28,7 @@ export function matchesJobFilters(job: Job, filters: JobFilters, today: string):
     (!filters.dueFrom || job.dueDate >= filters.dueFrom) &&
     (!filters.dueTo || job.dueDate <= filters.dueTo) &&
     (!filters.unextendedReturns || isUnextendedReturn(job)) &&
-    (!filters.changesRequested || getChangeRequestNote(job) !== null) &&
+    (!filters.backFromReview || isBackFromReview(job)) &&
     matchesSearch(filters.search, [job.clientName, job.title])
   );
 }

@@ -6,6 +6,7 @@ import {
   buildPage,
   buildStep,
   MEMBER_UID,
+  NOW,
   TODAY,
 } from '../../../test/factories';
 import { createFakeServer } from '../../../test/fakeServer';
@@ -243,33 +244,41 @@ describe('states', () => {
   });
 });
 
-describe('jobs sent back', () => {
+describe('jobs back from review', () => {
   const reviewStep = buildStep({ needsReview: true, changeRequestNote: 'Check the basis' });
   const job = buildJob({ status: 'inProgress', steps: [buildStep(), reviewStep] });
 
-  async function renderSentBackJob() {
+  async function renderReviewedJob(listedJob = job) {
     const server = createServer();
-    server.on('GET /jobs', ({ query }) => buildPage(query.changesRequested ? [job] : []));
+    server.on('GET /jobs', ({ query }) => buildPage(query.backFromReview ? [listedJob] : []));
     const app = await renderScreen(DashboardScreen, { server });
-    await screen.findByText('Sent back to me');
+    await screen.findByText('Back from review');
     return app;
   }
 
   it('opens a job from the reviewer’s note', async () => {
-    const app = await renderSentBackJob();
+    const app = await renderReviewedJob();
 
     await pressButton(/Check the basis/);
 
     expect(app.getCurrentRoute()).toMatchObject({ name: 'JobDetail', params: { jobId: job.id } });
   });
 
+  it('names the next step of an approved job', async () => {
+    const approval = buildStep({ needsReview: true, doneBy: MEMBER_UID, doneAt: NOW });
+
+    await renderReviewedJob({ ...job, steps: [approval, buildStep({ title: 'E-file' })] });
+
+    expect(screen.getByRole('button', { name: /Approved. Next: E-file/ })).toBeOnTheScreen();
+  });
+
   it('drops a job that goes into review again offline', async () => {
-    const app = await renderSentBackJob();
+    const app = await renderReviewedJob();
     await app.goOffline();
 
     const payload = { job, stepId: job.steps[0].id, done: true };
     await actAndFlush(() => app.store.dispatch(enqueueWrite(setStepDone, payload)));
 
-    expect(screen.queryByText('Sent back to me')).toBeNull();
+    expect(screen.queryByText('Back from review')).toBeNull();
   });
 });

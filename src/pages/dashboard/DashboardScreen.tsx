@@ -15,10 +15,10 @@ import { useToday } from '../../redux/clock';
 import { definePreference, usePreference } from '../../redux/preferencesSlice';
 import { useMember } from '../../redux/sessionHooks';
 import type { DashboardScope } from '../../services/dashboard';
+import { BackFromReviewSection } from './BackFromReviewSection';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GettingStarted } from './GettingStarted';
 import { ReviewsSection } from './ReviewsSection';
-import { SentBackSection } from './SentBackSection';
 import { TasksSection } from './TasksSection';
 import { useDashboard } from './useDashboard';
 import { WeekSummary } from './WeekSummary';
@@ -86,7 +86,7 @@ export function DashboardScreen(): ReactElement {
               <>
                 <WeekSummary dashboard={data} filters={filters} />
                 <TasksSection dashboard={data} />
-                <SentBackSection filters={filters.sentBackToMe} />
+                <BackFromReviewSection filters={filters.backFromReview} />
                 <ReviewsSection dashboard={data} filters={filters} />
               </>
             )}

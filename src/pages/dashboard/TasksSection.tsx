@@ -39,7 +39,7 @@ export function TasksSection({ dashboard }: { dashboard: Dashboard }): ReactElem
         {jobs.length === 0 && (
           <Row
             title="Nothing due today"
-            subtitle="Your next step on a job due today shows here"
+            subtitle="Your steps for today show here"
             icon={TickCircle}
             tone="success"
           />

@@ -8,7 +8,7 @@ export interface DashboardFilters {
   dueSoon: JobFilters;
   overdue: JobFilters;
   myReviews: JobFilters;
-  sentBackToMe: JobFilters;
+  backFromReview: JobFilters;
   getDueOn(date: string): JobFilters;
 }
 
@@ -23,7 +23,7 @@ export function buildDashboardFilters(
     dueSoon: { ...inScope, ...buildDueFilters('next7Days', today) },
     overdue: { ...inScope, overdue: true },
     myReviews: { waitingForReviewerUid: uid },
-    sentBackToMe: { open: true, assigneeUid: uid, changesRequested: true },
+    backFromReview: { open: true, assigneeUid: uid, backFromReview: true },
     getDueOn: (date) => ({ ...inScope, dueFrom: date, dueTo: date }),
   };
 }

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal_column, not_
+from sqlalchemy import ColumnElement, and_, literal_column, not_, select
 
 from tickbook.clients.filters import match_client_id
 from tickbook.clients.name_keys import match_name_key
@@ -15,6 +15,16 @@ from tickbook.jobs.schemas import JobFilters
 # cannot use the partial index `ix_jobs_open`.
 IS_OPEN: ColumnElement[bool] = Job.status.not_in(
     [literal_column(f"'{status}'") for status in CLOSED_STATUSES]
+)
+
+_HAS_CHANGE_REQUEST = Job.steps.any(Step.done_at.is_(None) & Step.change_request_note.is_not(None))
+_IS_LAST_DONE_STEP_A_REVIEW = (
+    select(Step.needs_review)
+    .where(Step.job_id == Job.id, Step.done_at.is_not(None))
+    .order_by(Step.order.desc())
+    .limit(1)
+    .correlate(Job)
+    .scalar_subquery()
 )
 
 
@@ -47,9 +57,9 @@ def build_job_conditions(
         conditions += [IS_OPEN, Job.job_type.in_(RETURN_JOB_TYPES), Job.original_due_date.is_(None)]
     if filters.waiting_for_reviewer_uid:
         conditions += [IS_OPEN, Job.status == JobStatus.IN_REVIEW]
-    if filters.changes_requested:
-        has_note = Job.steps.any(Step.done_at.is_(None) & Step.change_request_note.is_not(None))
-        conditions += [IS_OPEN, Job.status != JobStatus.IN_REVIEW, has_note]
+    if filters.back_from_review:
+        is_reviewed = _HAS_CHANGE_REQUEST | _IS_LAST_DONE_STEP_A_REVIEW
+        conditions += [IS_OPEN, Job.status == JobStatus.IN_PROGRESS, is_reviewed]
     if filters.search:
         words = dict.fromkeys(filters.search.split())
         conditions += [_match_search_word(word, firm_id) for word in words]

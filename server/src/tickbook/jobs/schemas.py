@@ -108,8 +108,9 @@ class JobFilters(RequestSchema):
     unextended_returns: bool = Field(
         default=False, description="Only open returns for which no extension is filed."
     )
-    changes_requested: bool = Field(
-        default=False, description="Only open jobs that were sent back and are not in review again."
+    back_from_review: bool = Field(
+        default=False,
+        description="Only jobs in progress with a change request or a review as last done step.",
     )
     waiting_for_reviewer_uid: UUID | None = Field(
         default=None, description="Only jobs in review whose reviewer is this member."
