@@ -22,15 +22,16 @@ for (const tabName of ['Dashboard', 'Jobs', 'Messages']) {
   });
 }
 
-for (const [linkName, idField] of [
-  ['job', 'id'],
-  ['thread', 'threadId'],
+for (const [linkName, idField, heading] of [
+  ['job', 'id', 'Job'],
+  ['thread', 'threadId', 'Thread'],
 ] as const) {
   scenario(`first load of a ${linkName}`, async ({ app, firm }) => {
     const job = await firm.createJob();
     await stallReads(app);
+    await app.signIn(firm.admin);
     await app.open(`/${linkName}/${job[idField]}`);
-    await app.submitSignInForm(firm.admin);
+    await expect(app.getText(heading)).toBeVisible();
     await captureSkeleton(app, `loading-${linkName}`);
   });
 }

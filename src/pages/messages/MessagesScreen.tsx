@@ -16,7 +16,7 @@ import { formatNumber } from '../../domain/number';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useUnreadCounts } from '../../offline/messages/threadHooks';
 import { definePreference, usePreference } from '../../redux/preferencesSlice';
-import type { ThreadKind } from '../../services/threads';
+import { type ThreadKind, useGetUnreadCountsQuery } from '../../services/threads';
 import { spacing } from '../../theme/metrics';
 import { NewThreadSheet } from './NewThreadSheet';
 import { ThreadRow } from './ThreadRow';
@@ -48,12 +48,19 @@ export function MessagesScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const search = searchText.trim();
   const counts = useUnreadCounts();
+  const countsQuery = useGetUnreadCountsQuery();
   const { threads, ...query } = useThreadSearch(kind, search, isUnreadOnly);
   const isFiltered = search !== '' || isUnreadOnly;
 
   // The tab stays mounted while jobs and clients, and so their threads, are added or renamed.
   const { refetch } = query;
   useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
+
+  function describeUnreadCount(): string | undefined {
+    if (counts.total > 0) return `${formatNumber(counts.total)} unread`;
+    if (countsQuery.data) return 'Nothing unread';
+    return countsQuery.isError ? undefined : 'Loading…';
+  }
 
   function clearFilters(): void {
     setSearchText('');
@@ -83,7 +90,7 @@ export function MessagesScreen(): ReactElement {
     <Screen
       variant="tab"
       title="Messages"
-      subtitle={counts.total > 0 ? `${formatNumber(counts.total)} unread` : 'Nothing unread'}
+      subtitle={describeUnreadCount()}
       actions={
         <RoundButton
           icon={Edit}

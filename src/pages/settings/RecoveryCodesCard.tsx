@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Key } from '../../components/icons';
+import { useIsCompact } from '../../components/useIsCompact';
 import { IntroCard } from '../auth/IntroCard';
 import { CopyableText } from './CopyableText';
 
@@ -10,6 +11,7 @@ interface RecoveryCodesCardProps {
 }
 
 export function RecoveryCodesCard({ codes, onDone }: RecoveryCodesCardProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <IntroCard
       icon={Key}
@@ -20,7 +22,7 @@ export function RecoveryCodesCard({ codes, onDone }: RecoveryCodesCardProps): Re
         parts={codes}
         clipboardText={codes.join('\n')}
         copyLabel="Copy codes"
-        partWidth="50%"
+        partWidth={isCompact ? '100%' : '50%'}
       />
       <Button label="I’ve saved them" onPress={onDone} />
     </IntroCard>
