@@ -26,6 +26,12 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout on a phone. Under `display: none`, FlashList would
+         measure every row as 0 high and mount them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
