@@ -18,7 +18,11 @@ interface SearchFieldProps {
 
 const MAX_SEARCH_LENGTH = 100;
 
-export function SearchField({ variant = 'surface', ...props }: SearchFieldProps): ReactElement {
+export function SearchField({
+  variant = 'surface',
+  onChangeText,
+  ...props
+}: SearchFieldProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -26,6 +30,7 @@ export function SearchField({ variant = 'surface', ...props }: SearchFieldProps)
       <SearchNormal1 size={18} color={colors.textSecondary} />
       <BareTextInput
         {...props}
+        onChangeText={onChangeText}
         label={props.placeholder}
         role="searchbox"
         autoCapitalize="none"
@@ -36,11 +41,7 @@ export function SearchField({ variant = 'surface', ...props }: SearchFieldProps)
         style={styles.input}
       />
       {props.value !== '' && (
-        <InputButton
-          icon={CloseCircle}
-          label="Clear search"
-          onPress={() => props.onChangeText('')}
-        />
+        <InputButton icon={CloseCircle} label="Clear search" onPress={() => onChangeText('')} />
       )}
     </View>
   );

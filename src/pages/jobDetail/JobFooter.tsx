@@ -5,12 +5,27 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Clock, TickCircle } from '../../components/icons';
 import { getCurrentStep } from '../../domain/jobDates';
 import { getEarlierSteps } from '../../domain/jobRules';
+import type { JobReference } from '../../offline/jobs/defineJobWrite';
 import { useMember } from '../../redux/sessionHooks';
 import { LogTimeSheet } from '../time/LogTimeSheet';
 import { TimerButton } from '../time/TimerButton';
 import { useShownJob } from './JobContext';
 import { RequestChangesSheet } from './RequestChangesSheet';
 import { useStepCompletion } from './useStepCompletion';
+
+function TimeButtons({
+  id,
+  title,
+  clientName,
+  onLogTime,
+}: JobReference & { onLogTime(): void }): ReactElement {
+  return (
+    <ButtonRow>
+      <TimerButton job={{ id, title, clientName }} />
+      <Button label="Log time" icon={Clock} onPress={onLogTime} />
+    </ButtonRow>
+  );
+}
 
 interface JobFooterProps {
   /** Whether the reviewer of a job in review gets Approve instead of the time buttons. */
@@ -22,6 +37,7 @@ export function JobFooter({ showsReviewActions }: JobFooterProps): ReactElement 
   const member = useMember();
   const { completeSteps } = useStepCompletion(job);
   const [sheetName, setSheetName] = useState<'time' | 'changes' | null>(null);
+  const openTimeSheet = (): void => setSheetName('time');
   const closeSheet = (): void => setSheetName(null);
   const isAwaitingMe = job.status === 'inReview' && job.reviewerUid === member.uid;
   const reviewStep = isAwaitingMe ? getCurrentStep(job) : undefined;
@@ -30,7 +46,7 @@ export function JobFooter({ showsReviewActions }: JobFooterProps): ReactElement 
   return (
     <>
       {reviewStep && showsReviewActions ? (
-        <ButtonRow key="review">
+        <ButtonRow>
           {earlierSteps.length > 0 && (
             <Button
               label="Request changes"
@@ -41,10 +57,12 @@ export function JobFooter({ showsReviewActions }: JobFooterProps): ReactElement 
           <Button label="Approve" icon={TickCircle} onPress={() => completeSteps([reviewStep])} />
         </ButtonRow>
       ) : (
-        <ButtonRow key="time">
-          <TimerButton job={job} />
-          <Button label="Log time" icon={Clock} onPress={() => setSheetName('time')} />
-        </ButtonRow>
+        <TimeButtons
+          id={job.id}
+          title={job.title}
+          clientName={job.clientName}
+          onLogTime={openTimeSheet}
+        />
       )}
       {sheetName === 'time' && <LogTimeSheet job={job} onClose={closeSheet} />}
       {sheetName === 'changes' && (

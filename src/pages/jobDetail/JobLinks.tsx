@@ -14,7 +14,7 @@ import { useTheme } from '../../theme/theme';
 
 export function JobLinks({ job }: { job: Job }): ReactElement {
   const { navigate } = useNavigation();
-  const { clientId, clientThreadId, threadId, scheduleId } = job;
+  const { id: jobId, status, clientId, clientThreadId, threadId, scheduleId } = job;
   return (
     <Columns minColumnWidth={134}>
       {clientThreadId && (
@@ -28,11 +28,11 @@ export function JobLinks({ job }: { job: Job }): ReactElement {
           onPress={() => navigate('ClientDetail', { clientId })}
         />
       )}
-      {job.status !== 'cancelled' && (
+      {status !== 'cancelled' && (
         <LinkCard
           label="Edit steps"
           icon={TaskSquare}
-          onPress={() => navigate('EditJobSteps', { jobId: job.id })}
+          onPress={() => navigate('EditJobSteps', { jobId })}
         />
       )}
       {scheduleId && (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LinkedText } from '../../components/LinkedText';
@@ -33,7 +33,7 @@ interface MessageBubbleProps {
   hasCaption: boolean;
 }
 
-export const MessageBubble = memo(function MessageBubble({
+export function MessageBubble({
   message,
   isInternal,
   hasCaption,
@@ -68,7 +68,7 @@ export const MessageBubble = memo(function MessageBubble({
       )}
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   column: { maxWidth: '82%', alignSelf: 'flex-start', alignItems: 'flex-start', gap: spacing.xs },

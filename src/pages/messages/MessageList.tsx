@@ -63,7 +63,7 @@ export function MessageList({
         )}
         keyExtractor={({ message }) => message.id}
         initialNumToRender={15}
-        windowSize={7}
+        windowSize={5}
         // After a failure, the footer's change of height would report the end again and again.
         onEndReached={history.hasOlderFailed ? undefined : history.loadOlder}
         onEndReachedThreshold={1}

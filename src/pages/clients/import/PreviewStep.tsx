@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
@@ -84,7 +84,7 @@ export function PreviewStep({
   draft: ImportDraft;
 }): ReactElement {
   const { preview } = draft;
-  const groups = useMemo(() => buildPreviewGroups(preview), [preview]);
+  const groups = buildPreviewGroups(preview);
   const [selectedLabel, setSelectedLabel] = useState<string>();
   const selectedGroup = groups.find(({ label }) => label === selectedLabel) ?? groups[0];
   // Back returns to the columns, and waits while the import runs.
