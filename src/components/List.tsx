@@ -30,7 +30,6 @@ interface ListProps<Item> {
   onClearFilters?(): void;
   header?: ReactNode;
   footer?: ReactNode;
-  extraData?: unknown;
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string;
 }
