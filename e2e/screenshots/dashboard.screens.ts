@@ -47,8 +47,8 @@ scenario('work sent back', async ({ app, capture, firm }) => {
     note: 'Cost basis is missing on two 1099-B sales.',
   });
   await app.signIn(preparer);
-  await expect(app.getText(/^Sent back to me/)).toBeVisible();
-  await app.page.getByText(/^Sent back to me/).evaluate((heading) => heading.scrollIntoView());
+  await expect(app.getText(/^Back from review/)).toBeVisible();
+  await app.page.getByText(/^Back from review/).evaluate((heading) => heading.scrollIntoView());
   await capture('dashboard-sent-back');
 });
 
