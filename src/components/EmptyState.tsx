@@ -29,5 +29,5 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: spacing.xl, paddingVertical: spacing.xxl },
-  content: { width: '100%', maxWidth: sizes.maxFormWidth, gap: spacing.xl },
+  content: { width: '100%', maxWidth: sizes.minRegularWidth, gap: spacing.xl },
 });
