@@ -11,11 +11,15 @@ from tickbook.clients.models import Client
 from tickbook.clients.schemas import ClientDeletionImpact
 from tickbook.clients.service import get_client
 from tickbook.core.errors import ConflictError
-from tickbook.core.idempotency import IdempotencyRecord
+from tickbook.core.idempotency import IS_BATCH_WRITE
 from tickbook.events.publisher import EventType, publish_event
 from tickbook.invites.models import Invite
 from tickbook.jobs.models import Job
-from tickbook.members.erasure import delete_unsent_emails, erase_stored_responses
+from tickbook.members.erasure import (
+    delete_unsent_emails,
+    erase_responses_by_id,
+    erase_responses_by_text,
+)
 from tickbook.members.models import Member
 from tickbook.requests.models import ClientRequest
 from tickbook.schedules.models import Schedule
@@ -49,16 +53,11 @@ async def _erase_copies(session: AsyncSession, client: Client) -> None:
         )
     )
     await delete_unsent_emails(session, client.firm_id, list(filter(None, portal_emails)))
-    thread_id = await session.scalar(select(Thread.id).where(Thread.client_id == client.id))
-    is_later = IdempotencyRecord.created_at >= client.created_at
-    await erase_stored_responses(
-        session, client.firm_id, [str(client.id), str(thread_id)], is_later
-    )
+    thread_ids = await session.scalars(select(Thread.id).where(Thread.client_id == client.id))
+    await erase_responses_by_id(session, client.firm_id, [client.id, *thread_ids])
     # These results list clients by name alone.
-    is_batch_write = IdempotencyRecord.operation.regexp_match("/(bulk|import)")
-    await erase_stored_responses(
-        session, client.firm_id, [to_json(client.name).decode()], is_batch_write
-    )
+    quoted_name = to_json(client.name).decode()
+    await erase_responses_by_text(session, client.firm_id, [quoted_name], IS_BATCH_WRITE)
 
 
 async def delete_client(context: Context, client_id: UUID) -> None:

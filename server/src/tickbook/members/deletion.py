@@ -6,9 +6,9 @@ from tickbook.auth.context import SecurityContext
 from tickbook.auth.emailed_codes import revoke_codes
 from tickbook.auth.service import confirm_password
 from tickbook.auth.sessions import Caller, revoke_sessions
-from tickbook.core.idempotency import IdempotencyRecord
+from tickbook.core.idempotency import IS_TEAM_WRITE, IdempotencyRecord
 from tickbook.invites.models import Invite
-from tickbook.members.erasure import delete_unsent_emails, erase_stored_responses
+from tickbook.members.erasure import delete_unsent_emails, erase_responses_by_text
 from tickbook.members.service import require_active_admin
 from tickbook.two_step.credentials import delete_credential
 
@@ -34,6 +34,5 @@ async def delete_account(security: SecurityContext, caller: Caller, password: st
     ):
         await session.execute(statement)
     await delete_unsent_emails(session, member.firm_id, [email])
-    is_team_write = IdempotencyRecord.operation.regexp_match(" /(members|invites)")
     texts = [f'"{email}"', str(member.uid)]
-    await erase_stored_responses(session, member.firm_id, texts, is_team_write)
+    await erase_responses_by_text(session, member.firm_id, texts, IS_TEAM_WRITE)
