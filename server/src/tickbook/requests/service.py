@@ -97,7 +97,7 @@ async def _mark_answered_requests_read(context: Context, thread: Thread) -> None
         ReadMark.thread_id == thread.id, ReadMark.uid == uid
     )
     first_unread_sequence = await context.session.scalar(
-        select(func.min(Message.sequence))
+        select(Message.sequence)
         .outerjoin(ClientRequest, ClientRequest.id == Message.request_id)
         .where(
             Message.thread_id == thread.id,
@@ -105,6 +105,8 @@ async def _mark_answered_requests_read(context: Context, thread: Thread) -> None
             Message.author_uid != uid,
             ClientRequest.answered_by.is_distinct_from(uid),
         )
+        .order_by(Message.sequence)
+        .limit(1)
     )
     sequence = thread.last_sequence if first_unread_sequence is None else first_unread_sequence - 1
     await advance_read_mark(context, thread, sequence)
