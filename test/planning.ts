@@ -34,7 +34,9 @@ export function buildSchedule(fields: Partial<Schedule> = {}): Schedule {
     frequency: 'monthly',
     leadDays: 21,
     state: 'active',
-    nextPeriods: [{ title: 'March 2027 bookkeeping', taxYear: 2027, dueDate: '2027-04-20' }],
+    nextPeriods: [
+      { title: 'March 2027 bookkeeping', taxYear: 2027, dueDate: '2027-04-20', hasJob: false },
+    ],
     ...fields,
   };
 }

@@ -84,3 +84,16 @@ async def test_two_schedules_for_one_form_both_create_their_jobs(
     await run_task("2028-04-01")
 
     assert [job.tax_year for job in await get_jobs()] == [2026, 2026, 2027, 2027]
+
+
+async def test_next_periods_mark_the_one_that_has_a_job(admin, create_schedule, create_return):
+    url = await create_schedule()
+    await create_return(tax_form=TaxForm.FORM_1040)
+
+    periods = (await admin.get(url)).json()["nextPeriods"]
+
+    assert [(period["taxYear"], period["hasJob"]) for period in periods] == [
+        (2027, True),
+        (2028, False),
+        (2029, False),
+    ]

@@ -15,6 +15,7 @@ async def test_creating_a_schedule_creates_its_first_job(preparer, body):
         "title": "March 2027 bookkeeping",
         "taxYear": 2027,
         "dueDate": "2027-04-30",
+        "hasJob": False,
     }
 
 

@@ -10,7 +10,7 @@ import { radii, spacing } from '../../theme/metrics';
 
 interface PeriodListProps {
   title: string;
-  periods: Period[];
+  periods: (Period & { hasJob?: boolean })[];
 }
 
 export function PeriodList({ title, periods }: PeriodListProps): ReactElement {
@@ -22,9 +22,13 @@ export function PeriodList({ title, periods }: PeriodListProps): ReactElement {
       {periods.map((period) => (
         <View key={period.title} accessible style={styles.row}>
           <Text variant="label">{period.title}</Text>
-          <Text variant="secondary" tabular color={period.dueDate < today ? 'danger' : undefined}>
-            {formatWeekday(period.dueDate)}, {formatDate(period.dueDate, today)}
-          </Text>
+          {period.hasJob ? (
+            <Text variant="secondary">Already created</Text>
+          ) : (
+            <Text variant="secondary" tabular color={period.dueDate < today ? 'danger' : undefined}>
+              {formatWeekday(period.dueDate)}, {formatDate(period.dueDate, today)}
+            </Text>
+          )}
         </View>
       ))}
     </View>

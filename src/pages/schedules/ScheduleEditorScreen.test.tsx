@@ -43,12 +43,20 @@ it('pauses, and then offers to resume', async () => {
 
 it('shows the date that the server reports after resuming', async () => {
   const { server } = await openEditor({ state: 'paused' });
-  const nextPeriods = [{ title: 'April 2027 bookkeeping', taxYear: 2027, dueDate: '2027-05-20' }];
+  const nextPeriods = [
+    { title: 'April 2027 bookkeeping', taxYear: 2027, dueDate: '2027-05-20', hasJob: false },
+  ];
   server.on('GET /schedules/:id', () => buildSchedule({ nextPeriods }));
 
   await pressButton('Resume');
 
   expect(await screen.findByText('Thu, May 20, 2027')).toBeOnTheScreen();
+});
+
+it('marks a period whose job exists', async () => {
+  await openEditor({ nextPeriods: [{ ...buildSchedule().nextPeriods[0]!, hasJob: true }] });
+
+  expect(screen.getByText('Already created')).toBeOnTheScreen();
 });
 
 it('keeps an unsaved edit when the schedule is paused', async () => {

@@ -14,7 +14,7 @@ function describeSchedule(
   today: string,
 ): string {
   const { label } = FREQUENCIES[frequency];
-  const nextDueDate = state === 'active' && nextPeriods[0]?.dueDate;
+  const nextDueDate = state === 'active' && nextPeriods.find(({ hasJob }) => !hasJob)?.dueDate;
   return nextDueDate ? `${label} · next new job due ${formatDate(nextDueDate, today)}` : label;
 }
 

@@ -28,6 +28,17 @@ it('opens a schedule that has no client', async () => {
   await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ scheduleId: firmSchedule.id }));
 });
 
+it('dates the next job by the first period without one', async () => {
+  const nextPeriods = [
+    { title: 'March 2027 bookkeeping', taxYear: 2027, dueDate: '2027-04-20', hasJob: true },
+    { title: 'April 2027 bookkeeping', taxYear: 2027, dueDate: '2027-05-20', hasJob: false },
+  ];
+
+  await openScreen([buildSchedule({ nextPeriods })]);
+
+  expect(await screen.findByText(/next new job due May 20/)).toBeOnTheScreen();
+});
+
 it('finds schedules by their assignee', async () => {
   await openScreen();
   await screen.findByText('Bookkeeping');

@@ -21,8 +21,9 @@ from tickbook.schedules.periods import (
     format_title,
     get_form_frequency,
 )
-from tickbook.schedules.queries import build_period_read, build_recurrence, build_schedule_read
+from tickbook.schedules.queries import build_recurrence, read_schedule
 from tickbook.schedules.schemas import (
+    PeriodRead,
     ScheduleCreate,
     ScheduleCreationResult,
     SchedulePreview,
@@ -47,7 +48,12 @@ def preview_schedule(body: SchedulePreviewRequest) -> SchedulePreview:
     periods = list(islice(recurrence.iterate_periods(), body.occurrence_count))
     return SchedulePreview(
         due_dates=[period.due_date for period in periods],
-        periods=[build_period_read(period, name) for period in periods],
+        periods=[
+            PeriodRead(
+                title=format_title(period, name), tax_year=period.tax_year, due_date=period.due_date
+            )
+            for period in periods
+        ],
     )
 
 
@@ -96,7 +102,7 @@ async def create_schedule(context: Context, body: ScheduleCreate) -> ScheduleCre
     await insert_jobs(session, caller.firm_id, [first_job], caller.uid, context.now)
     await create_pending_jobs(session, [schedule.id], context.now)
     return ScheduleCreationResult(
-        schedule=build_schedule_read(schedule, client, context.today),
+        schedule=await read_schedule(context, schedule, client),
         job=await read_job(context, first_job.id),
     )
 

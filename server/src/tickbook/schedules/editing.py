@@ -19,9 +19,9 @@ from tickbook.schedules.generation import create_pending_jobs
 from tickbook.schedules.models import Frequency, Schedule, ScheduleState
 from tickbook.schedules.queries import (
     build_recurrence,
-    build_schedule_read,
     get_next_period_index,
     get_schedule,
+    read_schedule,
 )
 from tickbook.schedules.schemas import ScheduleRead, ScheduleUpdate
 from tickbook.templates.models import StepDefinition
@@ -46,7 +46,7 @@ async def update_schedule(
         setattr(schedule, name, value)
     await context.session.flush()
     await create_pending_jobs(context.session, [schedule.id], context.now)
-    return build_schedule_read(schedule, client, context.today)
+    return await read_schedule(context, schedule, client)
 
 
 async def pause_client_schedules(session: AsyncSession, client_id: UUID) -> None:

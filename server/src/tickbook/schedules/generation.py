@@ -14,12 +14,11 @@ from sqlalchemy.orm import defer
 from tickbook.clients.models import Client
 from tickbook.core.clock import to_local_date
 from tickbook.firms.models import Firm
-from tickbook.jobs.creation import NewJob, insert_jobs
-from tickbook.jobs.equivalence import is_equivalent_job, load_comparable_jobs
-from tickbook.jobs.models import Job
+from tickbook.jobs.creation import insert_jobs
 from tickbook.schedules.models import Schedule, ScheduleState
-from tickbook.schedules.periods import Period, Recurrence, format_title
-from tickbook.schedules.staffing import ActiveStaff, load_active_staff
+from tickbook.schedules.period_jobs import build_period_job, omit_duplicates
+from tickbook.schedules.periods import Period, Recurrence
+from tickbook.schedules.staffing import load_active_staff
 
 _SELECT_ACTIVE_SCHEDULES = (
     select(Schedule, Client.fiscal_year_end_month, Firm.time_zone)
@@ -64,9 +63,16 @@ async def create_pending_jobs(
             schedule.last_due_date = period.due_date
     for firm_id, pending in pending_by_firm.items():
         staff = await load_active_staff(session, firm_id)
-        new_jobs = [_build_job(schedule, period, staff) for schedule, period in pending]
+        new_jobs = [
+            build_period_job(
+                schedule,
+                period,
+                staff.replace_disabled(schedule.assignee_uid, schedule.reviewer_uid),
+            )
+            for schedule, period in pending
+        ]
         await insert_jobs(
-            session, firm_id, await _omit_duplicates(session, firm_id, new_jobs), None, now
+            session, firm_id, await omit_duplicates(session, firm_id, new_jobs), None, now
         )
     await session.flush()
 
@@ -76,42 +82,3 @@ def _get_pending_periods(schedule: Schedule, end_month: int | None, today: date)
     recurrence = Recurrence.from_schedule(schedule, end_month)
     periods = recurrence.iterate_periods(schedule.next_period_index)
     return list(takewhile(lambda period: period.due_date <= latest_due_date, periods))
-
-
-async def _omit_duplicates(
-    session: AsyncSession, firm_id: UUID, new_jobs: Sequence[NewJob]
-) -> list[NewJob]:
-    """Omit the jobs that a member has already created, singly or in bulk."""
-    jobs_by_client = await load_comparable_jobs(
-        session, firm_id, new_jobs, Job.schedule_id.is_(None)
-    )
-    return [
-        job
-        for job in new_jobs
-        if not any(_is_duplicate(job, other) for other in jobs_by_client[job.client_id])
-    ]
-
-
-def _is_duplicate(job: NewJob, other: Job | NewJob) -> bool:
-    """Without both tax forms, also compare the titles: no dry run shows a wrongly omitted job."""
-    has_tax_forms = job.tax_form is not None and other.tax_form is not None
-    return is_equivalent_job(job, other) and (has_tax_forms or job.title == other.title)
-
-
-def _build_job(schedule: Schedule, period: Period, staff: ActiveStaff) -> NewJob:
-    people = staff.replace_disabled(schedule.assignee_uid, schedule.reviewer_uid)
-    return NewJob(
-        client_id=schedule.client_id,
-        title=format_title(period, schedule.name),
-        job_type=schedule.job_type,
-        tax_year=period.tax_year,
-        tax_form=schedule.tax_form,
-        quarter=period.quarter,
-        assignee_uid=people.assignee_uid,
-        reviewer_uid=people.reviewer_uid,
-        due_date=period.due_date,
-        budget_minutes=schedule.budget_minutes,
-        steps=schedule.steps,
-        schedule_id=schedule.id,
-        period=period.anchored_date,
-    )

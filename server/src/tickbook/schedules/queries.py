@@ -1,5 +1,6 @@
+from collections.abc import Sequence
 from datetime import date, datetime
-from itertools import islice
+from itertools import chain, islice
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -11,9 +12,12 @@ from tickbook.clients.models import Client
 from tickbook.core.errors import NotFoundError
 from tickbook.core.pagination import decode_cursor, split_page
 from tickbook.core.schemas import Page
+from tickbook.jobs.creation import NewJob
+from tickbook.jobs.people import People
 from tickbook.schedules.models import Schedule, ScheduleState
-from tickbook.schedules.periods import Period, Recurrence, format_title
-from tickbook.schedules.schemas import PeriodRead, ScheduleQuery, ScheduleRead
+from tickbook.schedules.period_jobs import build_period_job, omit_duplicates
+from tickbook.schedules.periods import Recurrence
+from tickbook.schedules.schemas import NextPeriodRead, ScheduleQuery, ScheduleRead
 
 _NEXT_PERIOD_COUNT = 3
 _SORT_KEY_ADAPTER = TypeAdapter(tuple[datetime, UUID])
@@ -59,7 +63,7 @@ async def list_schedules(context: Context, query: ScheduleQuery) -> Page[Schedul
         statement = statement.where(tuple_(*sort_key) > cursor)
     rows = (await context.session.execute(statement)).all()
     page, next_cursor = split_page(rows, query.limit, lambda row: (row[0].created_at, row[0].id))
-    items = [build_schedule_read(schedule, client, context.today) for schedule, client in page]
+    items = await _read_schedules(context, [(schedule, client) for schedule, client in page])
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -77,22 +81,54 @@ def get_next_period_index(schedule: Schedule, client: Client | None, today: date
     return index
 
 
-def build_period_read(period: Period, name: str) -> PeriodRead:
-    return PeriodRead(
-        title=format_title(period, name), tax_year=period.tax_year, due_date=period.due_date
+async def read_schedule(
+    context: Context, schedule: Schedule, client: Client | None
+) -> ScheduleRead:
+    [schedule_read] = await _read_schedules(context, [(schedule, client)])
+    return schedule_read
+
+
+async def _read_schedules(
+    context: Context, rows: Sequence[tuple[Schedule, Client | None]]
+) -> list[ScheduleRead]:
+    next_jobs = [_build_next_jobs(schedule, client, context.today) for schedule, client in rows]
+    missing_jobs = await omit_duplicates(
+        context.session, context.caller.firm_id, list(chain.from_iterable(next_jobs))
     )
+    missing_periods = {(job.schedule_id, job.period) for job in missing_jobs}
+    return [
+        _build_schedule_read(
+            schedule,
+            client,
+            [
+                NextPeriodRead(
+                    title=job.title,
+                    tax_year=job.tax_year,
+                    due_date=job.due_date,
+                    has_job=(job.schedule_id, job.period) not in missing_periods,
+                )
+                for job in jobs
+            ],
+        )
+        for (schedule, client), jobs in zip(rows, next_jobs, strict=True)
+    ]
 
 
-def build_schedule_read(schedule: Schedule, client: Client | None, today: date) -> ScheduleRead:
+def _build_next_jobs(schedule: Schedule, client: Client | None, today: date) -> list[NewJob]:
+    if schedule.state is ScheduleState.ENDED:
+        return []
     start_index = get_next_period_index(schedule, client, today)
     periods = build_recurrence(schedule, client).iterate_periods(start_index)
-    period_count = 0 if schedule.state is ScheduleState.ENDED else _NEXT_PERIOD_COUNT
-    derived_fields = {
-        "client_name": client.name if client else None,
-        "next_periods": [
-            build_period_read(period, schedule.name) for period in islice(periods, period_count)
-        ],
-    }
+    people = People(schedule.assignee_uid, schedule.reviewer_uid)
+    return [
+        build_period_job(schedule, period, people) for period in islice(periods, _NEXT_PERIOD_COUNT)
+    ]
+
+
+def _build_schedule_read(
+    schedule: Schedule, client: Client | None, next_periods: list[NextPeriodRead]
+) -> ScheduleRead:
+    derived_fields = {"client_name": client.name if client else None, "next_periods": next_periods}
     stored_names = ScheduleRead.model_fields.keys() - derived_fields.keys()
     stored_fields = {name: getattr(schedule, name) for name in stored_names}
     return ScheduleRead.model_validate(stored_fields | derived_fields)

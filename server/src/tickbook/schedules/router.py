@@ -42,7 +42,7 @@ async def list_schedules(
 @router.get("/schedules/{schedule_id}")
 async def get_schedule(context: StaffContext, schedule_id: UUID) -> ScheduleRead:
     schedule, client = await queries.get_schedule(context, schedule_id)
-    return queries.build_schedule_read(schedule, client, context.today)
+    return await queries.read_schedule(context, schedule, client)
 
 
 @router.patch("/schedules/{schedule_id}", dependencies=DIRECTORY_WRITE)

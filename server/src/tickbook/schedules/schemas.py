@@ -43,6 +43,10 @@ class PeriodRead(ResponseSchema):
     due_date: date
 
 
+class NextPeriodRead(PeriodRead):
+    has_job: bool = Field(description="A member has created its job, so the schedule skips it.")
+
+
 class SchedulePreview(ResponseSchema):
     due_dates: list[date]
     periods: list[PeriodRead]
@@ -94,8 +98,8 @@ class ScheduleRead(ResponseSchema):
     frequency: Frequency
     lead_days: int
     state: ScheduleState
-    next_periods: list[PeriodRead]
-    """The next periods without a job. While paused, those that resuming today would start with."""
+    next_periods: list[NextPeriodRead]
+    """While paused, the periods that resuming today would start with."""
 
 
 class ScheduleCreationResult(ResponseSchema):
