@@ -157,6 +157,15 @@ async def test_new_client_is_a_signal_to_staff_only(collect_frames, admin):
     assert set(await collect_frames("directory.changed")) == {"admin", "staff"}
 
 
+async def test_renamed_firm_is_a_signal_to_all_its_members(collect_frames, admin):
+    await collect_frames("directory.changed")
+
+    await admin.patch("/firm", json={"name": "Okafor Tax"})
+
+    received = await collect_frames("directory.changed")
+    assert set(received) == {"admin", "staff", "client", "other_client"}
+
+
 async def test_refused_write_sends_no_directory_signal(collect_frames, admin):
     await collect_frames("directory.changed")
 

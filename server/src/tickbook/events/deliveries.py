@@ -131,7 +131,9 @@ async def deliver_events(
         await _deliver_jobs_to_staff(staff_context, audience, staff_job_ids)
     if client_job_ids and audience.by_client_id:
         await _deliver_jobs_to_clients(session, audience, client_job_ids)
-    if _collect_ids(events, EventType.DIRECTORY_CHANGED):
+    if _collect_ids(events, EventType.FIRM_UPDATED):
+        _send_frame(audience.all, SignalFrame(type="directory.changed"))
+    elif _collect_ids(events, EventType.DIRECTORY_CHANGED):
         _send_frame(audience.staff, SignalFrame(type="directory.changed"))
     for event in events:
         if event.type is EventType.THREAD_READ:

@@ -1,4 +1,4 @@
-"""The event for a change to the firm, its members, invites, clients, templates or schedules."""
+"""The event for a change to a firm's members, invites, clients, templates or schedules."""
 
 from uuid import UUID
 

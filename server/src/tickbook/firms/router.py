@@ -1,9 +1,8 @@
-from tickbook.auth.context import AdminContext, RequestSecurity
+from tickbook.auth.context import IDEMPOTENT, AdminContext, RequestSecurity
 from tickbook.auth.schemas import AccountRead, SessionRead
 from tickbook.auth.service import read_account
 from tickbook.core.routing import create_router
 from tickbook.core.schemas import Page
-from tickbook.events.directory import DIRECTORY_WRITE
 from tickbook.firms import service, time_zones
 from tickbook.firms.schemas import FirmCreate, FirmDeletion, FirmUpdate
 from tickbook.firms.time_zones import TimeZoneRead
@@ -16,7 +15,7 @@ async def create_firm(security: RequestSecurity, body: FirmCreate) -> SessionRea
     return await service.create_firm(security, body)
 
 
-@router.patch("/firm", dependencies=DIRECTORY_WRITE)
+@router.patch("/firm", dependencies=IDEMPOTENT)
 async def update_firm(context: AdminContext, body: FirmUpdate) -> AccountRead:
     await service.update_firm(context, body)
     return await read_account(context.session, context.caller.uid, context.now)

@@ -51,6 +51,7 @@ async def update_firm(context: Context, body: FirmUpdate) -> None:
     firm = await session.get_one(Firm, admin.firm_id)
     for name, value in body.get_changes().items():
         setattr(firm, name, value)
+    await publish_event(session, EventType.FIRM_UPDATED, firm.id, [firm.id])
     if body.require_two_step:
         staff_uids = await session.scalars(
             select(Member.uid).where(Member.firm_id == firm.id, Member.role != Role.CLIENT)
