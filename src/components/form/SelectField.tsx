@@ -18,6 +18,7 @@ interface SelectFieldProps<Value> extends FormFieldProps {
   options: readonly { value: Value; label: string }[];
   placeholder?: string;
   disabled?: boolean;
+  /** Not called when the selected option is chosen again. */
   onChange?(value: Value): void;
 }
 
@@ -60,6 +61,7 @@ export function SelectField<Value extends string | number | null>({
   }
 
   function selectValue(selectedValue: Value): void {
+    if (selectedValue === value) return;
     setValue(selectedValue);
     onChange?.(selectedValue);
   }

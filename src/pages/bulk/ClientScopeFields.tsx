@@ -27,10 +27,7 @@ export function ClientScopeFields(): ReactElement {
         name="clientScope"
         label="For"
         options={SCOPE_OPTIONS}
-        onChange={(scope) => {
-          if (scope !== clientScope)
-            void setValues({ ...values, clientScope: scope, markedClientIds: [] });
-        }}
+        onChange={(scope) => void setValues({ ...values, clientScope: scope, markedClientIds: [] })}
       />
       <PickerField
         name="markedClientIds"

@@ -53,10 +53,7 @@ export function NewJobFields({ templates, members }: JobOptions): ReactElement {
               label="Job type"
               options={JOB_TYPE_OPTIONS}
               disabled={values.isFirmWork}
-              onChange={(jobType) => {
-                if (jobType !== values.jobType)
-                  chooseWork(jobType, findOnlyTemplate(templates, jobType));
-              }}
+              onChange={(jobType) => chooseWork(jobType, findOnlyTemplate(templates, jobType))}
             />
           }
           taxYearField={

@@ -221,6 +221,15 @@ it('asks before discarding an edit', async () => {
   expect(app.getCurrentRoute()?.name).toBe('JobEditor');
 });
 
+it('closes without a question after the same tax year is chosen again', async () => {
+  const app = await openEditor(individual.id);
+  await selectOption('Tax year', '2026');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(app.getCurrentRoute()?.name).toBe('Previous'));
+});
+
 it('offers Retry when the templates fail to load', async () => {
   server.fail('GET /templates', 500, 'internal_error');
 
