@@ -15,14 +15,12 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { formatNumber } from '../../domain/number';
 import { useOpenRequests } from '../../offline/messages/requestHooks';
 import { useUnreadCounts } from '../../offline/messages/threadHooks';
-import { definePreference, usePreference } from '../../redux/preferencesSlice';
 import { type ThreadKind, useGetUnreadCountsQuery } from '../../services/threads';
 import { spacing } from '../../theme/metrics';
 import { NewThreadSheet } from './NewThreadSheet';
 import { ThreadRow } from './ThreadRow';
+import { useThreadKind } from './useThreadKind';
 import { useThreadSearch } from './useThreadSearch';
-
-const kindPreference = definePreference<ThreadKind>('threadKind', 'internal');
 
 function OpenRequestsRow(): ReactElement {
   const navigation = useNavigation();
@@ -42,7 +40,7 @@ function OpenRequestsRow(): ReactElement {
 
 export function MessagesScreen(): ReactElement {
   const navigation = useNavigation();
-  const [kind, setKind] = usePreference(kindPreference);
+  const [kind, setKind] = useThreadKind();
   const [searchText, setSearchText] = useState('');
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
   const [isCreating, setIsCreating] = useState(false);
