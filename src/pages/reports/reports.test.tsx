@@ -8,6 +8,14 @@ import { WorkloadScreen } from './WorkloadScreen';
 
 const member = buildMember({ role: 'admin' });
 const sam = { uid: 'sam', displayName: 'Sam Patel', active: true };
+const workload = {
+  ...sam,
+  openCount: 9,
+  dueSoonCount: 4,
+  overdueCount: 2,
+  waitingForReviewCount: 1,
+  remainingBudgetMinutes: 150,
+};
 
 function createServer() {
   const server = createFakeServer();
@@ -20,18 +28,7 @@ function createServer() {
     const [minutes, hours] = query.month === '2027-03' ? [135, 2.3] : [60, 1];
     return { items: [{ ...sam, minutes, hours }], totalHours: hours };
   });
-  server.on('GET /reports/workload', () => ({
-    items: [
-      {
-        ...sam,
-        openCount: 9,
-        dueSoonCount: 4,
-        overdueCount: 2,
-        waitingForReviewCount: 1,
-        remainingBudgetMinutes: 150,
-      },
-    ],
-  }));
+  server.on('GET /reports/workload', () => ({ items: [workload] }));
   return server;
 }
 
@@ -77,6 +74,17 @@ describe('Workload', () => {
     await renderScreen(WorkloadScreen, { server: createServer(), member });
 
     expect(await screen.findByText('2h 30m of budget left')).toBeOnTheScreen();
+  });
+
+  it('names no duration for work without a budget', async () => {
+    const server = createServer();
+    server.on('GET /reports/workload', () => ({
+      items: [{ ...workload, remainingBudgetMinutes: 0 }],
+    }));
+
+    await renderScreen(WorkloadScreen, { server, member });
+
+    expect(await screen.findByText('No budgeted time ahead')).toBeOnTheScreen();
   });
 
   it('opens the jobs that a person has due soon', async () => {
