@@ -157,6 +157,12 @@ async def test_new_client_is_a_signal_to_staff_only(collect_frames, admin):
     assert set(await collect_frames("directory.changed")) == {"admin", "staff"}
 
 
+async def test_renamed_client_outdates_the_jobs_of_staff(collect_frames, admin, client):
+    await admin.patch(f"/clients/{client.id}", json={"name": "Lakeside Bakery"})
+
+    assert set(await collect_frames("jobs.changed")) == {"admin", "staff"}
+
+
 async def test_renamed_firm_is_a_signal_to_all_its_members(collect_frames, admin):
     await collect_frames("directory.changed")
 

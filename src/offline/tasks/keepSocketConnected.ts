@@ -15,7 +15,7 @@ const BURST_WINDOW_MS = 100;
 // A connection that closes sooner than this counts as a failure for the backoff.
 const STABLE_CONNECTION_MS = 5000;
 
-// Threads and reports show the names of clients and members.
+// Threads, requests and reports show the names of clients and members.
 const DIRECTORY_TAGS: Tag[] = [
   'Me',
   'Member',
@@ -24,6 +24,7 @@ const DIRECTORY_TAGS: Tag[] = [
   'Template',
   'Schedule',
   'Thread',
+  'Request',
   'Report',
 ];
 

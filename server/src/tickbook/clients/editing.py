@@ -7,6 +7,7 @@ from tickbook.clients.models import Client
 from tickbook.clients.schemas import ClientRead, ClientUpdate
 from tickbook.clients.service import read_client, select_visible_clients
 from tickbook.core.errors import NotFoundError
+from tickbook.events.publisher import EventType, publish_event
 from tickbook.jobs.deadlines import follow_fiscal_year_change
 from tickbook.schedules.editing import pause_client_schedules
 
@@ -19,12 +20,14 @@ async def update_client(context: Context, client_id: UUID, body: ClientUpdate) -
     )
     if client is None:
         raise NotFoundError("Client", client_id)
-    previous_end_month = client.fiscal_year_end_month
+    previous_name, previous_end_month = client.name, client.fiscal_year_end_month
     changes = body.get_changes()
     for name, value in changes.items():
         setattr(client, name, value)
     if changes:
         client.version += 1
+    if client.name != previous_name:
+        await publish_event(context.session, EventType.CLIENT_RENAMED, client.firm_id, [client_id])
     if client.fiscal_year_end_month != previous_end_month:
         await follow_fiscal_year_change(
             context, client_id, previous_end_month, client.fiscal_year_end_month

@@ -131,6 +131,8 @@ async def deliver_events(
         await _deliver_jobs_to_staff(staff_context, audience, staff_job_ids)
     if client_job_ids and audience.by_client_id:
         await _deliver_jobs_to_clients(session, audience, client_job_ids)
+    if _collect_ids(events, EventType.CLIENT_RENAMED):
+        _send_frame(audience.staff, SignalFrame(type="jobs.changed"))
     if _collect_ids(events, EventType.FIRM_UPDATED):
         _send_frame(audience.all, SignalFrame(type="directory.changed"))
     elif _collect_ids(events, EventType.DIRECTORY_CHANGED):

@@ -27,6 +27,8 @@ class EventType(StrEnum):
     """`ids` are threads, and `owner_id` is the member who read them."""
     DIRECTORY_CHANGED = "directory.changed"
     """`ids` holds only the firm's id."""
+    CLIENT_RENAMED = "client.renamed"
+    """A job carries its client's name, so staff get `jobs.changed`."""
     FIRM_UPDATED = "firm.updated"
     """Clients see the firm's name and date, so they get `directory.changed` too."""
     MEMBER_ACCESS_CHANGED = "member.access_changed"
