@@ -83,4 +83,4 @@ export const scenario = test.extend<{ capture: (name: string) => Promise<void> }
     }),
 });
 
-export { expect, getDateFromToday, signInToApi } from '../support/test';
+export { expect, getDateFromToday } from '../support/test';
