@@ -123,7 +123,7 @@ const useStyles = makeStyles(({ colors }) => ({
     top: -(StatusBar.currentHeight ?? 0),
     overflow: 'hidden',
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.menuBorder,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: colors.floatingShadow,
