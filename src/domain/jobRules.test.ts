@@ -1,5 +1,5 @@
 import table from '../../server/tests/jobs/rule_cases.json';
-import { findRefusal, predictJob } from './jobRules';
+import { findRefusal, isBackFromReview, predictJob } from './jobRules';
 import { buildOpenStep, buildStepEdits } from './stepEdits';
 
 const NOW = '2027-03-10T15:00:00Z';
@@ -101,4 +101,15 @@ describe('buildStepEdits', () => {
       drafts.map(({ id, title, needsReview }) => ({ id, title, needsReview })),
     );
   });
+});
+
+it('is back from review although a later step was done before the approval', () => {
+  const job = parseJob('inProgress xRox');
+  job.steps[1].doneAt = NOW;
+
+  expect(isBackFromReview(job)).toBe(true);
+});
+
+it('is not back from review when a later step was done with the approval', () => {
+  expect(isBackFromReview(parseJob('inProgress xRxo'))).toBe(false);
 });

@@ -4,6 +4,7 @@
  */
 
 import type { components } from '../api/schema';
+import { parseInstant } from './calendarDate';
 import { getCurrentStep, isJobOpen } from './jobDates';
 import { applyStepEdit, isReviewBypassed, type StepEdit } from './stepEdits';
 
@@ -84,9 +85,17 @@ export function getChangeRequestNote(job: Job): string | null {
   );
 }
 
-/** Whether the reviewer has sent `job` back, or has approved it and no later step is done. */
+/** Returns the step that was done most recently. Of those done together, the last in the list. */
+function getLastDoneStep(job: Job): Step | undefined {
+  return job.steps
+    .flatMap((step) => (step.doneAt ? [{ step, doneAtMs: parseInstant(step.doneAt) }] : []))
+    .sort((a, b) => a.doneAtMs - b.doneAtMs || a.step.order - b.step.order)
+    .at(-1)?.step;
+}
+
+/** Whether the reviewer has sent `job` back, or has approved it and no step was done since. */
 export function isBackFromReview(job: Job): boolean {
-  const isApproved = job.steps.filter(({ doneAt }) => doneAt).at(-1)?.needsReview ?? false;
+  const isApproved = getLastDoneStep(job)?.needsReview ?? false;
   return job.status === 'inProgress' && (isApproved || getChangeRequestNote(job) !== null);
 }
 

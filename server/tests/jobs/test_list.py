@@ -91,6 +91,17 @@ async def test_back_from_review_selects_approved_jobs_until_a_later_step_is_done
     assert await list_titles(preparer, backFromReview=True) == ["Approved"]
 
 
+async def test_back_from_review_ignores_a_later_step_that_was_done_before_the_approval(
+    create_job, preparer, reviewer, clock
+):
+    job = await create_job("inReview xrox", title="Approved")
+    clock.advance(minutes=1)
+
+    await reviewer.patch(f"/jobs/{job.id}/steps/{job.steps[1].id}", json={"done": True})
+
+    assert await list_titles(preparer, backFromReview=True) == ["Approved"]
+
+
 async def test_title_search_ignores_accents_and_apostrophes(create_job, preparer):
     await create_job(title="Amend Zoë\u2019s return")
 

@@ -21,7 +21,7 @@ _HAS_CHANGE_REQUEST = Job.steps.any(Step.done_at.is_(None) & Step.change_request
 _IS_LAST_DONE_STEP_A_REVIEW = (
     select(Step.needs_review)
     .where(Step.job_id == Job.id, Step.done_at.is_not(None))
-    .order_by(Step.order.desc())
+    .order_by(Step.done_at.desc(), Step.order.desc())
     .limit(1)
     .correlate(Job)
     .scalar_subquery()
