@@ -7,6 +7,7 @@ import {
   getToday,
   sessionEnded,
   sessionStarted,
+  type EndReason,
   type Profile,
 } from '../redux/sessionSlice';
 import { queueReadFailed, storageWriteFailed } from '../redux/storageStatusSlice';
@@ -33,7 +34,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       deviceStorage.loadProfile(),
     ]);
     // A token without a profile is one that the iOS keychain kept through a reinstall.
-    if (token === null || profile === undefined) dispatch(sessionEnded({ wasExpired: false }));
+    if (token === null || profile === undefined) dispatch(sessionEnded({ endReason: null }));
     else await dispatch(openSession(token, profile));
   };
 }
@@ -53,14 +54,17 @@ export function signOut(): AppThunk {
   return (dispatch, getState, { httpClient }) => {
     const headers = { Authorization: `Bearer ${getState().session.token}` };
     void sendHttpRequest(httpClient, { url: '/auth/logout', method: 'POST', headers });
-    dispatch(sessionEnded({ wasExpired: false }));
+    dispatch(sessionEnded({ endReason: null }));
   };
 }
 
 /** Signs out after the account with `uid` was deleted, and keeps nothing of it on the device. */
-export function signOutAndErase(uid: string): AppThunk<Promise<void>> {
+export function signOutAndErase(
+  uid: string,
+  endReason: EndReason | null = null,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { deviceStorage }) => {
-    dispatch(sessionEnded({ wasExpired: false }));
+    dispatch(sessionEnded({ endReason }));
     await deviceStorage.eraseMember(uid).catch(() => dispatch(storageWriteFailed()));
   };
 }

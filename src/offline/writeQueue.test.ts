@@ -194,7 +194,7 @@ describe('after a 401', () => {
   }
 
   it('the member is signed out', async () => {
-    expect(app.store.getState().session).toMatchObject({ token: null, wasExpired: true });
+    expect(app.store.getState().session).toMatchObject({ token: null, endReason: 'expired' });
     expect(await app.device.tokenStorage.readToken()).toBeNull();
   });
 

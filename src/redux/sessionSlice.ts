@@ -12,14 +12,16 @@ export interface Profile {
   clockOffsetMs: number;
 }
 
+/** Why the server, not the member, ended a session. */
+export type EndReason = 'expired' | 'accountDeleted';
+
 interface SessionState {
   isRestoring: boolean;
   token: string | null;
   profile: Profile | null;
   /** The date in the firm's time zone; empty while signed out. */
   today: string;
-  /** Whether the server, not the member, ended the last session. */
-  wasExpired: boolean;
+  endReason: EndReason | null;
 }
 
 const initialState: SessionState = {
@@ -27,7 +29,7 @@ const initialState: SessionState = {
   token: null,
   profile: null,
   today: '',
-  wasExpired: false,
+  endReason: null,
 };
 
 /** Call this as soon as `response` arrives: it compares the server's time with the device's. */
@@ -47,7 +49,7 @@ export const sessionSlice = createSlice({
       _state,
       action: PayloadAction<{ token: string; profile: Profile; today: string }>,
     ) => ({ ...initialState, ...action.payload, isRestoring: false }),
-    sessionEnded: (_state, action: PayloadAction<{ wasExpired: boolean }>) => ({
+    sessionEnded: (_state, action: PayloadAction<{ endReason: EndReason | null }>) => ({
       ...initialState,
       ...action.payload,
       isRestoring: false,

@@ -24,7 +24,7 @@ export function sendRequest(request: HttpRequest): AppThunk<Promise<RequestResul
     const isUnreachable = result.error && UNREACHABLE_STATUSES.includes(result.error.status);
     dispatch(isUnreachable ? serverLost() : serverReached());
     if (result.error?.code === 'account_deleted') dispatch(accountDeleted());
-    else if (result.error?.status === 401) dispatch(sessionEnded({ wasExpired: true }));
+    else if (result.error?.status === 401) dispatch(sessionEnded({ endReason: 'expired' }));
     if (result.error && isTwoStepSetupError(result.error)) dispatch(twoStepSetupRequired());
     return result;
   };

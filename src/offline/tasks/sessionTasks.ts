@@ -55,7 +55,7 @@ function listenForDeletions(startListening: StartListening): void {
     actionCreator: accountDeleted,
     async effect(_action, { dispatch, getState }) {
       const member = selectMember(getState());
-      if (member) await dispatch(signOutAndErase(member.uid));
+      if (member) await dispatch(signOutAndErase(member.uid, 'accountDeleted'));
     },
   });
   startListening({

@@ -67,3 +67,15 @@ it('signs in with a recovery code', async () => {
   await pressButton('Verify');
   await waitFor(() => expect(app.store.getState().session.token).toBe('new-token'));
 });
+
+it.each([
+  ['invalid_session', /^You’ve been signed out/],
+  ['account_deleted', /^Your account was deleted/],
+])('explains a session that ended with %s', async (code, expectedText) => {
+  const server = createFakeServer();
+  server.fail('GET /me', 401, code);
+
+  await renderApp({ server });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -20,11 +20,17 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { emailAddressSchema } from '../../domain/fieldRules';
 import { useAppSelector } from '../../redux/hooks';
+import type { EndReason } from '../../redux/sessionSlice';
 import { sizes, spacing } from '../../theme/metrics';
 import { enteredPasswordSchema } from './fieldRules';
 import { useSignIn } from './useSignIn';
 
 const MIN_HEIGHT_FOR_FULL_BRAND = 660;
+
+const END_REASON_MESSAGES: Record<EndReason, string> = {
+  expired: 'You’ve been signed out. Sign in again to continue.',
+  accountDeleted: 'Your account was deleted, so its data was removed from this device.',
+};
 
 const signInSchema = object({ email: emailAddressSchema, password: enteredPasswordSchema });
 
@@ -67,7 +73,7 @@ function Brand(): ReactElement {
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
-  const wasExpired = useAppSelector((state) => state.session.wasExpired);
+  const endReason = useAppSelector((state) => state.session.endReason);
   const [passwordRef, focusPasswordProps] = useNextField();
   const { signIn, codeSheet } = useSignIn();
   const isTablet = useWindowDimensions().width > sizes.maxContentWidth;
@@ -75,7 +81,7 @@ export function SignInScreen(): ReactElement {
     <Screen variant="plain" centered={isTablet} hasInlineSubmit>
       <View style={styles.form}>
         <Brand />
-        {wasExpired && <Notice message="You’ve been signed out. Sign in again to continue." />}
+        {endReason && <Notice message={END_REASON_MESSAGES[endReason]} />}
         <Formik
           initialValues={{ email: '', password: '' }}
           validationSchema={signInSchema}
