@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { Job } from '../../api/types';
 import { getCurrentStep } from '../../domain/jobDates';
+import { isBackFromReview } from '../../domain/jobRules';
 import type { Tag } from '../../services/base';
 import { SHORT_LIST_TAGS } from '../../services/listTags';
 
@@ -19,6 +20,7 @@ export function isStepProgressOnly(previous: Job | null | undefined, job: Job): 
     previous?.version === version - 1 &&
     countDoneSteps(previous) !== countDoneSteps(job) &&
     getCurrentStep(previous)?.needsReview === getCurrentStep(job)?.needsReview &&
+    isBackFromReview(previous) === isBackFromReview(job) &&
     shallowEqual({ ...previous, steps, version, updatedAt }, job)
   );
 }

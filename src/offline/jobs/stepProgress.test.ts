@@ -74,3 +74,28 @@ it.each<[string, Job]>([
 
   expect(countListRefetches()).toBe(1);
 });
+
+it('updates the Back from review count after a tick of a job beyond the loaded page', async () => {
+  const doneAt = job.updatedAt;
+  const [reviewStep, nextStep, lastStep] = [
+    buildStep({ order: 0, needsReview: true, doneAt }),
+    buildStep({ order: 1 }),
+    buildStep({ order: 2 }),
+  ];
+  const listedJob = buildJob({ status: 'inProgress', steps: [reviewStep, nextStep, lastStep] });
+  const laterJob = { ...listedJob, id: job.id, dueDate: '2099-01-01' };
+  let totalCount = 2;
+  app = await createTestStore();
+  app.server.on('GET /jobs', () => ({ items: [listedJob], nextCursor: 'next', totalCount }));
+  app.server.on('GET /jobs/:id', () => laterJob);
+  const { result } = await renderStoreHook(app, () => ({
+    ...useJob(laterJob.id),
+    ...useJobList({ backFromReview: true }),
+  }));
+
+  totalCount = 1;
+  const steps = [reviewStep, { ...nextStep, doneAt }, lastStep];
+  await receiveJob({ ...laterJob, steps, version: laterJob.version + 1 });
+
+  expect(result.current.totalCount).toBe(1);
+});
