@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Formik } from 'formik';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Member } from '../../api/types';
 import { Card } from '../../components/Card';
@@ -52,11 +52,7 @@ export function ScheduleForm({ schedule, members }: ScheduleFormProps): ReactEle
   // The form follows the server's copy, which may arrive after a cached one, until it is edited.
   if (source !== schedule && !isEdited) setSource(schedule);
   const canRemoveReview = isAdmin || uid === source.reviewerUid;
-  // Each call gives the steps new ids, which would make `enableReinitialize` reset the form.
-  const initialValues = useMemo(
-    () => createScheduleValues(source, canRemoveReview),
-    [source, canRemoveReview],
-  );
+  const initialValues = createScheduleValues(source, canRemoveReview);
   const { name, jobType, taxForm, nextPeriods } = schedule;
   const isPaused = schedule.state === 'paused';
 

@@ -2,7 +2,7 @@ import { object, type Schema } from 'yup';
 
 import { budgetSchema } from '../../components/form/durationSchema';
 import { stepListSchema } from '../../components/form/StepListField';
-import { createEditableStep, type EditableStep } from '../../components/StepListEditor';
+import type { EditableStep } from '../../components/StepListEditor';
 import { pickChangedFields } from '../../domain/changedFields';
 import { createOptionalTextSchema } from '../../domain/fieldRules';
 import {
@@ -28,9 +28,12 @@ export function createScheduleValues(schedule: Schedule, canRemoveReview: boolea
     assigneeUid,
     reviewerUid,
     nextDueDate: schedule.nextPeriods[0]?.dueDate ?? '',
-    steps: schedule.steps.map((step) =>
-      createEditableStep({ ...step, isReviewLocked: step.needsReview && !canRemoveReview }),
-    ),
+    // With random ids, each call would differ and Formik's `enableReinitialize` would reset the form.
+    steps: schedule.steps.map((step, index) => ({
+      ...step,
+      id: String(index),
+      isReviewLocked: step.needsReview && !canRemoveReview,
+    })),
   };
 }
 
