@@ -17,6 +17,7 @@ function renderText(text: string) {
 it.each([
   ['Upload it to https://files.example.com/a?b=1&c=2.', 'https://files.example.com/a?b=1&c=2'],
   ['The form (http://example.com/w9.pdf), please', 'http://example.com/w9.pdf'],
+  ['In https://example.com/Tax%20(2026).', 'https://example.com/Tax%20(2026)'],
   ['Https://example.com/Folder\nThanks', 'https://example.com/Folder'],
 ])('opens the web address in %j', (text, expectedUrl) => {
   renderText(text);

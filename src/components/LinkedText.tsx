@@ -4,9 +4,9 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { showErrorToast } from './toast';
 
-// The scheme is required, so that a file name such as `statements.zip` stays text. Punctuation
-// at the end belongs to the sentence.
-const URL_PATTERN = /(https?:\/\/[^\s<>"“”]*[^\s<>"“”'’.,;:!?)\]])/i;
+// The scheme is required, so that a file name such as `statements.zip` stays text. Unpaired
+// parentheses, and punctuation at the end, belong to the sentence.
+const URL_PATTERN = /(https?:\/\/(?:[^\s<>"“”()]|\([^\s()]*\))+(?<!['’.,;:!?\]]))/i;
 
 function openLink(url: string): void {
   // Android matches a scheme in lower case only, and a keyboard capitalizes a message's start.
