@@ -1,7 +1,6 @@
 """Index the stored responses of writes by the ids that they hold
 
-Deleting a job, a client or an account erases the responses about it, and read all of a firm's
-responses to find them.
+Deleting a job, a client or an account erases the responses about it, which these indexes find.
 """
 
 import sqlalchemy as sa
