@@ -24,3 +24,17 @@ scenario('offline and not saved', async ({ app, firm, capture }) => {
   await expect(app.getText('Discard this change?')).toBeVisible();
   await capture('offline-discard');
 });
+
+scenario('offline client whose jobs were never loaded', async ({ app, firm, capture }) => {
+  const job = await firm.createJob();
+  await firm.admin.api.patch(`/jobs/${job.id}`, { status: 'cancelled' });
+  await firm.createJob({ clientId: (await firm.createClient({ name: 'Ada Lindqvist' })).id });
+  await app.signIn(firm.admin);
+  await app.openTab('Clients');
+  await expect(app.getButton(/^Elena Vasquez/)).toBeVisible();
+
+  await app.goOffline();
+  await app.pressButton(/^Elena Vasquez/);
+  await app.getText('1 job').scrollIntoViewIfNeeded();
+  await capture('offline-client');
+});

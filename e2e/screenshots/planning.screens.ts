@@ -1,3 +1,4 @@
+import type { Schemas } from '../support/test';
 import { LONG_NAMES } from './longNamesFirm';
 import { DEMO_LOGINS, expect, getDateFromToday, scenario } from './scenario';
 
@@ -49,6 +50,30 @@ scenario('recurring job and job changes', async ({ app, capture }) => {
   await app.pressButton(/^File extension/);
   await expect(app.getText(/^Automatic extension/)).toBeVisible();
   await capture('job-extension');
+});
+
+scenario('recurring job whose next job exists', async ({ app, capture, firm }) => {
+  const { api, uid } = firm.admin;
+  const clientId = (await firm.createClient()).id;
+  const { schedule } = await api.post<Schemas['ScheduleCreationResult']>('/schedules', {
+    clientId,
+    templateId: (await firm.createTemplate()).id,
+    jobType: 'bookkeeping',
+    taxYear: Number(getDateFromToday(0).slice(0, 4)),
+    assigneeUid: uid,
+    reviewerUid: uid,
+    dueDate: getDateFromToday(10),
+    frequency: 'monthly',
+    leadDays: 7,
+  });
+  const { title, taxYear, dueDate } = schedule.nextPeriods[0]!;
+  await firm.createJob({ clientId, jobType: 'bookkeeping', title, taxYear, dueDate });
+  await app.signIn(firm.admin);
+  await app.openTab('More');
+  await app.pressButton(/^Recurring jobs/);
+  await app.pressButton(/^Bookkeeping, Every month/);
+  await expect(app.getText('Created')).toBeVisible();
+  await capture('schedule-job-exists');
 });
 
 scenario('all recurring jobs', async ({ app, capture }) => {

@@ -94,7 +94,7 @@ it('does not say "No jobs yet" offline when the client’s jobs were never loade
   await renderScreen(ClientDetailScreen, { app, params: { clientId: client.id } });
 
   expect(screen.queryByText('No jobs yet')).toBeNull();
-  expect(screen.getByText('You’re offline. Connect to see them.')).toBeVisible();
+  expect(screen.getByText('You’re offline. Connect to see their jobs.')).toBeVisible();
 });
 
 it('calls the client', async () => {

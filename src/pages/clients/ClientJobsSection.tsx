@@ -65,7 +65,7 @@ export function ClientJobsSection({
   jobs: { items, totalCount, unlistedClosedCount, error, refetch },
 }: ClientJobsSectionProps): ReactElement {
   const navigation = useNavigation();
-  const offlineReason = useOfflineReason('see them');
+  const offlineReason = useOfflineReason('see their jobs');
   // Offline, a list that was never loaded holds only the jobs that other screens loaded.
   const unloadedReason = client.jobCount > 0 ? offlineReason : undefined;
   const seeAllAction = {

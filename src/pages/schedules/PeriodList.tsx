@@ -23,7 +23,7 @@ export function PeriodList({ title, periods }: PeriodListProps): ReactElement {
         <View key={period.title} accessible style={styles.row}>
           <Text variant="label">{period.title}</Text>
           {period.hasJob ? (
-            <Text variant="secondary">Already created</Text>
+            <Text variant="secondary">Created</Text>
           ) : (
             <Text variant="secondary" tabular color={period.dueDate < today ? 'danger' : undefined}>
               {formatWeekday(period.dueDate)}, {formatDate(period.dueDate, today)}

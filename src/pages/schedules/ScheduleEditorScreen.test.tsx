@@ -56,7 +56,7 @@ it('shows the date that the server reports after resuming', async () => {
 it('marks a period whose job exists', async () => {
   await openEditor({ nextPeriods: [{ ...buildSchedule().nextPeriods[0]!, hasJob: true }] });
 
-  expect(screen.getByText('Already created')).toBeOnTheScreen();
+  expect(screen.getByText('Created')).toBeOnTheScreen();
 });
 
 it('keeps an unsaved edit when the schedule is paused', async () => {
