@@ -160,6 +160,16 @@ async def test_disabled_member_is_disconnected_and_receives_nothing(
     assert (await preparer.get("/threads")).status_code == 401
 
 
+async def test_client_deletion_closes_its_portal_members_socket(
+    open_socket, admin, client, portal_user
+):
+    socket = await open_socket(portal_user)
+
+    await admin.delete(f"/clients/{client.id}")
+
+    assert await socket.receive_until_closed() == ([], 4401)
+
+
 @pytest.mark.parametrize("change", ["disabled", "expired"])
 async def test_session_that_ended_without_an_event_receives_nothing(
     open_socket, session_factory, clock, admin, preparer, job_thread_id, change
