@@ -1,3 +1,4 @@
+import asyncio
 from types import SimpleNamespace
 from uuid import uuid4
 
@@ -167,7 +168,9 @@ async def test_client_deletion_closes_its_portal_members_socket(
 
     await admin.delete(f"/clients/{client.id}")
 
-    assert await socket.receive_until_closed() == ([], 4401)
+    # The timeout is shorter than the interval of the periodic session check, which also closes it.
+    async with asyncio.timeout(10):
+        assert await socket.receive_until_closed() == ([], 4401)
 
 
 @pytest.mark.parametrize("change", ["disabled", "expired"])
